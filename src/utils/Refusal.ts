@@ -1,0 +1,12 @@
+/** An error for the user: a fixed headline as the message, and a line that names the cause. */
+export class Refusal extends Error {
+  readonly detail: string;
+
+  constructor(headline: string, detail: string) {
+    super(headline);
+    this.detail = detail;
+  }
+}
+
+export const causeOf = (error: unknown): string =>
+  error instanceof Refusal ? error.detail : error instanceof Error ? error.message : String(error);

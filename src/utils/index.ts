@@ -1,0 +1,6 @@
+export * from './contrast';
+export * from './days';
+export * from './lists';
+export * from './Refusal';
+export * from './remembered';
+export * from './text';
