@@ -1,0 +1,60 @@
+import { MAX_TEAMS, type TeamDetails, type TeamDocument } from '../types';
+import type { Editor } from './editor';
+import { sampleTeam } from './sampleTeam';
+import type { ClubState } from './state';
+
+export interface TeamActions {
+  /** Creates and opens a team. False if the phone has no room for another. */
+  createTeam(details: TeamDetails): boolean;
+  createSampleTeam(): boolean;
+  editTeam(teamId: string, details: Partial<TeamDetails>): boolean;
+  /** Deletes a team with all its records, whether or not it could be read. */
+  deleteTeam(teamId: string): void;
+  openTeam(teamId: string): void;
+}
+
+/** An unreadable team counts toward the two, and so might any that storage would not list. */
+export const hasRoomForTeam = ({ teams, unreadable, isComplete }: ClubState): boolean =>
+  isComplete && teams.length + unreadable.length < MAX_TEAMS;
+
+export function teamActions(editor: Editor): TeamActions {
+  const { store } = editor;
+
+  const openTeam = (openTeamId: string): void =>
+    store.setState({ openTeamId, openSessionId: null, past: [], future: [] });
+
+  function add(document: TeamDocument): boolean {
+    if (!hasRoomForTeam(store.getState())) return false;
+    store.setState(({ teams }) => ({ teams: [...teams, document] }));
+    openTeam(document.team.id);
+    return true;
+  }
+
+  return {
+    openTeam,
+
+    createTeam: (details) =>
+      add({
+        team: { id: editor.newId(), ...details, createdAt: editor.now().toISOString() },
+        players: [],
+        matches: [],
+        sessions: [],
+        reviews: [],
+      }),
+
+    createSampleTeam: () => add(sampleTeam(editor)),
+
+    editTeam: (teamId, details) =>
+      editor.edit((document) => ({ ...document, team: { ...document.team, ...details } }), {
+        teamId,
+      }),
+
+    deleteTeam: (teamId) =>
+      store.setState(({ teams, unreadable }) => ({
+        teams: teams.filter(({ team }) => team.id !== teamId),
+        unreadable: unreadable.filter(({ id }) => id !== teamId),
+        past: [],
+        future: [],
+      })),
+  };
+}
