@@ -1,0 +1,37 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useClubColours } from '../../contexts';
+import { corner, paint, space } from '../../theme';
+import { Glyph, type GlyphName } from './Glyph';
+import { Tap, type TapProps } from './Tap';
+import { Words } from './Words';
+
+interface ToolProps extends Pick<TapProps, 'label' | 'onPress' | 'disabled'> {
+  icon: GlyphName;
+  /** The main action of its bar. */
+  main?: boolean;
+}
+
+/** An icon over a word, in a `Toolbar`. */
+export const Tool = memo(function Tool({ icon, main, ...tap }: ToolProps): ReactElement {
+  const { fill, onFill } = useClubColours();
+  const ink = main ? onFill : paint.ink;
+  return (
+    <Tap {...tap} style={[styles.tool, main && styles.main, main && { backgroundColor: fill }]}>
+      <Glyph name={icon} size={22} colour={ink} />
+      <Words kind="tag" colour={ink} centred>
+        {tap.label}
+      </Words>
+    </Tap>
+  );
+});
+
+export function Toolbar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.bar}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  tool: { flexGrow: 1, alignItems: 'center', padding: space.xs, borderRadius: corner.card },
+  main: { flexGrow: 3 },
+});

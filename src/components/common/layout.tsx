@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { corner, lift, paint, space } from '../../theme';
+import { Words } from './Words';
+
+/** Side by side, wrapping when the text is large. */
+export function Cluster({ style, ...view }: ViewProps): ReactElement {
+  return <View {...view} style={[layout.cluster, style]} />;
+}
+
+/** A white card, with a heading if given. */
+export function Surface({
+  heading,
+  children,
+}: {
+  heading?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={[layout.card, layout.padded]}>
+      {heading !== undefined && (
+        <Words kind="strong" role="heading">
+          {heading}
+        </Words>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export const layout = StyleSheet.create({
+  cluster: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  stack: { gap: space.m },
+  tight: { gap: space.xs },
+  fill: { flex: 1 },
+  card: { backgroundColor: paint.card, borderRadius: corner.card, ...lift.card },
+  padded: { padding: space.l, gap: space.m },
+});

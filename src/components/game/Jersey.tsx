@@ -1,0 +1,83 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useClubColours } from '../../contexts';
+import { paint } from '../../theme';
+import { Words } from '../common';
+
+/** How far the text on the pitch may grow before fifteen players no longer fit. */
+export const JERSEY_SCALE = 1.3;
+
+const SHIRT = 'M17 1.5Q24 7 31 1.5L39 4L47 14L40.5 19L37 15.5V37H11V15.5L7.5 19L1 14L9 4Z';
+const CUFFS_AND_COLLAR =
+  'M1 14L7.5 19L10 16.3L3.4 11ZM47 14L40.5 19L38 16.3L44.6 11ZM17 1.5Q24 7 31 1.5L33.5 2.3Q24 11.5 14.5 2.3Z';
+
+/** The keeper wears the club's colours reversed, and a player not in the team wears grey. */
+export type JerseyKind = 'outfield' | 'keeper' | 'vacant' | 'unnamed';
+
+interface JerseyProps {
+  number: number | null;
+  kind?: JerseyKind;
+  height?: number;
+  mostScale?: number;
+}
+
+const Shirt = memo(function Shirt({
+  body,
+  trim,
+  edge,
+  height,
+}: {
+  body: string;
+  trim: string;
+  edge: string;
+  height: number;
+}) {
+  return (
+    <Svg aria-hidden width={(height * 48) / 38} height={height} viewBox="0 0 48 38">
+      <Path d={SHIRT} fill={body} stroke={edge} strokeWidth={1.2} strokeLinejoin="round" />
+      <Path d={CUFFS_AND_COLLAR} fill={trim} />
+    </Svg>
+  );
+});
+
+export const Jersey = memo(function Jersey({
+  number,
+  kind = 'outfield',
+  height = 36,
+  mostScale = JERSEY_SCALE,
+}: JerseyProps): ReactElement {
+  const { primary, onPrimary, secondary, onSecondary } = useClubColours();
+  const [body, trim, ink, edge] = {
+    outfield: [primary, secondary, onPrimary, onPrimary],
+    keeper: [secondary, primary, onSecondary, onSecondary],
+    vacant: [paint.emptyPlate, paint.emptyPlate, paint.onDark, paint.chalk],
+    unnamed: [paint.field, paint.line, paint.quiet, paint.outline],
+  }[kind] as [string, string, string, string];
+  return (
+    <View style={styles.jersey}>
+      <Shirt body={body} trim={trim} edge={edge} height={height} />
+      <View style={styles.chest}>
+        <Words
+          kind="title"
+          colour={ink}
+          mostScale={Math.min(mostScale, 1.15)}
+          style={{ fontSize: height * 0.47 }}
+        >
+          {number}
+        </Words>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  jersey: { alignSelf: 'center' },
+  chest: {
+    position: 'absolute',
+    inset: 0,
+    top: '14%',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

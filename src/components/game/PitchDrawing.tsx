@@ -1,0 +1,103 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { PITCH_ROWS } from '../../rules';
+import { paint } from '../../theme';
+import type { Code, Slot } from '../../types';
+
+/** The grass behind each end line, where the posts stand. */
+const END = 16;
+const SIDE = 6;
+const STRIPES = 12;
+const METRES = { wide: 88, long: 145 };
+
+const pitchHeight = (rowHeight: number): number => PITCH_ROWS.length * rowHeight + 2 * END;
+
+interface MarkingsProps {
+  width: number;
+  height: number;
+  code: Code;
+}
+
+/** The lines of one end, in metres from its end line, and its posts. */
+function markEnd(
+  { width, height, code }: MarkingsProps,
+  isTop: boolean,
+): { lines: string; posts: string } {
+  const across = (width - 2 * SIDE) / METRES.wide;
+  const along = (height - 2 * END) / METRES.long;
+  const x = (metres: number): number => width / 2 + metres * across;
+  const y = (metres: number): number =>
+    isTop ? END + metres * along : height - END - metres * along;
+  const line = (metres: number): string => `M${SIDE} ${y(metres)}H${width - SIDE}`;
+  const box = (wide: number, deep: number): string =>
+    `M${x(-wide / 2)} ${y(0)}V${y(deep)}H${x(wide / 2)}V${y(0)}`;
+  // Both arcs start and end on the 20 m line.
+  const arc = (radius: number, half: number): string =>
+    `M${x(-half)} ${y(20)}A${radius * across} ${radius * along} 0 0 ${isTop ? 0 : 1} ${x(half)} ${y(20)}`;
+  const out = (points: number): number => y(0) + (isTop ? -points : points);
+  const twoPointArc = code === 'football' ? arc(40, Math.sqrt(40 ** 2 - 20 ** 2)) : '';
+  return {
+    lines:
+      [13, 20, 45, 65].map(line).join('') + box(14, 4.5) + box(19, 13) + arc(13, 13) + twoPointArc,
+    posts: `M${x(-3.25)} ${y(0)}V${out(END - 2)}M${x(3.25)} ${y(0)}V${out(END - 2)}M${x(-3.25)} ${out(6)}H${x(3.25)}`,
+  };
+}
+
+const Markings = memo(function Markings(pitch: MarkingsProps): ReactElement {
+  const { width, height } = pitch;
+  const [top, bottom] = [markEnd(pitch, true), markEnd(pitch, false)];
+  const band = height / STRIPES;
+  const stripes = Array.from(
+    { length: STRIPES / 2 },
+    (_, at) => `M0 ${2 * at * band}h${width}v${band}H0Z`,
+  );
+  const boundary = `M${SIDE} ${END}H${width - SIDE}V${height - END}H${SIDE}Z`;
+  const halfway = `M${width / 2 - 18} ${height / 2}h36`;
+  return (
+    <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
+      <Rect width={width} height={height} fill={paint.grass} />
+      <Path d={stripes.join('')} fill={paint.mownGrass} />
+      <Path
+        d={boundary + halfway + top.lines + bottom.lines}
+        fill="none"
+        stroke={paint.chalk}
+        strokeWidth={1}
+      />
+      <Path d={top.posts + bottom.posts} fill="none" stroke={paint.onDark} strokeWidth={2} />
+    </Svg>
+  );
+});
+
+interface PitchDrawingProps {
+  width: number;
+  rowHeight: number;
+  code: Code;
+  draw(slot: Slot): ReactNode;
+}
+
+/** A Gaelic pitch with fifteen places on it, in 1-3-3-2-3-3. */
+export function PitchDrawing({ width, rowHeight, code, draw }: PitchDrawingProps): ReactElement {
+  const height = pitchHeight(rowHeight);
+  const place = { width: (width - 2 * SIDE) / 3, height: rowHeight };
+  return (
+    <View style={[styles.pitch, { width, height }]}>
+      <Markings width={width} height={height} code={code} />
+      {PITCH_ROWS.map((row) => (
+        <View key={row[0]} style={styles.row}>
+          {row.map((slot) => (
+            <View key={slot} style={[styles.place, place]}>
+              {draw(slot)}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { alignSelf: 'center', paddingVertical: END, backgroundColor: paint.grass },
+  row: { flexDirection: 'row', justifyContent: 'center' },
+  place: { justifyContent: 'center' },
+});

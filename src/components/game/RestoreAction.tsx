@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useSay } from '../../contexts';
+import { readBackupFile, type Backup } from '../../formats';
+import { useTask } from '../../hooks';
+import { dialogs, files } from '../../services';
+import { club } from '../../store';
+import { causeOf, counted, listed, Refusal, spellDay } from '../../utils';
+import { ActionButton, Notice } from '../common';
+
+function describe({ exportedAt, teams }: Backup): string {
+  const contents = teams.map(
+    ({ team, players, matches, sessions, reviews }) =>
+      `${team.name}: ${listed([
+        counted(players.length, 'player'),
+        counted(matches.length, 'match', 'matches'),
+        counted(sessions.length, 'session'),
+        counted(reviews.length, 'review'),
+      ])}.`,
+  );
+  return [
+    `This backup from ${spellDay(exportedAt)} holds ${counted(teams.length, 'team')}.`,
+    ...contents,
+    'Everything now in this app will be replaced.',
+  ].join('\n\n');
+}
+
+/** Picks a backup, shows what it holds, and replaces all data if the user agrees. */
+export function RestoreAction(): ReactElement {
+  const navigation = useNavigation();
+  const say = useSay();
+  const task = useTask();
+
+  const restore = (): void =>
+    task.run("Couldn't restore", async () => {
+      const backup = await files.pick(readBackupFile);
+      if (!backup) return;
+      if (
+        !(await dialogs.confirm({
+          title: 'Replace all data?',
+          message: describe(backup),
+          yes: 'Replace all',
+        }))
+      )
+        return;
+      await club.restore(backup.teams).catch((error: unknown) => {
+        throw new Refusal("Couldn't restore", `${causeOf(error)}\nYour teams are as they were.`);
+      });
+      navigation.navigate('TeamSwitcher', undefined, { pop: true });
+      say({ headline: `Restored ${counted(backup.teams.length, 'team')}` });
+    });
+
+  return (
+    <>
+      {task.fault && <Notice tone="bad" {...task.fault} />}
+      <ActionButton
+        kind="outlined"
+        label="Restore a backup"
+        icon="backup-restore"
+        busy={task.running !== null}
+        onPress={restore}
+      />
+    </>
+  );
+}

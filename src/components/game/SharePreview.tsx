@@ -1,0 +1,99 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useClubColours } from '../../contexts';
+import { useTask, useTeam } from '../../hooks';
+import { files, snapshot } from '../../services';
+import { paint, space } from '../../theme';
+import { fileName } from '../../utils';
+import { ActionButton, layout, Notice, Page, Words } from '../common';
+import { Crest } from './Crest';
+
+/** At three pixels to the point, the image is 1,080 wide. */
+export const CARD_WIDTH = 360;
+
+interface SharePreviewProps {
+  /** What the image is of, under the team's name. */
+  headline: string;
+  detail: string;
+  /** Follows the team's name in the file's name. */
+  nameParts: string[];
+  children: ReactNode;
+}
+
+/** Shows a card exactly as it will be sent. Its size and text ignore the phone's settings. */
+export function SharePreview({
+  headline,
+  detail,
+  nameParts,
+  children,
+}: SharePreviewProps): ReactElement {
+  const team = useTeam((document) => document.team);
+  const { primary, onPrimary, secondary } = useClubColours();
+  const task = useTask();
+  const card = useRef<View>(null);
+  const [height, setHeight] = useState(0);
+  const [hasCrest, setHasCrest] = useState(team.crestUri === null);
+
+  const share = (): void =>
+    task.run("Couldn't share the image", async () => {
+      if (!card.current) return;
+      const base64 = await snapshot.take(card.current, { width: CARD_WIDTH, height });
+      await files.share({
+        name: fileName([team.name, ...nameParts], 'png'),
+        type: 'image/png',
+        content: { base64 },
+      });
+    });
+
+  return (
+    <Page
+      title="Preview"
+      pinned={
+        <>
+          {task.fault && <Notice tone="bad" {...task.fault} />}
+          <ActionButton
+            label="Share image"
+            icon="share-variant"
+            busy={task.running !== null || !hasCrest}
+            disabled={height === 0}
+            onPress={share}
+          />
+        </>
+      }
+    >
+      <View style={styles.frame}>
+        <View
+          ref={card}
+          collapsable={false}
+          testID="share-card"
+          style={styles.card}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        >
+          <View
+            style={[layout.row, styles.head, { backgroundColor: primary, borderColor: secondary }]}
+          >
+            <Crest team={team} size={56} onSettled={() => setHasCrest(true)} />
+            <View style={layout.fill}>
+              <Words kind="title" colour={onPrimary} mostScale={1}>
+                {team.name}
+              </Words>
+              <Words kind="strong" colour={onPrimary} mostScale={1}>
+                {headline}
+              </Words>
+              <Words kind="detail" colour={onPrimary} mostScale={1}>
+                {detail}
+              </Words>
+            </View>
+          </View>
+          {children}
+        </View>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', marginHorizontal: -space.l },
+  card: { width: CARD_WIDTH, backgroundColor: paint.card },
+  head: { padding: space.m, borderBottomWidth: 4 },
+});

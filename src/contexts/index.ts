@@ -1,0 +1,2 @@
+export * from './ClubColours';
+export * from './Toasts';

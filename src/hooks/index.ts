@@ -1,0 +1,7 @@
+export * from './useAskBeforeLeaving';
+export * from './useForm';
+export * from './useHistory';
+export * from './useStartUp';
+export * from './useSteady';
+export * from './useTask';
+export * from './useTeam';

@@ -1,0 +1,48 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { club, openTeamOf, type ClubState } from '../store';
+import type { RecordKind, TeamDocument } from '../types';
+import { withId } from '../utils';
+
+/** Screens linger for a moment after their team is deleted or replaced, and go on showing it. */
+let lastOpen: TeamDocument | undefined;
+
+function shownTeam(state: ClubState): TeamDocument {
+  lastOpen = openTeamOf(state) ?? lastOpen;
+  if (!lastOpen) throw new Error('No team is open.');
+  return lastOpen;
+}
+
+/**
+ * Reads from the open team. The selector must give the same value until that value changes.
+ * A screen that is covered does not redraw, and catches up when it comes back.
+ */
+export function useTeam<Selected>(
+  select: (document: TeamDocument, state: ClubState) => Selected,
+): Selected {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (redraw: () => void) => {
+      const stopFocus = navigation?.addListener('focus', redraw);
+      const stopStore = club.store.subscribe(() => navigation?.isFocused() !== false && redraw());
+      return () => {
+        stopFocus?.();
+        stopStore();
+      };
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    const state = club.store.getState();
+    return select(shownTeam(state), state);
+  });
+}
+
+export function useRecord<Kind extends RecordKind>(
+  kind: Kind,
+  id: string | undefined,
+): TeamDocument[Kind][number] | undefined {
+  return useTeam((document) => withId<TeamDocument[Kind][number]>(document[kind], id));
+}
+
+export const usePlayers = (): TeamDocument['players'] => useTeam(({ players }) => players);

@@ -1,0 +1,10 @@
+import { textScale } from './textScale';
+
+export * from './clubPalette';
+export * from './fonts';
+export * from './tokens';
+
+export const { useFontScale, capStyle } = textScale;
+
+/** From this size, layouts that sit side by side stack instead. */
+export const useLargeText = (): boolean => useFontScale() >= 1.4;
