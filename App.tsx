@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard, ToastHost } from './src/components/common';
+import { ToastsProvider } from './src/contexts';
+import { useStartUp } from './src/hooks';
+import { AppStack } from './src/navigation/AppStack';
+
+export function App(): ReactElement | null {
+  if (!useStartUp()) return null;
+  return (
+    <CrashGuard>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ToastsProvider>
+            <AppStack />
+            <ToastHost />
+          </ToastsProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </CrashGuard>
+  );
+}

@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, Cluster, Words } from '../../../components/common';
+import { useTeam } from '../../../hooks';
+import {
+  isAvailable,
+  lastTeamNamed,
+  numberProblems,
+  slotName,
+  slotOf,
+  startersOf,
+  usualPlace,
+} from '../../../rules';
+import { club, threeUpTicks } from '../../../store';
+import { paint, reach } from '../../../theme';
+import { SLOTS, type Match, type Player } from '../../../types';
+import { counted } from '../../../utils';
+import type { SelectionProps } from './Fifteen';
+
+interface Prompt {
+  lead: string;
+  detail?: string;
+  cautions?: string[];
+  action?: { label: string; onPress(): void };
+}
+
+function aboutPlayer(match: Match, player: Player): Prompt {
+  const slot = slotOf(match, player.id);
+  const usual = usualPlace(player, slot);
+  if (slot && match.guessed.includes(slot))
+    return { lead: `${player.nameEn} is a guess`, detail: `${usual}. Tap again to accept.` };
+  return isAvailable(player)
+    ? { lead: player.nameEn, detail: `${usual}. Tap a place.` }
+    : { lead: `${player.nameEn} is ${player.status}`, detail: `${usual}.` };
+}
+
+/** One line on what is selected or was just done, and the one next step worth offering. */
+export function PitchPrompt({
+  match,
+  players,
+  named,
+  taps,
+  onThreeUp,
+}: SelectionProps & { onThreeUp(): void }): ReactElement {
+  const ticks = useTeam((_, state) => threeUpTicks(state, match).length);
+  const starters = startersOf(match).length;
+  const last = useTeam(({ matches }) =>
+    starters === 0 ? lastTeamNamed(matches, match.date) : undefined,
+  );
+
+  function atRest(): Prompt {
+    const available = players.filter(isAvailable).length;
+    const isShort = starters < SLOTS.length && available < SLOTS.length;
+    const cautions = [
+      ...(isShort ? [`Only ${available} available, ${SLOTS.length - available} short of 15.`] : []),
+      ...numberProblems(named),
+    ];
+    const hint =
+      starters === 0 ? 'Tap Auto-fill, or tap a position.' : 'Tap a player, then where they go.';
+    const prompt = { lead: taps.note ?? hint, cautions };
+    const { offer } = taps;
+    if (offer) {
+      const gain =
+        offer.fewerGuesses > 0
+          ? counted(offer.fewerGuesses, 'fewer guess', 'fewer guesses')
+          : 'higher rated';
+      return {
+        ...prompt,
+        action: {
+          label: `Best fit: ${gain}`,
+          onPress: () => taps.finish(offer.take() ? 'Best fit applied' : null),
+        },
+      };
+    }
+    if (ticks > 0 && ticks < 3) {
+      return {
+        ...prompt,
+        detail: `Three up needs ${ticks === 2 ? 'a third player' : 'two more'}.`,
+        action: { label: 'Choose', onPress: onThreeUp },
+      };
+    }
+    if (last) {
+      const copy = (): void =>
+        taps.finish(
+          club.copyTeam(match.id, last) ? `Team from the match against ${last.opponent}` : null,
+        );
+      return { ...prompt, action: { label: 'Use last team', onPress: copy } };
+    }
+    return prompt;
+  }
+
+  const {
+    lead,
+    detail,
+    cautions = [],
+    action,
+  }: Prompt = taps.player
+    ? aboutPlayer(match, taps.player)
+    : taps.slot
+      ? { lead: `${slotName(taps.slot)} is empty`, detail: 'Tap who should play there.' }
+      : atRest();
+
+  return (
+    <Cluster style={styles.prompt}>
+      <View role="status" style={styles.words}>
+        <Words kind="label">{lead}</Words>
+        {detail !== undefined && <Words kind="detail">{detail}</Words>}
+        {cautions.map((caution) => (
+          <Words key={caution} kind="label" colour={paint.bad}>
+            {caution}
+          </Words>
+        ))}
+      </View>
+      {action && <ActionButton compact kind="outlined" {...action} />}
+    </Cluster>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { minHeight: reach.target, alignContent: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

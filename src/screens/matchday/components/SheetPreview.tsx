@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Cluster, layout, Words } from '../../../components/common';
+import { Crest } from '../../../components/game';
+import type { SheetLine, TeamSheet } from '../../../formats';
+import { lift, paint, space } from '../../../theme';
+import { inkOn } from '../../../utils';
+
+function Fact({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Words kind="detail">{label}</Words>
+      <Words kind="label">{value}</Words>
+    </View>
+  );
+}
+
+function Heading({ words }: { words: string }): ReactElement {
+  return (
+    <Words kind="strong" role="heading" style={styles.heading}>
+      {words}
+    </Words>
+  );
+}
+
+function Lines({ heading, lines }: { heading: string; lines: SheetLine[] }): ReactElement | null {
+  return lines.length === 0 ? null : (
+    <View>
+      <Heading words={heading} />
+      {lines.map(({ number, name, position }, at) => (
+        <Cluster key={at} accessible style={styles.line}>
+          <Words kind="label" style={styles.number}>
+            {number}
+          </Words>
+          <Words kind="label" style={styles.name}>
+            {name}
+          </Words>
+          <Words kind="detail">{position}</Words>
+        </Cluster>
+      ))}
+    </View>
+  );
+}
+
+/** The printed page's content, in its order, at a size that can be read on a phone. */
+export function SheetPreview({ sheet }: { sheet: TeamSheet }): ReactElement {
+  return (
+    <View style={styles.paper}>
+      <Cluster
+        style={[
+          styles.head,
+          { backgroundColor: sheet.primaryColour, borderColor: sheet.secondaryColour },
+        ]}
+      >
+        {sheet.crestUri !== null && <Crest team={sheet} size={44} />}
+        <Words kind="title" colour={inkOn(sheet.primaryColour)}>
+          {sheet.title}
+        </Words>
+      </Cluster>
+      <Cluster style={styles.facts}>
+        {sheet.facts.map((fact) => (
+          <Fact key={fact.label} {...fact} />
+        ))}
+      </Cluster>
+      <Lines {...sheet.starters} />
+      <Lines {...sheet.subs} />
+      {sheet.officers.lines.length > 0 && (
+        <View style={layout.tight}>
+          <Heading words={sheet.officers.heading} />
+          <Cluster style={styles.facts}>
+            {sheet.officers.lines.map(({ role, name }, at) => (
+              <Fact key={at} label={role} value={name} />
+            ))}
+          </Cluster>
+        </View>
+      )}
+      {sheet.signatures.map((label) => (
+        <Words key={label} kind="detail" style={styles.signature}>
+          {label}
+        </Words>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { padding: space.m, gap: space.m, backgroundColor: paint.card, ...lift.card },
+  head: { padding: space.m, borderBottomWidth: 6 },
+  facts: { alignItems: 'flex-start' },
+  fact: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  heading: { borderBottomWidth: 2, borderColor: paint.ink },
+  line: { rowGap: 0, paddingVertical: space.xs, borderBottomWidth: 1, borderColor: paint.line },
+  number: { minWidth: 18 },
+  name: { flexGrow: 1 },
+  signature: { marginTop: space.xl, borderTopWidth: 1, borderColor: paint.ink },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { BottomSheet, TickRow, Words } from '../../../components/common';
+import { useSay } from '../../../contexts';
+import { useTeam } from '../../../hooks';
+import { slotName, type NamedTeam } from '../../../rules';
+import { club, threeUpTicks } from '../../../store';
+import type { Match, Player } from '../../../types';
+
+interface ThreeUpSheetProps {
+  match: Match;
+  named: NamedTeam;
+  onClose(): void;
+}
+
+export function ThreeUpSheet({ match, named, onClose }: ThreeUpSheetProps): ReactElement {
+  const say = useSay();
+  const ticks = useTeam((_, state) => threeUpTicks(state, match));
+  const forwardsFirst = named.starters
+    .flatMap(({ slot, player }) => (player ? [{ slot, player }] : []))
+    .reverse();
+
+  function tick({ id, nameEn }: Player): void {
+    const refusal = club.tickThreeUp(
+      match.id,
+      id,
+      `${nameEn} ${ticks.includes(id) ? 'unticked' : 'ticked'} for three up`,
+    );
+    say(refusal === null ? null : { headline: refusal });
+  }
+
+  return (
+    <BottomSheet title={`Three up: ${ticks.length} of 3`} onClose={onClose}>
+      <Words kind="detail">
+        {forwardsFirst.length > 0
+          ? "Tick the three who stay in the opponents' half."
+          : 'Name the team first, then tick the three who stay up.'}
+      </Words>
+      {forwardsFirst.map(({ slot, player }) => (
+        <TickRow
+          key={slot}
+          title={player.nameEn}
+          detail={slot === 'GK' ? 'Goalkeeper, cannot stay up' : slotName(slot)}
+          ticked={ticks.includes(player.id)}
+          disabled={slot === 'GK'}
+          onPress={() => tick(player)}
+        />
+      ))}
+    </BottomSheet>
+  );
+}

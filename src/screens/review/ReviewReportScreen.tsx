@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  ActionButton,
+  Cluster,
+  layout,
+  Notice,
+  Page,
+  Surface,
+  Words,
+} from '../../components/common';
+import { spellExtreme, WORKBOOK_TYPE, writeReviewWorkbook } from '../../formats';
+import { usePlayers, useRecord, useTask, useTeam } from '../../hooks';
+import { averageWriter, reportOf, summariseSkills } from '../../rules';
+import { dialogs, files } from '../../services';
+import { club } from '../../store';
+import type { ScreenProps } from '../../types';
+import { fileName } from '../../utils';
+
+const FINAL_QUESTION = {
+  title: 'Mark this review final?',
+  message: 'Its scores, players and text can never be changed again.',
+  yes: 'Mark final',
+};
+
+export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): ReactElement | null {
+  const review = useRecord('reviews', route.params.reviewId);
+  const teamName = useTeam(({ team }) => team.name);
+  const players = usePlayers();
+  const task = useTask();
+  if (!review) return null;
+
+  const summaries = summariseSkills(review, players);
+  const write = averageWriter(summaries.map(({ average }) => average));
+
+  const exportExcel = (): void =>
+    task.run("Couldn't export the review", () =>
+      files.share({
+        name: fileName([teamName, review.title], 'xlsx'),
+        type: WORKBOOK_TYPE,
+        content: writeReviewWorkbook(review, players),
+      }),
+    );
+
+  const markFinal = async (): Promise<void> => {
+    if (await dialogs.confirm(FINAL_QUESTION)) club.markFinal(review.id);
+  };
+
+  return (
+    <Page
+      title="Report"
+      pinned={
+        <>
+          {task.fault && <Notice tone="bad" {...task.fault} />}
+          <Words kind="detail" centred>
+            The Excel file holds each player&apos;s scores.
+          </Words>
+          <Cluster>
+            {review.status === 'draft' && (
+              <ActionButton grows kind="outlined" label="Mark final" onPress={markFinal} />
+            )}
+            <ActionButton
+              grows
+              label="Export Excel"
+              icon="microsoft-excel"
+              busy={task.running !== null}
+              onPress={exportExcel}
+            />
+          </Cluster>
+        </>
+      }
+    >
+      {review.status === 'final' && (
+        <Notice tone="good" icon="lock-outline" headline="This review is final." />
+      )}
+      <Surface heading={review.title}>
+        <Words>{reportOf(review, players)}</Words>
+      </Surface>
+      <Surface heading="Squad averages">
+        {summaries.map(({ skill, average, top, bottom }) => (
+          <View key={skill} accessible style={layout.tight}>
+            <Cluster style={styles.average}>
+              <Words kind="label">{skill}</Words>
+              <Words kind="label">{write(average)}</Words>
+            </Cluster>
+            {top && <Words kind="detail">{`Top: ${spellExtreme(top)}`}</Words>}
+            {bottom && <Words kind="detail">{`Bottom: ${spellExtreme(bottom)}`}</Words>}
+          </View>
+        ))}
+      </Surface>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ average: { justifyContent: 'space-between' } });

@@ -1,0 +1,76 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tap, Words } from '../../../components/common';
+import { paint, TONES } from '../../../theme';
+import { MIDPOINT } from '../../../types';
+import { scoreLook, useScore, type ScoreProps } from '../useScore';
+
+interface ScoreCellProps extends ScoreProps {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** A stepper: each half of the cell is a button, with the score between them. */
+export const ScoreCell = memo(function ScoreCell({
+  left,
+  top,
+  width,
+  height,
+  ...cell
+}: ScoreCellProps): ReactElement {
+  const [score, setScore] = useScore(cell);
+  const { tone, arrow } = scoreLook(score);
+  const { ink, wash } = TONES[tone];
+  const subject = `${cell.skill} for ${cell.name}`;
+  return (
+    <View
+      testID="score-cell"
+      style={[
+        styles.cell,
+        { left, top, width, height },
+        score !== MIDPOINT && { backgroundColor: wash },
+      ]}
+    >
+      <View accessible role="img" aria-label={`${subject}: ${score}`} style={styles.score}>
+        <Words kind="strong" colour={ink}>
+          {arrow + score}
+        </Words>
+      </View>
+      {!cell.isFinal && (
+        <>
+          <Tap
+            label={`Lower ${subject}, now ${score}`}
+            disabled={score === 1}
+            onPress={() => setScore(score - 1)}
+            style={styles.half}
+          >
+            <Words colour={paint.quiet}>−</Words>
+          </Tap>
+          <Tap
+            label={`Raise ${subject}, now ${score}`}
+            disabled={score === 5}
+            onPress={() => setScore(score + 1)}
+            style={[styles.half, styles.raise]}
+          >
+            <Words colour={paint.quiet}>+</Words>
+          </Tap>
+        </>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: {
+    position: 'absolute',
+    flexDirection: 'row',
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: paint.line,
+  },
+  score: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  half: { flex: 1, paddingHorizontal: 14, alignItems: 'flex-start' },
+  raise: { alignItems: 'flex-end' },
+});

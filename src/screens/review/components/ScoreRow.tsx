@@ -1,0 +1,64 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Cluster, Tap, Words } from '../../../components/common';
+import { corner, paint, space, TONES, useLargeText } from '../../../theme';
+import { SCALE } from '../../../types';
+import { scoreLook, useScore, type ScoreProps } from '../useScore';
+
+/** One score, with each of its five values one tap away. */
+export const ScoreRow = memo(function ScoreRow({
+  title,
+  ...cell
+}: ScoreProps & { title: string }): ReactElement {
+  const [score, setScore] = useScore(cell);
+  const isLarge = useLargeText();
+  const { tone, arrow } = scoreLook(score);
+  const { ink } = TONES[tone];
+  return (
+    <Cluster style={styles.row}>
+      <Words
+        kind="plate"
+        colour={arrow ? ink : paint.ink}
+        style={isLarge ? styles.titleAbove : styles.title}
+      >
+        {`${title} ${arrow}`.trim()}
+      </Words>
+      <View
+        role="radiogroup"
+        aria-label={`${cell.skill} for ${cell.name}`}
+        style={[styles.scale, isLarge && styles.wide]}
+      >
+        {SCALE.map((value) => (
+          <Tap
+            key={value}
+            role="radio"
+            label={String(value)}
+            chosen={value === score}
+            disabled={cell.isFinal}
+            onPress={() => setScore(value)}
+            style={[styles.value, value === score && { backgroundColor: ink }]}
+          >
+            <Words kind="strong" colour={value === score ? paint.onDark : paint.ink}>
+              {value}
+            </Words>
+          </Tap>
+        ))}
+      </View>
+    </Cluster>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    gap: space.xs,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.s,
+    borderBottomWidth: 1,
+    borderColor: paint.line,
+  },
+  title: { flex: 1, fontSize: 15 },
+  titleAbove: { width: '100%' },
+  scale: { flexDirection: 'row', borderRadius: corner.card, backgroundColor: paint.field },
+  wide: { width: '100%' },
+  value: { flexGrow: 1, alignItems: 'center', borderRadius: corner.card },
+});

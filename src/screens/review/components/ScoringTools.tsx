@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Tool, Toolbar } from '../../../components/common';
+import { useSay } from '../../../contexts';
+import { useHistory, useSteady } from '../../../hooks';
+import { club } from '../../../store';
+
+interface ScoringToolsProps {
+  reviewId: string;
+  /** Where the one-at-a-time form stands. The grid has no steps. */
+  steps: { at: number; count: number; onGoTo(at: number): void } | null;
+}
+
+export function ScoringTools({ reviewId, steps }: ScoringToolsProps): ReactElement {
+  const navigation = useNavigation();
+  const say = useSay();
+  const { canUndo } = useHistory();
+  const undo = useSteady(() => say({ headline: `Undone: ${club.undo()}` }));
+  const hasNext = steps !== null && steps.at < steps.count - 1;
+  return (
+    <Toolbar>
+      <Tool label="Undo" icon="undo" disabled={!canUndo} onPress={undo} />
+      <Tool
+        main={!hasNext}
+        label="Report"
+        icon="text-box-outline"
+        onPress={() => navigation.navigate('ReviewReport', { reviewId })}
+      />
+      {steps && (
+        <>
+          <Tool
+            label="Previous"
+            icon="chevron-left"
+            disabled={steps.at === 0}
+            onPress={() => steps.onGoTo(steps.at - 1)}
+          />
+          <Tool
+            main={hasNext}
+            label="Next"
+            icon="chevron-right"
+            disabled={!hasNext}
+            onPress={() => steps.onGoTo(steps.at + 1)}
+          />
+        </>
+      )}
+    </Toolbar>
+  );
+}

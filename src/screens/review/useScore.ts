@@ -1,0 +1,49 @@
+import { useTeam } from '../../hooks';
+import { isChanged, scoreOf } from '../../rules';
+import { club } from '../../store';
+import type { Tone } from '../../theme';
+import { MIDPOINT, type Review } from '../../types';
+import { withId } from '../../utils';
+
+/** Reads one thing from a review, so that only what shows that thing redraws when it changes. */
+export const useReview = <Selected>(
+  reviewId: string,
+  select: (review: Review) => Selected,
+): Selected | undefined =>
+  useTeam(({ reviews }) => {
+    const review = withId(reviews, reviewId);
+    return review && select(review);
+  });
+
+export const useIsChanged = (reviewId: string, playerId: string): boolean =>
+  useReview(reviewId, (review) => isChanged(review, playerId)) ?? false;
+
+export interface ScoreProps {
+  reviewId: string;
+  playerId: string;
+  name: string;
+  skill: string;
+  isFinal: boolean;
+}
+
+export function useScore({
+  reviewId,
+  playerId,
+  name,
+  skill,
+}: ScoreProps): [number, (score: number) => void] {
+  const score = useReview(reviewId, (review) => scoreOf(review, playerId, skill)) ?? MIDPOINT;
+  return [
+    score,
+    (next) =>
+      club.setScore(reviewId, playerId, skill, next, `${skill} for ${name}, ${score} to ${next}`),
+  ];
+}
+
+/** Above and below the midpoint differ by arrow as well as by colour. */
+export const scoreLook = (score: number): { tone: Tone; arrow: string } =>
+  score === MIDPOINT
+    ? { tone: 'plain', arrow: '' }
+    : score > MIDPOINT
+      ? { tone: 'good', arrow: '▲' }
+      : { tone: 'bad', arrow: '▼' };

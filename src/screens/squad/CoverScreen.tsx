@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Cluster, layout, Page, Surface, Tag, Words } from '../../components/common';
+import { usePlayers } from '../../hooks';
+import { coverFor, LINE_NAMES, POSITION_FACTS, positionOf, positionsIn } from '../../rules';
+import type { Tone } from '../../theme';
+import { SLOTS, type Position } from '../../types';
+
+function strength(position: Position, available: number): { words: string; tone: Tone } {
+  const needed = SLOTS.filter((slot) => positionOf(slot) === position).length;
+  if (available < needed) return { words: available === 0 ? 'Nobody' : 'One short', tone: 'bad' };
+  if (available === needed)
+    return { words: position === 'GK' ? 'No second keeper' : 'No cover', tone: 'caution' };
+  return { words: `${available} available`, tone: 'good' };
+}
+
+export function CoverScreen(): ReactElement {
+  const players = usePlayers();
+  return (
+    <Page title="Cover">
+      <Words kind="detail">Who is available for each position.</Words>
+      {(['keepers', 'backs', 'midfield', 'forwards'] as const).map((line) => (
+        <Surface key={line} heading={LINE_NAMES[line]}>
+          {positionsIn(line).map((position) => {
+            const cover = coverFor(players, position);
+            return (
+              <View key={position} accessible style={layout.tight}>
+                <Cluster style={styles.heading}>
+                  <Words kind="label">{POSITION_FACTS[position].en}</Words>
+                  <Tag {...strength(position, cover.length)} />
+                </Cluster>
+                {cover.length > 0 && (
+                  <Words kind="detail">{cover.map(({ nameEn }) => nameEn).join(', ')}</Words>
+                )}
+              </View>
+            );
+          })}
+        </Surface>
+      ))}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { justifyContent: 'space-between' } });

@@ -1,0 +1,120 @@
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  ActionButton,
+  Chip,
+  Cluster,
+  layout,
+  Notice,
+  Page,
+  QuickList,
+  TickRow,
+  Words,
+} from '../../../components/common';
+import { previewPanel, type Panel, type SkippedRow, type ValidRow } from '../../../formats';
+import { usePlayers } from '../../../hooks';
+import { POSITION_FACTS } from '../../../rules';
+import { club } from '../../../store';
+import { counted, dotted, toggled } from '../../../utils';
+import { ColumnMapper } from './ColumnMapper';
+
+export interface ImportOutcome {
+  added: number;
+  skipped: SkippedRow[];
+}
+
+interface ImportPreviewProps {
+  panel: Panel;
+  onBack(): void;
+  onImported(outcome: ImportOutcome): void;
+}
+
+export const spellSkipped = ({ row, reason }: SkippedRow): string => `Row ${row}: ${reason}`;
+
+const reading = ({ nameGa, number, positions }: ValidRow['player']): string =>
+  dotted(
+    nameGa,
+    number !== null && `Number ${number}`,
+    positions.map((one) => POSITION_FACTS[one].en).join(', '),
+  );
+
+export function ImportPreview({ panel, onBack, onImported }: ImportPreviewProps): ReactElement {
+  const squad = usePlayers();
+  const [mapping, setMapping] = useState(panel.guess);
+  const [unticked, setUnticked] = useState<number[]>([]);
+  const isDone = useRef(false);
+  const { valid, skipped } = useMemo(
+    () => previewPanel(panel, squad, mapping),
+    [panel, squad, mapping],
+  );
+  const ticked = valid.filter(({ row }) => !unticked.includes(row));
+
+  function importTicked(): void {
+    if (isDone.current || !club.addPlayers(ticked.map(({ player }) => player))) return;
+    isDone.current = true;
+    const passedOver = valid.flatMap(({ row, player }) =>
+      unticked.includes(row) ? [{ row, reason: `${player.nameEn} was unticked` }] : [],
+    );
+    onImported({ added: ticked.length, skipped: [...skipped, ...passedOver] });
+  }
+
+  const head = (
+    <View style={layout.stack}>
+      <ColumnMapper columns={panel.columns} mapping={mapping} onChange={setMapping} />
+      {panel.titles.length > 0 && (
+        <Notice headline="Read as a title, not as players" detail={panel.titles.join('\n')} />
+      )}
+      {mapping.name === null && mapping.surname === null ? (
+        <Notice tone="caution" headline="Choose the column that holds the names" />
+      ) : (
+        skipped.length > 0 && (
+          <Notice
+            tone="caution"
+            headline={`${counted(skipped.length, 'row')} will be skipped`}
+            detail={skipped.map(spellSkipped).join('\n')}
+          />
+        )
+      )}
+      <Cluster>
+        <Words kind="strong" role="heading">{`${ticked.length} of ${valid.length} ticked`}</Words>
+        <Chip label="Tick all" onPress={() => setUnticked([])} />
+        <Chip label="Tick none" onPress={() => setUnticked(valid.map(({ row }) => row))} />
+      </Cluster>
+    </View>
+  );
+
+  return (
+    <Page
+      title="Check the list"
+      scrolls={false}
+      back={{ label: 'Back', icon: 'arrow-left', onPress: onBack }}
+      pinned={
+        <ActionButton
+          label={`Import ${counted(ticked.length, 'player')}`}
+          disabled={ticked.length === 0}
+          onPress={importTicked}
+        />
+      }
+    >
+      <QuickList
+        data={valid}
+        dense
+        keyExtractor={({ row }) => String(row)}
+        ListHeaderComponent={head}
+        renderItem={({ item: { row, player, flags } }) => (
+          <>
+            <TickRow
+              title={player.nameEn}
+              detail={reading(player)}
+              ticked={!unticked.includes(row)}
+              onPress={() => setUnticked(toggled(unticked, row))}
+            />
+            {flags.length > 0 && (
+              <Notice tone="caution" headline={`Left empty: ${flags.join('; ')}`} />
+            )}
+          </>
+        )}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,83 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout, Tag, Tap, Words } from '../../../components/common';
+import { JERSEY_SCALE, STATUS_TAGS } from '../../../components/game';
+import { useClubColours } from '../../../contexts';
+import { POSITION_FACTS, preferredPositions } from '../../../rules';
+import { corner, space, useLargeText } from '../../../theme';
+import type { Player } from '../../../types';
+import { counted, spoken } from '../../../utils';
+import { Stars } from './Stars';
+
+interface PlayerRowProps {
+  player: Player;
+  onOpen(playerId: string): void;
+  onStanding(playerId: string): void;
+}
+
+export const PlayerRow = memo(function PlayerRow({
+  player,
+  onOpen,
+  onStanding,
+}: PlayerRowProps): ReactElement {
+  const { primary, onPrimary, secondary } = useClubColours();
+  const isLarge = useLargeText();
+  const { id, nameEn, nameGa, number, status, rating } = player;
+  const positions = preferredPositions(player);
+  const label = spoken(
+    nameEn,
+    nameGa,
+    number !== null && `number ${number}`,
+    ...positions.map((one) => POSITION_FACTS[one].en),
+  );
+  return (
+    <View style={[layout.card, !isLarge && styles.sideBySide]}>
+      <Tap
+        label={label}
+        onPress={() => onOpen(id)}
+        style={[layout.row, styles.opener, !isLarge && layout.fill]}
+      >
+        <View style={[styles.disc, { backgroundColor: primary, borderColor: secondary }]}>
+          <Words kind="strong" colour={onPrimary} mostScale={JERSEY_SCALE}>
+            {number ?? '–'}
+          </Words>
+        </View>
+        <View style={layout.fill}>
+          <Words kind="strong">{nameEn}</Words>
+          {Boolean(nameGa) && <Words kind="detail">{nameGa}</Words>}
+          <Words kind="tag">{positions.join(' · ') || 'No position'}</Words>
+        </View>
+      </Tap>
+      <Tap
+        label={`Status and rating of ${nameEn}: ${status}, ${counted(rating, 'star')}`}
+        onPress={() => onStanding(id)}
+        style={[styles.standing, isLarge && styles.standingBelow]}
+      >
+        <View>
+          <Tag {...STATUS_TAGS[status]} />
+        </View>
+        <Stars rating={rating} />
+      </Tap>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  opener: { padding: space.m, paddingRight: 0 },
+  disc: {
+    width: 42,
+    height: 42,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.round,
+    borderWidth: 2,
+  },
+  standing: { alignItems: 'center', gap: space.xs, paddingHorizontal: space.m },
+  standingBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingBottom: space.m,
+  },
+});

@@ -1,0 +1,111 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, Cluster, layout, Tap, Words } from '../../../components/common';
+import { JERSEY_SCALE } from '../../../components/game';
+import { LINE_NAMES, PITCH_ROWS, POSITION_FACTS, positionOf, positionsIn } from '../../../rules';
+import { corner, paint, space } from '../../../theme';
+import type { Position } from '../../../types';
+import { toggled } from '../../../utils';
+
+const ROWS = PITCH_ROWS.map((row) => [...new Set(row.map(positionOf))]);
+
+const SHORTCUTS: [string, Position[]][] = [
+  ['Full-back line', ROWS[1]!],
+  ['Half-back line', ROWS[2]!],
+  ['Half-forward line', ROWS[4]!],
+  ['Full-forward line', ROWS[5]!],
+  ...(['backs', 'forwards'] as const).map((line): [string, Position[]] => [
+    `All ${LINE_NAMES[line].toLowerCase()}`,
+    positionsIn(line),
+  ]),
+];
+
+interface PositionPickerProps {
+  /** In order of preference. */
+  positions: Position[];
+  onChange(positions: Position[]): void;
+}
+
+export const PositionPicker = memo(function PositionPicker({
+  positions,
+  onChange,
+}: PositionPickerProps): ReactElement {
+  const [first] = positions;
+  return (
+    <View style={layout.tight}>
+      <Words kind="label">Preferred positions</Words>
+      <Words kind="detail">
+        {first
+          ? `First choice: ${POSITION_FACTS[first].en.toLowerCase()}`
+          : 'Tap their first choice first.'}
+      </Words>
+      <View style={styles.pitch}>
+        {ROWS.map((row, at) => (
+          <View key={at} style={[styles.row, at % 2 === 0 && styles.mown]}>
+            {row.map((position) => {
+              const chosen = positions.includes(position);
+              const mark = position === first ? '1st ' : chosen ? '✓ ' : '';
+              return (
+                <Tap
+                  key={position}
+                  role="checkbox"
+                  label={`${POSITION_FACTS[position].en}${position === first ? ', first choice' : ''}`}
+                  chosen={chosen}
+                  onPress={() => onChange(toggled(positions, position))}
+                  style={styles.place}
+                >
+                  <Words
+                    kind="label"
+                    centred
+                    mostScale={JERSEY_SCALE}
+                    colour={chosen ? paint.ink : paint.onDark}
+                    style={[
+                      styles.plate,
+                      chosen && styles.chosen,
+                      position === first && styles.first,
+                    ]}
+                  >
+                    {mark + position}
+                  </Words>
+                </Tap>
+              );
+            })}
+          </View>
+        ))}
+      </View>
+      <Cluster style={styles.shortcuts}>
+        {SHORTCUTS.map(([label, line]) => {
+          const hasAll = line.every((position) => positions.includes(position));
+          const next = hasAll
+            ? positions.filter((one) => !line.includes(one))
+            : [...new Set([...positions, ...line])];
+          return (
+            <Chip
+              key={label}
+              role="checkbox"
+              label={label}
+              chosen={hasAll}
+              onPress={() => onChange(next)}
+            />
+          );
+        })}
+      </Cluster>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  pitch: { overflow: 'hidden', borderRadius: corner.card, backgroundColor: paint.grass },
+  row: { flexDirection: 'row', justifyContent: 'center' },
+  mown: { backgroundColor: paint.mownGrass },
+  place: { width: '33%', paddingHorizontal: space.xs },
+  plate: {
+    overflow: 'hidden',
+    paddingVertical: space.s,
+    borderRadius: corner.tag,
+    backgroundColor: paint.emptyPlate,
+  },
+  chosen: { backgroundColor: paint.card },
+  first: { backgroundColor: paint.spotlight },
+  shortcuts: { rowGap: 0 },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceChips, Glyph, layout, Tap, Words, type GlyphName } from '../../../components/common';
+import { STATUS_TAGS } from '../../../components/game';
+import { paint } from '../../../theme';
+import { SCALE, STATUSES, type PlayerDetails } from '../../../types';
+import { counted } from '../../../utils';
+
+const starAt = (star: number, rating: number): GlyphName =>
+  star <= rating ? 'star' : 'star-outline';
+
+export function Stars({ rating }: { rating: number }): ReactElement {
+  return <Glyph name={SCALE.map((star) => starAt(star, rating))} size={15} colour={paint.star} />;
+}
+
+type Standing = Pick<PlayerDetails, 'status' | 'rating'>;
+
+interface StandingFieldsProps extends Standing {
+  onChange(change: Partial<Standing>): void;
+}
+
+/** Status and rating, each one tap away. */
+export function StandingFields({ status, rating, onChange }: StandingFieldsProps): ReactElement {
+  return (
+    <View style={layout.stack}>
+      <ChoiceChips
+        label="Status"
+        choices={STATUSES.map((one) => [one, STATUS_TAGS[one].words] as const)}
+        value={status}
+        onChoose={(chosen) => onChange({ status: chosen })}
+      />
+      <View>
+        <Words kind="label">Rating</Words>
+        <View role="radiogroup" aria-label="Rating" style={styles.stars}>
+          {SCALE.map((star) => (
+            <Tap
+              key={star}
+              role="radio"
+              label={counted(star, 'star')}
+              chosen={star === rating}
+              onPress={() => onChange({ rating: star })}
+            >
+              <Glyph name={starAt(star, rating)} size={38} colour={paint.star} />
+            </Tap>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stars: { flexDirection: 'row' } });

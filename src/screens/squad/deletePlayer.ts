@@ -1,0 +1,34 @@
+import { hasScores, isNamed, REMOVED } from '../../rules';
+import { dialogs } from '../../services';
+import { club, findTeam } from '../../store';
+import type { Player } from '../../types';
+import { counted, listed } from '../../utils';
+
+/** Says what will change, asks, then deletes. True if the player is gone. */
+export async function askToDeletePlayer({ id, teamId, nameEn }: Player): Promise<boolean> {
+  const {
+    matches = [],
+    sessions = [],
+    reviews = [],
+  } = findTeam(club.store.getState(), teamId) ?? {};
+  const named = matches.filter((match) => isNamed(match, id)).length;
+  const attended = sessions.filter(({ present }) => present.includes(id)).length;
+  const scored = reviews.filter((review) => hasScores(review, id)).length;
+  const leaves = [
+    'the squad',
+    named > 0 && counted(named, 'match', 'matches'),
+    attended > 0 && counted(attended, 'training session'),
+  ];
+  const message = [
+    `They will be removed from ${listed(leaves.filter((place) => place !== false))}.`,
+    scored > 0 && `Their scores stay in ${counted(scored, 'review')}, shown as "${REMOVED}".`,
+    'This cannot be undone.',
+  ];
+  const agreed = await dialogs.confirm({
+    title: `Delete ${nameEn}?`,
+    message: message.filter(Boolean).join(' '),
+    yes: 'Delete',
+  });
+  if (agreed) club.deletePlayer(id);
+  return agreed;
+}

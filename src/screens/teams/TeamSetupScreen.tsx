@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import * as v from 'valibot';
+import { ActionButton, ChoiceChips, Page, Surface, TextField } from '../../components/common';
+import { CODE_NAMES } from '../../components/game';
+import { ClubColoursProvider } from '../../contexts';
+import { useForm } from '../../hooks';
+import { club, findTeam, useClub } from '../../store';
+import { HOUSE_COLOURS } from '../../theme';
+import { CODES, teamDetailsSchema, type ScreenProps, type TeamDetails } from '../../types';
+import { tidy } from '../../utils';
+import { ColourField } from './components/ColourField';
+import { CrestField } from './components/CrestField';
+import { OfficerFields } from './components/OfficerFields';
+
+const NEW_TEAM: TeamDetails = {
+  name: '',
+  code: 'football',
+  clubName: '',
+  crestUri: null,
+  ...HOUSE_COLOURS,
+  officers: [],
+  defaultNameLang: 'en',
+  numbering: 'position',
+};
+
+const asHex = (typed: string): string => tidy(typed).toUpperCase().replace(/^#?/, '#');
+
+const tidied = (draft: TeamDetails): TeamDetails => ({
+  ...draft,
+  name: tidy(draft.name),
+  clubName: tidy(draft.clubName),
+  primaryColour: asHex(draft.primaryColour),
+  secondaryColour: asHex(draft.secondaryColour),
+  officers: draft.officers.map(({ role, name }) => ({ role: tidy(role), name: tidy(name) })),
+});
+
+export function TeamSetupScreen({ navigation, route }: ScreenProps<'TeamSetup'>): ReactElement {
+  const team = useClub((state) => findTeam(state, route.params.teamId)?.team);
+  const form = useForm<TeamDetails, TeamDetails>(team ?? NEW_TEAM, teamDetailsSchema, tidied);
+  const { draft } = form;
+
+  const worn = (key: 'primaryColour' | 'secondaryColour'): string =>
+    v.is(teamDetailsSchema.entries[key], asHex(draft[key]))
+      ? asHex(draft[key])
+      : (team ?? NEW_TEAM)[key];
+  const colours = {
+    primaryColour: worn('primaryColour'),
+    secondaryColour: worn('secondaryColour'),
+  };
+
+  function save(): void {
+    if (
+      !form.submit((details) => (team ? club.editTeam(team.id, details) : club.createTeam(details)))
+    )
+      return;
+    if (team) club.openTeam(team.id);
+    form.leave(() => navigation.popTo('TeamHub'));
+  }
+
+  return (
+    <ClubColoursProvider colours={colours}>
+      <Page
+        title={team ? 'Edit team' : 'New team'}
+        pinned={<ActionButton label="Save team" onPress={save} />}
+      >
+        <Surface>
+          <TextField label="Team name" placeholder="U14 Girls" {...form.field('name')} />
+          <ChoiceChips
+            label="Code"
+            choices={CODES.map((code) => [code, CODE_NAMES[code]] as const)}
+            value={draft.code}
+            onChoose={(code) => form.set({ code })}
+          />
+          <TextField label="Club name" {...form.field('clubName')} />
+        </Surface>
+        <Surface heading="Crest and colours">
+          <CrestField
+            colours={colours}
+            crestUri={draft.crestUri}
+            onChange={(crestUri) => form.set({ crestUri })}
+          />
+          <ColourField label="Primary colour" {...form.field('primaryColour')} />
+          <ColourField label="Secondary colour" {...form.field('secondaryColour')} />
+          <ChoiceChips
+            label="Jersey numbers"
+            choices={
+              [
+                ['position', 'By position'],
+                ['squad', 'By squad number'],
+              ] as const
+            }
+            value={draft.numbering}
+            onChoose={(numbering) => form.set({ numbering })}
+          />
+        </Surface>
+        <OfficerFields
+          officers={draft.officers}
+          stateOf={form.stateOf}
+          onChange={(officers) => form.set({ officers })}
+        />
+      </Page>
+    </ClubColoursProvider>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { ActionButton, EmptyState, Notice, Page, Words } from '../../components/common';
+import { RestoreAction } from '../../components/game';
+import { useSteady } from '../../hooks';
+import { club, hasRoomForTeam, useClub } from '../../store';
+import type { ScreenProps } from '../../types';
+import { ReadProblems } from './components/ReadProblems';
+import { TeamCard } from './components/TeamCard';
+
+export function TeamSwitcherScreen({ navigation }: ScreenProps<'TeamSwitcher'>): ReactElement {
+  const teamIds = useClub(useShallow(({ teams }) => teams.map(({ team }) => team.id)));
+  const hasRoom = useClub(hasRoomForTeam);
+  const isComplete = useClub((state) => state.isComplete);
+
+  const open = useSteady((teamId: string) => {
+    if (!navigation.isFocused()) return;
+    club.openTeam(teamId);
+    navigation.navigate('TeamHub');
+  });
+
+  const trySample = (): void => {
+    if (navigation.isFocused() && club.createSampleTeam()) navigation.navigate('TeamHub');
+  };
+
+  const create = (
+    <ActionButton
+      label="Create team"
+      icon="plus"
+      disabled={!hasRoom}
+      onPress={() => navigation.navigate('TeamSetup', {})}
+    />
+  );
+
+  return (
+    <Page title="Gaelic Team Selector" back={null}>
+      <ReadProblems />
+      {teamIds.length === 0 && hasRoom ? (
+        <EmptyState
+          icon="tshirt-crew"
+          title="Create your first team"
+          line="Set up a squad once, then pick a fifteen in minutes."
+        >
+          {create}
+          <ActionButton
+            kind="outlined"
+            label="Try a sample squad"
+            icon="account-group-outline"
+            onPress={trySample}
+          />
+          <RestoreAction />
+        </EmptyState>
+      ) : (
+        <>
+          {teamIds.map((teamId) => (
+            <TeamCard key={teamId} teamId={teamId} onOpen={open} />
+          ))}
+          {create}
+          {!hasRoom && isComplete && (
+            <Words kind="detail" centred>
+              Two teams per phone
+            </Words>
+          )}
+          <RestoreAction />
+        </>
+      )}
+      <Notice
+        icon="lock-outline"
+        headline="No account and no network. Your squad stays on this phone."
+      />
+    </Page>
+  );
+}

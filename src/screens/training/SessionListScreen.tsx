@@ -1,0 +1,67 @@
+import { useMemo, type ReactElement } from 'react';
+import {
+  ActionButton,
+  EmptyState,
+  IconAction,
+  Page,
+  QuickList,
+  RecordCard,
+} from '../../components/common';
+import { useTeam } from '../../hooks';
+import { isSplit } from '../../rules';
+import { dialogs } from '../../services';
+import { club } from '../../store';
+import type { ScreenProps, TrainingSession } from '../../types';
+import { dotted, earliestFirst, spellDay } from '../../utils';
+
+async function askToDelete({ id, date }: TrainingSession): Promise<void> {
+  const question = {
+    title: `Delete the session on ${spellDay(date)}?`,
+    message: 'This cannot be undone.',
+    yes: 'Delete',
+  };
+  if (await dialogs.confirm(question)) club.deleteSession(id);
+}
+
+export function SessionListScreen({ navigation }: ScreenProps<'SessionList'>): ReactElement {
+  const sessions = useTeam((document) => document.sessions);
+  const latestFirst = useMemo(() => earliestFirst(sessions).reverse(), [sessions]);
+
+  function open({ id }: TrainingSession): void {
+    club.openSession(id);
+    navigation.popTo('TeamHub');
+  }
+
+  return (
+    <Page title="Sessions" scrolls={false}>
+      <QuickList
+        data={latestFirst}
+        renderItem={({ item }) => (
+          <RecordCard
+            title={spellDay(item.date)}
+            detail={dotted(
+              `${item.present.length} present`,
+              isSplit(item) ? `${item.teamA.length} v ${item.teamB.length}` : 'Not split',
+            )}
+            onPress={() => open(item)}
+          >
+            <IconAction
+              label={`Delete the session on ${spellDay(item.date)}`}
+              icon="trash-can-outline"
+              onPress={() => askToDelete(item)}
+            />
+          </RecordCard>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="history"
+            title="No sessions yet"
+            line="Each session that you tick or split is kept here."
+          >
+            <ActionButton label="Tick who is here" onPress={() => navigation.popTo('TeamHub')} />
+          </EmptyState>
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { BottomSheet, MenuRow, Words } from '../../../components/common';
+import { useSteady } from '../../../hooks';
+import { byName, otherSide, SIDE_NAMES, sideOf } from '../../../rules';
+import { club } from '../../../store';
+import type { Player, SideKey, TrainingSession } from '../../../types';
+import { withIds } from '../../../utils';
+import { SidesList } from './SidesList';
+
+interface SidesViewProps {
+  session: TrainingSession;
+  players: Player[];
+}
+
+export function SidesView({ session, players }: SidesViewProps): ReactElement {
+  const [needsKeeper, setNeedsKeeper] = useState<SideKey | null>(null);
+
+  const move = useSteady(({ id, nameEn }: Player) =>
+    club.moveAcross([id], `${nameEn} to ${SIDE_NAMES[otherSide(sideOf(session, id))]}`),
+  );
+
+  function nameStandIn({ id, nameEn }: Player): void {
+    club.nameStandIn(id, `${nameEn} in goal`);
+    setNeedsKeeper(null);
+  }
+
+  return (
+    <>
+      <SidesList session={session} players={players} onMove={move} onStandIn={setNeedsKeeper} />
+      {needsKeeper && (
+        <BottomSheet
+          title={`In goal for ${SIDE_NAMES[needsKeeper]}`}
+          onClose={() => setNeedsKeeper(null)}
+        >
+          <Words kind="detail">For this session only.</Words>
+          {withIds(players, session[needsKeeper])
+            .sort(byName)
+            .map((player) => (
+              <MenuRow
+                key={player.id}
+                icon="hand-back-right-outline"
+                title={player.nameEn}
+                onPress={() => nameStandIn(player)}
+              />
+            ))}
+        </BottomSheet>
+      )}
+    </>
+  );
+}
