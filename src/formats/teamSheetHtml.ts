@@ -9,7 +9,7 @@ function typeSize(sheet: TeamSheet): number {
   const longest = Math.max(
     ...[...sheet.starters.lines, ...sheet.subs.lines].map(({ name }) => name.length),
   );
-  return longest > 75 ? 10.5 : longest > 40 ? 12 : 14;
+  return longest > 100 ? 9 : longest > 75 ? 10 : longest > 40 ? 12 : 14;
 }
 
 // Margins are padding and nothing is page-high, or iOS adds a blank second page.
@@ -22,7 +22,7 @@ header { display: flex; align-items: center; gap: 16px; padding: 10px 16px; min-
   background: ${escaped(sheet.primaryColour)}; color: ${inkOn(sheet.primaryColour)};
   border: 1px solid #000; border-bottom: 8px solid ${escaped(sheet.secondaryColour)}; }
 header img { width: 56px; height: 56px; object-fit: contain; }
-h1 { margin: 0; font-size: 24px; }
+h1 { margin: 0; font-size: 1.8em; }
 h2 { margin: 0.9em 0 0; padding-bottom: 2px; font-size: 1.05em; border-bottom: 2px solid #000; }
 .pair { display: grid; grid-template-columns: 1fr 1fr; column-gap: 20px; }
 .down { grid-auto-flow: column; }

@@ -61,36 +61,30 @@ export const coverFor = (players: readonly Player[], position: Position): Player
     .filter((player) => isAvailable(player) && preferredPositions(player).includes(position))
     .sort(byRating);
 
-/** A player's name on a plate, in order of choice. A number goes first, where no ellipsis cuts it. */
-function plateChoices(player: Player, place: number): string[] {
-  const [first = '', ...rest] = player.nameEn.split(' ');
-  const surname = rest.join(' ');
-  const short = surname ? `${[...first][0] ?? ''}. ${surname}` : first;
-  return [
-    short,
-    player.nameEn,
-    `${player.number === null ? `(${place + 1})` : `#${player.number}`} ${short}`,
-    `(${place + 1}) ${short}`,
-  ];
+function initialAndSurname({ nameEn }: Player): string {
+  const [first = '', ...rest] = nameEn.split(' ');
+  return rest.length > 0 ? `${[...first][0] ?? ''}. ${rest.join(' ')}` : first;
 }
 
-/** Short names by player id: "N. Corrigan", made fuller until no two players share one. */
+/**
+ * Short names by player id: "N. Corrigan", or the full name where two would match. Namesakes get
+ * their squad numbers, or failing that a count, in front, where no ellipsis cuts it off.
+ */
 export const plateNames = remembered((players: readonly Player[]): Map<string, string> => {
   const plates = new Map<string, string>();
-  const settle = (group: Player[], level: number): void => {
-    const choices = group.map((player, at) => ({
-      player,
-      plate: plateChoices(player, at)[level]!,
-    }));
-    for (const alike of groupedBy(choices, ({ plate }) => fold(plate)).values()) {
-      if (alike.length === 1) plates.set(alike[0]!.player.id, alike[0]!.plate);
-      else
-        settle(
-          alike.map(({ player }) => player),
-          level + 1,
+  for (const alike of groupedBy(players, (player) => fold(initialAndSurname(player))).values()) {
+    for (const namesakes of groupedBy(alike, ({ nameEn }) => fold(nameEn)).values()) {
+      const areNumbered =
+        new Set(namesakes.flatMap(({ number }) => number ?? [])).size === namesakes.length;
+      namesakes.forEach((player, at) => {
+        const mark =
+          namesakes.length === 1 ? '' : areNumbered ? `#${player.number} ` : `(${at + 1}) `;
+        plates.set(
+          player.id,
+          alike.length === 1 ? initialAndSurname(player) : mark + player.nameEn,
         );
+      });
     }
-  };
-  settle([...players], 0);
+  }
   return plates;
 });

@@ -63,7 +63,7 @@ export function ChoiceChips<Value>({
 
 const styles = StyleSheet.create({
   target: { maxWidth: '100%' },
-  group: { gap: 0, columnGap: 6 },
+  group: { rowGap: 0, columnGap: 6 },
   pill: {
     minHeight: 38,
     marginVertical: space.xs,

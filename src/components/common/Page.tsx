@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: paint.line,
   },
-  actions: { ...centredColumn, paddingHorizontal: space.m, paddingVertical: 6, gap: space.xs },
+  actions: { ...centredColumn, paddingHorizontal: space.s, paddingVertical: 6, gap: space.xs },
 });

@@ -39,9 +39,9 @@ export function Tap({
       disabled={disabled || busy}
       style={({ pressed }) => [
         styles.target,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
     />
   );

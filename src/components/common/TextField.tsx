@@ -66,13 +66,15 @@ interface DayFieldProps {
   label: string;
   day: string;
   onPick(day: string): void;
+  /** On one line with its label, to sit above a list. */
+  beside?: boolean;
 }
 
-export function DayField(picker: DayFieldProps): ReactElement {
+export function DayField({ beside, ...picker }: DayFieldProps): ReactElement {
   return (
-    <View style={layout.tight}>
+    <View style={beside ? layout.row : layout.tight}>
       <Words kind="label">{picker.label}</Words>
-      <View style={[styles.box, layout.row]}>
+      <View style={[styles.box, layout.row, beside && styles.beside]}>
         <DayPicker {...picker} textStyle={{ ...lettering.body, color: paint.ink }} />
       </View>
     </View>
@@ -118,10 +120,17 @@ const styles = StyleSheet.create({
   },
   text: { ...lettering.body, color: paint.ink, outlineWidth: 0, outlineStyle: 'solid' },
   tall: { minHeight: 2 * reach.control, paddingVertical: space.m, textAlignVertical: 'top' },
+  beside: {
+    flex: 1,
+    minHeight: reach.target,
+    borderWidth: 1,
+    borderColor: paint.outline,
+    backgroundColor: paint.card,
+  },
   wrong: { borderColor: paint.bad },
   search: {
     flexGrow: 1,
-    flexBasis: 150,
+    flexBasis: 130,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,

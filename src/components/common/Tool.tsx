@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClubColours } from '../../contexts';
-import { corner, paint, space } from '../../theme';
+import { corner, paint, space, useLargeText } from '../../theme';
 import { Glyph, type GlyphName } from './Glyph';
 import { Tap, type TapProps } from './Tap';
 import { Words } from './Words';
@@ -15,11 +15,12 @@ interface ToolProps extends Pick<TapProps, 'label' | 'onPress' | 'disabled'> {
 /** An icon over a word, in a `Toolbar`. */
 export const Tool = memo(function Tool({ icon, main, ...tap }: ToolProps): ReactElement {
   const { fill, onFill } = useClubColours();
+  const isLarge = useLargeText();
   const ink = main ? onFill : paint.ink;
   return (
     <Tap {...tap} style={[styles.tool, main && styles.main, main && { backgroundColor: fill }]}>
       <Glyph name={icon} size={22} colour={ink} />
-      <Words kind="tag" colour={ink} centred>
+      <Words kind="plate" colour={ink} centred style={isLarge && styles.narrow}>
         {tap.label}
       </Words>
     </Tap>
@@ -31,7 +32,14 @@ export function Toolbar({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  tool: { flexGrow: 1, alignItems: 'center', padding: space.xs, borderRadius: corner.card },
+  bar: { flexDirection: 'row', flexWrap: 'wrap' },
+  tool: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    paddingHorizontal: 3,
+    borderRadius: corner.card,
+  },
+  narrow: { fontSize: 12 },
   main: { flexGrow: 3 },
 });

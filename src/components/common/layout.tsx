@@ -29,7 +29,13 @@ export function Surface({
 }
 
 export const layout = StyleSheet.create({
-  cluster: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  cluster: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: space.s,
+    columnGap: space.s,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   stack: { gap: space.m },
   tight: { gap: space.xs },

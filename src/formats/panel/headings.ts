@@ -47,12 +47,15 @@ export function headingOf(cell: string): Heading | null {
 
 const NAMING: (Heading | null)[] = ['whole', 'first', 'last', 'ainm', 'sloinne', 'irish'];
 
+const filledCount = ({ cells }: TableRow): number => cells.filter(Boolean).length;
+
 /** How many headings a row has, or 0 if it reads as a player or a title. */
-function headingCount({ cells }: TableRow, next: TableRow | undefined): number {
-  // A column that says "Player" or "No" on row after row is data.
-  const found = cells.flatMap(
-    (cell, at) => (cell && cell !== next?.cells[at] && headingOf(cell)) || [],
-  );
+function headingCount({ cells }: TableRow, rows: TableRow[]): number {
+  // A column that says "Player" or "No" in rows that otherwise differ is data.
+  const others = rows.filter((row) => row.cells.join() !== cells.join() && filledCount(row) > 1);
+  const isData = (cell: string, at: number): boolean =>
+    others.some((row) => row.cells[at] === cell);
+  const found = cells.flatMap((cell, at) => (cell && !isData(cell, at) && headingOf(cell)) || []);
   const isHeader =
     found.some((heading) => NAMING.includes(heading)) ||
     (found.length >= 2 &&
@@ -60,8 +63,6 @@ function headingCount({ cells }: TableRow, next: TableRow | undefined): number {
       !cells.some((cell) => /^\d/.test(cell)));
   return isHeader ? found.length : 0;
 }
-
-const filledCount = ({ cells }: TableRow): number => cells.filter(Boolean).length;
 
 const TITLE_WORDS =
   /\b(panel|squad|team|list|players|gaa|clg|club|football|hurling|camogie|u\d+|(19|20)\d\d)\b|:$/i;
@@ -74,7 +75,8 @@ export interface Layout {
 }
 
 export function findLayout(rows: TableRow[]): Layout {
-  const counts = rows.slice(0, HEADING_DEPTH).map((row, at) => headingCount(row, rows[at + 1]));
+  const top = rows.slice(0, HEADING_DEPTH);
+  const counts = top.map((row) => headingCount(row, top));
   let header = counts.findIndex((count) => count > 0);
   // A title such as "Players" also reads as a heading, so a header just below it wins.
   for (let at = header + 1; header >= 0 && at < Math.min(header + 4, counts.length); at++) {

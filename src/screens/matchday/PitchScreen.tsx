@@ -73,7 +73,7 @@ function Pitch({ match }: { match: Match }): ReactElement {
         <ThreeUpSheet match={match} named={named} onClose={closingSheet(() => taps.finish(null))} />
       )}
       {sheet === 'options' && (
-        <BottomSheet title="Options" onClose={close}>
+        <BottomSheet title="This match" onClose={close}>
           <MenuRow
             icon="broom"
             title="Clear pitch"

@@ -55,18 +55,12 @@ export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): Reac
           <Words kind="detail" centred>
             The Excel file holds each player&apos;s scores.
           </Words>
-          <Cluster>
-            {review.status === 'draft' && (
-              <ActionButton grows kind="outlined" label="Mark final" onPress={markFinal} />
-            )}
-            <ActionButton
-              grows
-              label="Export Excel"
-              icon="microsoft-excel"
-              busy={task.running !== null}
-              onPress={exportExcel}
-            />
-          </Cluster>
+          <ActionButton
+            label="Export Excel"
+            icon="microsoft-excel"
+            busy={task.running !== null}
+            onPress={exportExcel}
+          />
         </>
       }
     >
@@ -75,6 +69,15 @@ export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): Reac
       )}
       <Surface heading={review.title}>
         <Words>{reportOf(review, players)}</Words>
+        {review.status === 'draft' && (
+          <ActionButton
+            compact
+            kind="outlined"
+            label="Mark final"
+            icon="lock-outline"
+            onPress={markFinal}
+          />
+        )}
       </Surface>
       <Surface heading="Squad averages">
         {summaries.map(({ skill, average, top, bottom }) => (

@@ -165,7 +165,8 @@ export function ReviewScoringScreen({
 const styles = StyleSheet.create({
   switches: {
     justifyContent: 'space-between',
-    gap: 0,
+    rowGap: 0,
+    columnGap: 0,
     paddingHorizontal: space.s,
     paddingVertical: space.hair,
     backgroundColor: paint.page,

@@ -95,7 +95,10 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
           {...name}
           // Each player added calls the keyboard back here, ready for the next.
           summons={name.summons + added.length * 1000}
-          caution={sameName && `There is already a ${sameName.nameEn} in the squad.`}
+          caution={
+            sameName &&
+            `${sameName.nameEn} is already in the squad. Save if this is another player.`
+          }
         />
         <TextField label="Irish name" {...form.field('nameGa')} />
         <TextField

@@ -67,7 +67,7 @@ export function SquadListScreen(): ReactElement {
           <ActionButton
             kind="outlined"
             label="Import"
-            icon="file-import-outline"
+            icon="tray-arrow-down"
             onPress={importPanel}
           />
         </EmptyState>
@@ -89,14 +89,7 @@ export function SquadListScreen(): ReactElement {
     <HubPage
       title="Squad"
       scrolls={false}
-      actions={[
-        {
-          label: 'Cover by position',
-          icon: 'shield-account-outline',
-          onPress: () => navigation.navigate('Cover'),
-        },
-        { label: 'Import', icon: 'file-import-outline', onPress: importPanel },
-      ]}
+      actions={[{ label: 'Import', icon: 'tray-arrow-down', onPress: importPanel }]}
     >
       <QuickList
         data={shown}
@@ -105,7 +98,12 @@ export function SquadListScreen(): ReactElement {
           <View style={layout.tight}>
             <Cluster>
               <SearchField query={query} onChange={setQuery} />
-              <Chip label={`Sort: ${order}`} icon="sort" onPress={() => setSorting(true)} />
+              <Chip label="Sort" icon="sort" onPress={() => setSorting(true)} />
+              <Chip
+                label="Cover"
+                icon="shield-account-outline"
+                onPress={() => navigation.navigate('Cover')}
+              />
             </Cluster>
             <ChoiceChips
               bare

@@ -64,7 +64,7 @@ export function TeamSetupScreen({ navigation, route }: ScreenProps<'TeamSetup'>)
         pinned={<ActionButton label="Save team" onPress={save} />}
       >
         <Surface>
-          <TextField label="Team name" placeholder="U14 Girls" {...form.field('name')} />
+          <TextField label="Team name" {...form.field('name')} />
           <ChoiceChips
             label="Code"
             choices={CODES.map((code) => [code, CODE_NAMES[code]] as const)}

@@ -25,6 +25,7 @@ export function TeamSwitcherScreen({ navigation }: ScreenProps<'TeamSwitcher'>):
 
   const create = (
     <ActionButton
+      kind={teamIds.length === 0 ? 'filled' : 'outlined'}
       label="Create team"
       icon="plus"
       disabled={!hasRoom}

@@ -35,7 +35,7 @@ export const Figure = memo(function Figure({
   const mostScale = isFixed ? 1 : JERSEY_SCALE;
   const isVacant = kind === 'vacant';
   return (
-    <View style={styles.figure}>
+    <View style={[styles.figure, isFixed && styles.fromTop]}>
       <Jersey number={number} kind={kind} height={jerseyHeight} mostScale={mostScale} />
       <Words
         kind="plate"
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: space.xs,
     backgroundColor: paint.card,
   },
+  fromTop: { flex: 1, marginTop: space.xs },
   vacant: { backgroundColor: paint.emptyPlate },
   long: { fontSize: 11 },
   badge: {

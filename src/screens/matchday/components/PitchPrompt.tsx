@@ -12,7 +12,7 @@ import {
   usualPlace,
 } from '../../../rules';
 import { club, threeUpTicks } from '../../../store';
-import { paint, reach } from '../../../theme';
+import { paint, reach, space } from '../../../theme';
 import { SLOTS, type Match, type Player } from '../../../types';
 import { counted } from '../../../utils';
 import type { SelectionProps } from './Fifteen';
@@ -117,6 +117,6 @@ export function PitchPrompt({
 }
 
 const styles = StyleSheet.create({
-  prompt: { minHeight: reach.target, alignContent: 'center' },
+  prompt: { minHeight: reach.target, alignContent: 'center', paddingLeft: space.xs },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

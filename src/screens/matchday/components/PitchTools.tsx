@@ -31,7 +31,7 @@ export function PitchTools({ match, taps, onThreeUp, onMore }: PitchToolsProps):
       {player ? (
         <>
           <Tool
-            label="To bench"
+            label="Bench"
             icon="seat-outline"
             disabled={
               place === 'bench' || match.subs.length >= BENCH_SIZE || !canMove(match, player)
@@ -58,7 +58,7 @@ export function PitchTools({ match, taps, onThreeUp, onMore }: PitchToolsProps):
           <Tool label="Redo" icon="redo" disabled={!canRedo} onPress={taps.redo} />
           <Tool main label="Auto-fill" icon="auto-fix" onPress={taps.autoFill} />
           <Tool label="Three up" icon="arrow-up-bold-circle-outline" onPress={onThreeUp} />
-          <Tool label="Options" icon="dots-horizontal" onPress={onMore} />
+          <Tool label="More" icon="dots-horizontal" onPress={onMore} />
         </>
       )}
     </Toolbar>

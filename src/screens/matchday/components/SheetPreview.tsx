@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Cluster, layout, Words } from '../../../components/common';
 import { Crest } from '../../../components/game';
 import type { SheetLine, TeamSheet } from '../../../formats';
-import { lift, paint, space } from '../../../theme';
+import { lift, paint, space, useLargeText } from '../../../theme';
 import { inkOn } from '../../../utils';
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <View style={styles.fact}>
+    <View style={useLargeText() ? styles.wideFact : styles.fact}>
       <Words kind="detail">{label}</Words>
       <Words kind="label">{value}</Words>
     </View>
@@ -28,15 +28,17 @@ function Lines({ heading, lines }: { heading: string; lines: SheetLine[] }): Rea
     <View>
       <Heading words={heading} />
       {lines.map(({ number, name, position }, at) => (
-        <Cluster key={at} accessible style={styles.line}>
+        <View key={at} accessible style={styles.line}>
           <Words kind="label" style={styles.number}>
             {number}
           </Words>
-          <Words kind="label" style={styles.name}>
-            {name}
-          </Words>
-          <Words kind="detail">{position}</Words>
-        </Cluster>
+          <Cluster style={styles.player}>
+            <Words kind="label" style={styles.name}>
+              {name}
+            </Words>
+            <Words kind="detail">{position}</Words>
+          </Cluster>
+        </View>
       ))}
     </View>
   );
@@ -87,10 +89,18 @@ const styles = StyleSheet.create({
   paper: { padding: space.m, gap: space.m, backgroundColor: paint.card, ...lift.card },
   head: { padding: space.m, borderBottomWidth: 6 },
   facts: { alignItems: 'flex-start' },
-  fact: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  fact: { width: '48%' },
+  wideFact: { width: '100%' },
   heading: { borderBottomWidth: 2, borderColor: paint.ink },
-  line: { rowGap: 0, paddingVertical: space.xs, borderBottomWidth: 1, borderColor: paint.line },
-  number: { minWidth: 18 },
+  player: { flex: 1, rowGap: 0 },
+  line: {
+    flexDirection: 'row',
+    gap: space.s,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderColor: paint.line,
+  },
+  number: { minWidth: 18, flexShrink: 0 },
   name: { flexGrow: 1 },
   signature: { marginTop: space.xl, borderTopWidth: 1, borderColor: paint.ink },
 });

@@ -89,8 +89,9 @@ export function OneAtATime({
             >
               <Words kind="title">{subjects[at]}</Words>
               <Glyph name="menu-down" />
-              <View style={layout.fill} />
-              <Words kind="detail">{place}</Words>
+              <Words kind="detail" style={styles.place}>
+                {place}
+              </Words>
             </Tap>
           </>
         }
@@ -110,6 +111,7 @@ export function OneAtATime({
 
 const styles = StyleSheet.create({
   form: { flex: 1, backgroundColor: paint.card },
+  place: { marginLeft: 'auto' },
   subject: {
     alignContent: 'center',
     rowGap: 0,

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import {
   Animated,
   Platform,
@@ -12,6 +12,8 @@ import {
 import { Words } from '../../../components/common';
 import type { Reviewed } from '../../../rules';
 import { paint, reach, space, useFontScale } from '../../../theme';
+import { sumOf } from '../../../utils';
+import { indexAt, inView, laidOut, rowHeight } from '../gridLayout';
 import { useIsChanged } from '../useScore';
 import { ScoreCell } from './ScoreCell';
 
@@ -24,23 +26,7 @@ export interface ScoringProps {
 
 /** The band, the switches and the tools, none of which the grid is drawn under. */
 const OTHER_HEIGHT = 200;
-
-/** About how many lines a name takes in a column so many letters wide. */
-function linesFor(name: string, letters: number): number {
-  let [lines, used] = [1, -1];
-  for (const { length } of name.split(/[ -]/)) {
-    if (used >= 0 && used + 1 + length > letters) [lines, used] = [lines + 1, -1];
-    lines += Math.floor((length - 1) / letters);
-    used += 1 + (((length - 1) % letters) + 1);
-  }
-  return lines;
-}
-
-/** The items from just before `first` to just after the last that fits, each with its index. */
-const inView = <Item,>(items: Item[], first: number, fit: number): [Item, number][] =>
-  items
-    .map((item, at): [Item, number] => [item, at])
-    .slice(Math.max(0, first - 1), first + Math.ceil(fit) + 1);
+const NAME_PADDING = 22;
 
 const NameCell = memo(function NameCell({
   reviewId,
@@ -55,7 +41,11 @@ const NameCell = memo(function NameCell({
 }) {
   const isChanged = useIsChanged(reviewId, player.id);
   return (
-    <View accessible style={[styles.name, { top, height }, isChanged && styles.changed]}>
+    <View
+      accessible
+      testID="name-cell"
+      style={[styles.name, { top, height }, isChanged && styles.changed]}
+    >
       <Words kind="plate">{player.name}</Words>
       {isChanged && <View role="img" aria-label="changed" style={styles.dot} />}
     </View>
@@ -78,24 +68,24 @@ export const ScoreGrid = memo(function ScoreGrid({
   const gridWidth = Math.min(screen.width, reach.widestPage);
   const nameWidth = Math.min(112 * scale, gridWidth * 0.5);
   const width = 60 + 44 * scale;
-  const letters = Math.floor((nameWidth - 22) / (6.6 * scale));
-  const height = Math.max(
-    50,
-    8 + 17 * scale * Math.max(...roster.map(({ name }) => linesFor(name, letters))),
+  const allRows = useMemo(
+    () => laidOut(roster, ({ name }) => rowHeight(name, nameWidth - NAME_PADDING, scale)),
+    [roster, nameWidth, scale],
   );
-  const rows = inView(roster, firstRow, (screen.height - OTHER_HEIGHT) / height);
-  const columns = inView(skills, firstColumn, (gridWidth - nameWidth) / width);
+  const allColumns = useMemo(() => laidOut(skills, () => width), [skills, width]);
+  const rows = inView(allRows, firstRow, screen.height - OTHER_HEIGHT);
+  const columns = inView(allColumns, firstColumn, gridWidth - nameWidth);
 
   const onScrollAcross = Animated.event([{ nativeEvent: { contentOffset: { x: across } } }], {
     useNativeDriver: Platform.OS !== 'web',
     listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setFirstColumn(Math.max(0, Math.floor(nativeEvent.contentOffset.x / width))),
+      setFirstColumn(indexAt(allColumns, nativeEvent.contentOffset.x)),
   });
 
   return (
     <View style={styles.grid}>
       <View style={styles.headings}>
-        <View style={[styles.window, { marginLeft: nameWidth }]}>
+        <View testID="skill-headings" style={[styles.window, { marginLeft: nameWidth }]}>
           <Animated.View
             style={[
               styles.strip,
@@ -117,20 +107,12 @@ export const ScoreGrid = memo(function ScoreGrid({
         testID="score-rows"
         tabIndex={0}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) =>
-          setFirstRow(Math.max(0, Math.floor(nativeEvent.contentOffset.y / height)))
-        }
-        contentContainerStyle={[styles.body, { height: height * roster.length }]}
+        onScroll={({ nativeEvent }) => setFirstRow(indexAt(allRows, nativeEvent.contentOffset.y))}
+        contentContainerStyle={[styles.body, { height: sumOf(allRows, ({ size }) => size) }]}
       >
         <View style={{ width: nameWidth }}>
-          {rows.map(([player, row]) => (
-            <NameCell
-              key={player.id}
-              reviewId={reviewId}
-              player={player}
-              top={row * height}
-              height={height}
-            />
+          {rows.map(({ item, start, size }) => (
+            <NameCell key={item.id} reviewId={reviewId} player={item} top={start} height={size} />
           ))}
         </View>
         <Animated.ScrollView
@@ -141,13 +123,13 @@ export const ScoreGrid = memo(function ScoreGrid({
           onScroll={onScrollAcross}
         >
           <View style={{ width: width * skills.length }}>
-            {rows.flatMap(([{ id, name }, row]) =>
-              columns.map(([skill, column]) => (
+            {rows.flatMap(({ item: { id, name }, start, size: height }) =>
+              columns.map(({ item: skill, start: left }) => (
                 <ScoreCell
                   key={`${id} ${skill}`}
                   {...{ reviewId, playerId: id, name, skill, isFinal, width, height }}
-                  left={column * width}
-                  top={row * height}
+                  left={left}
+                  top={start}
                 />
               )),
             )}

@@ -21,7 +21,7 @@ export const ScoreRow = memo(function ScoreRow({
         colour={arrow ? ink : paint.ink}
         style={isLarge ? styles.titleAbove : styles.title}
       >
-        {`${title} ${arrow}`.trim()}
+        {arrow ? `${title}\u00A0${arrow}` : title}
       </Words>
       <View
         role="radiogroup"
@@ -50,7 +50,8 @@ export const ScoreRow = memo(function ScoreRow({
 
 const styles = StyleSheet.create({
   row: {
-    gap: space.xs,
+    rowGap: space.xs,
+    columnGap: space.xs,
     paddingVertical: space.xs,
     paddingHorizontal: space.s,
     borderBottomWidth: 1,
@@ -60,5 +61,6 @@ const styles = StyleSheet.create({
   titleAbove: { width: '100%' },
   scale: { flexDirection: 'row', borderRadius: corner.card, backgroundColor: paint.field },
   wide: { width: '100%' },
-  value: { flexGrow: 1, alignItems: 'center', borderRadius: corner.card },
+  // A final review's scores are not dimmed, since they are still there to be read.
+  value: { opacity: 1, flexGrow: 1, alignItems: 'center', borderRadius: corner.card },
 });

@@ -7,7 +7,6 @@ import {
   layout,
   QuickList,
   SearchField,
-  Surface,
   TickRow,
   Words,
 } from '../../../components/common';
@@ -72,9 +71,7 @@ export function Attendance({ date, present, players, sideNameOf }: AttendancePro
       ListEmptyComponent={<Words centred>Nobody matches that name.</Words>}
       ListHeaderComponent={
         <View style={layout.stack}>
-          <Surface>
-            <DayField label="Training date" day={date} onPick={club.setSessionDate} />
-          </Surface>
+          <DayField beside label="Date" day={date} onPick={club.setSessionDate} />
           <Cluster>
             <SearchField query={query} onChange={setQuery} />
             <Chip

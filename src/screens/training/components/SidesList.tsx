@@ -12,7 +12,7 @@ import {
 } from '../../../rules';
 import { corner, paint, space, useLargeText } from '../../../theme';
 import { SIDE_KEYS, type Player, type SideKey, type TrainingSession } from '../../../types';
-import { counted } from '../../../utils';
+import { counted, spellDay } from '../../../utils';
 
 interface Pairing {
   line: Line;
@@ -103,20 +103,25 @@ export function SidesList({ session, players, onMove, onStandIn }: SidesListProp
   }
 
   const bibs = (
-    <View style={[styles.pair, styles.heads]}>
-      {SIDE_KEYS.map((side) => (
-        <View key={side} accessible style={[styles.head, { backgroundColor: paint[side] }]}>
-          <View style={layout.cluster}>
-            {!isLarge && <Glyph name="tshirt-v" size={20} colour={paint.onDark} />}
-            <Words kind="strong" role="heading" colour={paint.onDark}>
-              {SIDE_NAMES[side]}
+    <View style={styles.heads}>
+      <Words kind="label" centred>
+        {spellDay(session.date)}
+      </Words>
+      <View style={styles.pair}>
+        {SIDE_KEYS.map((side) => (
+          <View key={side} accessible style={[styles.head, { backgroundColor: paint[side] }]}>
+            <View style={layout.cluster}>
+              {!isLarge && <Glyph name="tshirt-v" size={20} colour={paint.onDark} />}
+              <Words kind="strong" role="heading" colour={paint.onDark}>
+                {SIDE_NAMES[side]}
+              </Words>
+            </View>
+            <Words kind="detail" colour={paint.onDark}>
+              {`${counted(session[side].length, 'player')} · total ${sideTotal(session[side], players)}`}
             </Words>
           </View>
-          <Words kind="detail" colour={paint.onDark}>
-            {`${counted(session[side].length, 'player')} · total ${sideTotal(session[side], players)}`}
-          </Words>
-        </View>
-      ))}
+        ))}
+      </View>
     </View>
   );
 
@@ -153,12 +158,7 @@ const half = {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.m, paddingBottom: space.l },
   pair: { flexDirection: 'row', gap: space.s, marginBottom: space.xs },
-  heads: {
-    marginBottom: 0,
-    paddingTop: space.s,
-    paddingBottom: space.xs,
-    backgroundColor: paint.page,
-  },
+  heads: { gap: space.xs, paddingTop: space.xs, backgroundColor: paint.page },
   head: { flex: 1, paddingHorizontal: space.m, paddingVertical: 6, borderRadius: corner.card },
   line: { paddingVertical: space.xs },
   bib: { ...half, borderRadius: corner.tag, backgroundColor: paint.card },

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActionButton, Cluster, Tool, Toolbar, Words } from '../../../components/common';
+import { ActionButton, Tool, Toolbar, Words } from '../../../components/common';
 import { useSay } from '../../../contexts';
 import { useSteady } from '../../../hooks';
 import { bestEvener, plateNames, verdict } from '../../../rules';
 import { club } from '../../../store';
 import type { Player, TrainingSession } from '../../../types';
-import { listed, spellDay } from '../../../utils';
+import { listed } from '../../../utils';
 
 interface SidesToolsProps {
   session: TrainingSession;
@@ -38,12 +37,9 @@ export function SidesTools({
 
   return (
     <>
-      <Cluster style={styles.verdict}>
-        <Words kind="strong" role="status">
-          {verdict(session, players)}
-        </Words>
-        <Words kind="detail">{spellDay(session.date)}</Words>
-      </Cluster>
+      <Words kind="strong" role="status" centred>
+        {verdict(session, players)}
+      </Words>
       {crossing.length > 0 && (
         <ActionButton
           compact
@@ -68,5 +64,3 @@ export function SidesTools({
     </>
   );
 }
-
-const styles = StyleSheet.create({ verdict: { justifyContent: 'space-between', rowGap: 0 } });

@@ -1,0 +1,144 @@
+import fc from 'fast-check';
+import {
+  aDocument,
+  aMatch,
+  daysFromNow,
+  exactSquad,
+  randomSquad,
+  seeded,
+} from '../../tests/builders';
+import { launchWith } from '../../tests/launch';
+import { pitchAction } from '../../tests/randomActions';
+import { inconsistencyIn } from '../formats/consistency';
+import { autoFill, emptyLineup, END_OF_BENCH, restOfSquad, startersOf } from '../rules';
+import { threeUpTicks } from './matchActions';
+
+jest.useFakeTimers();
+
+const players = exactSquad(18);
+const full = autoFill(emptyLineup(), players);
+const threeMatches = () =>
+  aDocument({
+    players,
+    matches: [
+      aMatch({ id: 'past', date: daysFromNow(-7), ...full }),
+      aMatch({ id: 'today', date: daysFromNow(0), ...full }),
+      aMatch({ id: 'next', ...full }),
+    ],
+  });
+
+test('no run of gestures loses or doubles a player, and undoing them all restores the start', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.nat(), fc.integer({ min: 1, max: 40 }), async (seed, size) => {
+      const random = seeded(seed);
+      const squad = randomSquad(size, random);
+      const start = aDocument({
+        players: squad,
+        matches: [
+          aMatch({ id: 'open' }),
+          aMatch({ id: 'other', ...autoFill(emptyLineup(), squad) }),
+        ],
+      });
+      const app = await launchWith(start);
+      for (let gesture = 0; gesture < 25; gesture++) {
+        pitchAction(app, 'open', random);
+        const document = app.open();
+        const match = document.matches[0]!;
+        const { unselected, unavailable } = restOfSquad(match, document.players);
+        const everyone = [
+          ...startersOf(match),
+          ...match.subs,
+          ...[...unselected, ...unavailable].map(({ id }) => id),
+        ];
+        expect(everyone.sort()).toEqual(squad.map(({ id }) => id).sort());
+        expect(unavailable).toHaveLength(
+          document.players.filter(({ status }) => status !== 'available').length,
+        );
+        expect(match.subs.length).toBeLessThanOrEqual(15);
+        expect([0, 3]).toContain(match.threeUp.length);
+        expect(match.guessed.every((slot) => match.slots[slot])).toBe(true);
+        expect(inconsistencyIn(document)).toBeNull();
+      }
+      while (app.club.undo());
+      expect(app.open()).toEqual(start);
+    }),
+    { numRuns: 60 },
+  );
+});
+
+test('the history is 50 deep, and redo replays it', async () => {
+  const { club, open } = await launchWith(threeMatches());
+  for (let step = 0; step < 55; step++)
+    club.movePlayer('next', 'p1', { kind: 'slot', slot: step % 2 ? 'CB' : 'FF' }, `move ${step}`);
+  const end = open();
+  const undone = Array.from({ length: 51 }, club.undo);
+  expect([undone[0], undone[49], undone[50]]).toEqual(['move 54', 'move 5', null]);
+  while (club.redo());
+  expect(open()).toBe(end);
+});
+
+test('an injury empties coming teams and the open one, and keeps earlier teams', async () => {
+  const { club, open } = await launchWith(threeMatches());
+  const cornerBacks = () => open().matches.map(({ slots }) => slots.RCB);
+  club.markOnPitch('next', 'p1', 'injured', 'injury');
+  expect(cornerBacks()).toEqual(['p1', null, null]);
+  club.undo();
+  club.markOnPitch('past', 'p1', 'out', 'injury');
+  expect(cornerBacks()).toEqual([null, null, null]);
+  club.undo();
+  expect(open()).toEqual(threeMatches());
+});
+
+test("the list's undo keeps later edits, and does not bring back a deleted player", async () => {
+  const { club, open } = await launchWith(threeMatches());
+  const change = club.editPlayer('p1', { status: 'injured' })!;
+  expect(change.dropped.map(({ id }) => id)).toEqual(['today', 'next']);
+  club.editPlayer('p1', { rating: 1 });
+  club.autoFill('next');
+  change.undo();
+  expect(open().players[1]).toMatchObject({ status: 'available', rating: 1 });
+  expect(open().matches.map(({ slots }) => slots.RCB)).toEqual(['p1', 'p1', 'p16']);
+
+  const stale = club.editPlayer('p2', { status: 'out' })!;
+  club.deletePlayer('p2');
+  stale.undo();
+  expect(JSON.stringify(open())).not.toContain('"p2"');
+});
+
+test('a postponed match drops players who have since been injured', async () => {
+  const { club, open } = await launchWith(threeMatches());
+  club.editPlayer('p1', { status: 'injured' });
+  club.editMatch('past', {
+    opponent: 'Kilmorna',
+    date: daysFromNow(14),
+    competition: '',
+    venue: 'home',
+  });
+  expect(open().matches[0]!.slots.RCB).toBeNull();
+});
+
+test('three-up refuses the keeper and a fourth, and keeps two ticks when one is benched', async () => {
+  const { club, open, state } = await launchWith(threeMatches());
+  const match = () => open().matches[2]!;
+  const tick = (id: string) => club.tickThreeUp('next', id, 'tick');
+  expect(tick('p0')).toMatch(/outfield/);
+  expect([tick('p12'), tick('p13'), match().threeUp]).toEqual([null, null, []]);
+  expect([tick('p14'), match().threeUp]).toEqual([null, ['p12', 'p13', 'p14']]);
+  expect(tick('p11')).toMatch(/Only three/);
+
+  club.movePlayer('next', 'p13', END_OF_BENCH, 'bench');
+  expect([match().threeUp, threeUpTicks(state(), match())]).toEqual([[], ['p12', 'p14']]);
+  club.undo();
+  expect(match().threeUp).toHaveLength(3);
+});
+
+test('a full bench takes a swap but no sixteenth sub', async () => {
+  const squad = exactSquad(31);
+  const { club, open } = await launchWith(
+    aDocument({ players: squad, matches: [aMatch(autoFill(emptyLineup(), squad))] }),
+  );
+  const [spare] = restOfSquad(open().matches[0]!, squad).unselected;
+  expect(club.movePlayer('match001', spare!.id, END_OF_BENCH, 'bench')).toBe(false);
+  expect(club.movePlayer('match001', spare!.id, { kind: 'bench', index: 0 }, 'swap')).toBe(true);
+  expect(open().matches[0]).toMatchObject({ leftOut: ['p15'] });
+});
