@@ -4,7 +4,12 @@ import { createServer } from 'node:http';
 import { extname, join } from 'node:path';
 import { ROOT } from './run.mjs';
 
-const TYPES = { '.html': 'text/html', '.js': 'text/javascript', '.ttf': 'font/ttf' };
+const TYPES = {
+  '.html': 'text/html',
+  '.js': 'text/javascript',
+  '.json': 'application/json',
+  '.ttf': 'font/ttf',
+};
 
 createServer(async (request, response) => {
   const { pathname } = new URL(request.url, 'http://127.0.0.1');
