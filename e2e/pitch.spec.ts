@@ -195,3 +195,10 @@ journey('squad numbering points out a missing number', async ({ manager }) => {
   await expect(manager.button('Right corner back, number 42, Niamh Corrigan')).toBeVisible();
   await expect(manager.text('No squad number for Aoife Brannock.')).toBeVisible();
 });
+
+journey('scrolling reaches everyone in a squad of 40', async ({ manager, page }) => {
+  await manager.startOnPitch(unpicked(exactSquad(40)));
+  await page.mouse.move(180, 300);
+  await page.mouse.wheel(0, 400);
+  await expect(manager.button(/^Not selected, /)).toHaveCount(40);
+});

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { resetPhone } from './fakes/phone';
 
 fc.configureGlobal({ seed: 1884, numRuns: 100 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aPlayer, exactSquad, pick, randomSquad, seeded } from '../../tests/builders';
 import { SLOTS, type Lineup, type Player, type Slot } from '../types';
 import { shuffled, sumOf } from '../utils';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aPlayer, randomSquad, seeded, TEAM_ID } from '../../tests/builders';
 import type { Sides, TrainingSession } from '../types';
 import {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aPlayer, pick, randomSquad, seeded } from '../../tests/builders';
 import type { Player, Sides } from '../types';
 import { sumOf } from '../utils';

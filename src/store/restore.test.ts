@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aDocument, aTeam, CREST, exactSquad, seeded } from '../../tests/builders';
 import { FakeStorage } from '../../tests/fakes/storage';
 import { afterRestart, launch, launchWith } from '../../tests/launch';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { contrast } from '../utils';
 import { clubPalette, SWATCHES } from './clubPalette';
 import { paint, TONES } from './tokens';

@@ -30,6 +30,7 @@ function Pitch({ match }: { match: Match }): ReactElement {
   const animates = useAnimates();
   const isLarge = useLargeText();
   const [sheet, setSheet] = useState<'threeUp' | 'options' | null>(null);
+  const [isScrolled, setScrolled] = useState(false);
   const openThreeUp = useSteady(() => setSheet('threeUp'));
   const openOptions = useSteady(() => setSheet('options'));
   const close = (): void => setSheet(null);
@@ -65,9 +66,9 @@ function Pitch({ match }: { match: Match }): ReactElement {
         </>
       }
     >
-      <ScrollView>
+      <ScrollView scrollEventThrottle={100} onScroll={() => setScrolled(true)}>
         <Fifteen {...shared} code={code} />
-        <Sideline {...shared} />
+        <Sideline {...shared} isScrolled={isScrolled} />
       </ScrollView>
       {sheet === 'threeUp' && (
         <ThreeUpSheet match={match} named={named} onClose={closingSheet(() => taps.finish(null))} />

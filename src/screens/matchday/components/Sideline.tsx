@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Words } from '../../../components/common';
 import {
   candidatesFor,
@@ -22,9 +22,17 @@ const JERSEY_HEIGHT = 34;
  * Everyone who is not starting: the bench, "Not selected" and "Not available". While an empty slot
  * is selected, the first two become one list with the best candidates for it at the front.
  */
-export function Sideline({ match, players, named, taps, animates }: SelectionProps): ReactElement {
+export function Sideline({
+  match,
+  players,
+  named,
+  taps,
+  animates,
+  isScrolled,
+}: SelectionProps & { isScrolled: boolean }): ReactElement {
   const { unselected, unavailable } = useMemo(() => restOfSquad(match, players), [match, players]);
   const place = useLargeText() ? styles.third : styles.quarter;
+  const { height } = useWindowDimensions();
   const plates = plateNames(players);
   const { slot, player: selected } = taps;
 
@@ -94,10 +102,11 @@ export function Sideline({ match, players, named, taps, animates }: SelectionPro
           ...group('Not selected', unselected),
         ];
 
+  // Until the page is scrolled, only enough of a large squad is drawn to run off the screen.
+  const drawn = isScrolled ? choosable : choosable.slice(0, Math.max(24, (height - 400) / 14));
+
   // One flat list, so that a player who changes group is moved and not drawn afresh.
-  return (
-    <View style={styles.sideline}>{[...choosable, ...group('Not available', unavailable)]}</View>
-  );
+  return <View style={styles.sideline}>{[...drawn, ...group('Not available', unavailable)]}</View>;
 }
 
 const styles = StyleSheet.create({
