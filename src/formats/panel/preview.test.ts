@@ -113,6 +113,7 @@ describe('guessing the columns', () => {
     'Who,No,Pos\nTara Furey,1,GK',
     'U14 panel\n1. Tara Furey',
     '• Tara Furey',
+    'Name,No\nTara Furey,1\nTotal,1',
   ])('finds the name in %j', (text) => {
     expect(names(text)).toEqual(['Tara Furey']);
   });

@@ -118,6 +118,7 @@ export function previewPanel(
     const key = nameKey(nameEn);
     const reason = [
       !nameEn && 'No name',
+      /^((grand |sub ?)?totals?|iomlán)( players)?:?( \d+)?$/.test(key) && 'A total, not a player',
       line.cells.join() === headings && 'Repeats the headings',
       nameEn.length > MAX_NAME && `The name is over ${MAX_NAME} characters`,
       taken.has(key) && `${nameEn} ${taken.get(key)}`,
