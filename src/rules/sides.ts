@@ -1,4 +1,11 @@
-import { SIDE_KEYS, type Player, type SideKey, type Sides, type TrainingSession } from '../types';
+import {
+  SIDE_KEYS,
+  type Player,
+  type SessionDetails,
+  type SideKey,
+  type Sides,
+  type TrainingSession,
+} from '../types';
 import { groupedBy, sumOf, withIds, without } from '../utils';
 import { keepsGoal, lineOf, LINES, type Line } from './positions';
 import { byName } from './squad';
@@ -138,7 +145,7 @@ export interface LineGroup {
 
 /** A side by line, keeper first. Names are alphabetical, so their order gives no rating away. */
 export function linesOfSide(
-  session: TrainingSession,
+  session: SessionDetails,
   side: SideKey,
   players: readonly Player[],
 ): LineGroup[] {

@@ -66,23 +66,26 @@ function initialAndSurname({ nameEn }: Player): string {
   return rest.length > 0 ? `${[...first][0] ?? ''}. ${rest.join(' ')}` : first;
 }
 
+/** Kept for each player, so that a change to one does not go through everyone's letters again. */
+const spellings = remembered((player: Player) => {
+  const short = initialAndSurname(player);
+  return { short, shortKey: fold(short), fullKey: fold(player.nameEn) };
+});
+
 /**
  * Short names by player id: "N. Corrigan", or the full name where two would match. Namesakes get
  * their squad numbers, or failing that a count, in front, where no ellipsis cuts it off.
  */
 export const plateNames = remembered((players: readonly Player[]): Map<string, string> => {
   const plates = new Map<string, string>();
-  for (const alike of groupedBy(players, (player) => fold(initialAndSurname(player))).values()) {
-    for (const namesakes of groupedBy(alike, ({ nameEn }) => fold(nameEn)).values()) {
+  for (const alike of groupedBy(players, (player) => spellings(player).shortKey).values()) {
+    for (const namesakes of groupedBy(alike, (player) => spellings(player).fullKey).values()) {
       const areNumbered =
         new Set(namesakes.flatMap(({ number }) => number ?? [])).size === namesakes.length;
       namesakes.forEach((player, at) => {
         const mark =
           namesakes.length === 1 ? '' : areNumbered ? `#${player.number} ` : `(${at + 1}) `;
-        plates.set(
-          player.id,
-          alike.length === 1 ? initialAndSurname(player) : mark + player.nameEn,
-        );
+        plates.set(player.id, alike.length === 1 ? spellings(player).short : mark + player.nameEn);
       });
     }
   }

@@ -8,8 +8,8 @@ import {
   withAttendance,
   withSides,
 } from '../rules';
-import type { Player, TeamDocument, TrainingSession } from '../types';
-import { dayOf, withId, withIds } from '../utils';
+import type { Player, SessionDetails, TeamDocument, TrainingSession } from '../types';
+import { dayOf, toggled, withIds } from '../utils';
 import type { Editor } from './editor';
 import { openTeamOf, type ClubState } from './state';
 
@@ -21,6 +21,7 @@ export interface TrainingActions {
   deleteSession(sessionId: string): void;
   setSessionDate(date: string): void;
   setAttendance(present: string[], label: string): void;
+  toggleAttendance(playerId: string, label: string): void;
   /** Splits or re-splits. False if there is no other draw as fair as the present one. */
   split(): boolean;
   moveAcross(playerIds: string[], label: string): void;
@@ -33,14 +34,11 @@ export const shownSession = (
   { sessions }: TeamDocument,
   today: string,
 ): TrainingSession | undefined =>
-  openSessionId === null
-    ? sessions.filter(({ date }) => date >= today).at(-1)
-    : withId(sessions, openSessionId);
+  sessions.findLast(({ id, date }) =>
+    openSessionId === null ? date >= today : id === openSessionId,
+  );
 
-export const blankSession = (
-  players: readonly Player[],
-  date: string,
-): Omit<TrainingSession, 'id' | 'teamId'> => ({
+export const blankSession = (players: readonly Player[], date: string): SessionDetails => ({
   date,
   present: players.filter(isAvailable).map(({ id }) => id),
   teamA: [],
@@ -79,6 +77,11 @@ export function trainingActions(editor: Editor): TrainingActions {
 
     setAttendance: (present, label) =>
       editSession(label, (session, players) => withAttendance(session, present, players)),
+
+    toggleAttendance: (playerId, label) =>
+      editSession(label, (session, players) =>
+        withAttendance(session, toggled(session.present, playerId), players),
+      ),
 
     split() {
       let hasOtherDraw = true;

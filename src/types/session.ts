@@ -15,5 +15,6 @@ export const sessionSchema = v.object({
 });
 
 export type TrainingSession = v.InferOutput<typeof sessionSchema>;
+export type SessionDetails = Omit<TrainingSession, 'id' | 'teamId'>;
 export type SideKey = (typeof SIDE_KEYS)[number];
 export type Sides = Pick<TrainingSession, SideKey>;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, type FlatListProps } from 'react-native';
 import { reach, space } from '../../theme';
 
 interface QuickListProps<Item> extends FlatListProps<Item> {
@@ -7,11 +7,16 @@ interface QuickListProps<Item> extends FlatListProps<Item> {
   dense?: boolean;
 }
 
+/** The band, the tabs or tools, and a list's own heading. */
+const BARS = 200;
+const LOWEST_CARD = 88;
+
 /** A list that draws one screenful first and the rest in small batches, so taps are not held up. */
 export function QuickList<Item>({ dense, ...props }: QuickListProps<Item>): ReactElement {
+  const room = useWindowDimensions().height - BARS;
   return (
     <FlatList
-      initialNumToRender={8}
+      initialNumToRender={Math.max(1, Math.ceil(room / (dense ? reach.control : LOWEST_CARD)))}
       maxToRenderPerBatch={4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
 export * from './ActionButton';
 export * from './AddButton';
+export * from './Afterwards';
 export * from './BottomSheet';
 export * from './Chip';
 export * from './CrashGuard';

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useClubColours } from '../../contexts';
 import { paint } from '../../theme';
@@ -17,34 +17,62 @@ export type JerseyKind = 'outfield' | 'keeper' | 'vacant' | 'unnamed';
 
 interface JerseyProps {
   number: number | null;
-  kind?: JerseyKind;
-  height?: number;
+  kind: JerseyKind;
+  height: number;
   mostScale?: number;
 }
 
-const Shirt = memo(function Shirt({
-  body,
-  trim,
-  edge,
-  height,
-}: {
+interface ShirtProps {
   body: string;
   trim: string;
   edge: string;
   height: number;
-}) {
+}
+
+const Shirt = memo(function Shirt({ body, trim, edge, height }: ShirtProps): ReactElement {
   return (
-    <Svg aria-hidden width={(height * 48) / 38} height={height} viewBox="0 0 48 38">
+    <Svg
+      aria-hidden
+      width={(height * 48) / 38}
+      height={height}
+      viewBox="0 0 48 38"
+      style={styles.shirt}
+    >
       <Path d={SHIRT} fill={body} stroke={edge} strokeWidth={1.2} strokeLinejoin="round" />
       <Path d={CUFFS_AND_COLLAR} fill={trim} />
     </Svg>
   );
 });
 
+interface NumeralProps {
+  number: number;
+  ink: string;
+  height: number;
+  mostScale: number;
+}
+
+const Numeral = memo(function Numeral({
+  number,
+  ink,
+  height,
+  mostScale,
+}: NumeralProps): ReactElement {
+  return (
+    <Words
+      kind="title"
+      mostScale={Math.min(mostScale, 1.15)}
+      style={[styles.number, { top: height * 0.27, fontSize: height * 0.47, color: ink }]}
+    >
+      {number}
+    </Words>
+  );
+});
+
+/** Drawn at the top centre of the view that holds it. Forty are on a pitch, so it adds none. */
 export const Jersey = memo(function Jersey({
   number,
-  kind = 'outfield',
-  height = 36,
+  kind,
+  height,
   mostScale = JERSEY_SCALE,
 }: JerseyProps): ReactElement {
   const { primary, onPrimary, secondary, onSecondary } = useClubColours();
@@ -55,29 +83,14 @@ export const Jersey = memo(function Jersey({
     unnamed: [paint.field, paint.line, paint.quiet, paint.outline],
   }[kind] as [string, string, string, string];
   return (
-    <View style={styles.jersey}>
+    <>
       <Shirt body={body} trim={trim} edge={edge} height={height} />
-      <View style={styles.chest}>
-        <Words
-          kind="title"
-          colour={ink}
-          mostScale={Math.min(mostScale, 1.15)}
-          style={{ fontSize: height * 0.47 }}
-        >
-          {number}
-        </Words>
-      </View>
-    </View>
+      {number !== null && <Numeral {...{ number, ink, height, mostScale }} />}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  jersey: { alignSelf: 'center' },
-  chest: {
-    position: 'absolute',
-    inset: 0,
-    top: '14%',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  shirt: { alignSelf: 'center' },
+  number: { position: 'absolute', alignSelf: 'center' },
 });

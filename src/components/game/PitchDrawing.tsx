@@ -1,6 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { PITCH_ROWS } from '../../rules';
 import { paint } from '../../theme';
 import type { Code, Slot } from '../../types';
@@ -8,10 +8,38 @@ import type { Code, Slot } from '../../types';
 /** The grass behind each end line, where the posts stand. */
 const END = 16;
 const SIDE = 6;
+/** Between one place and the next. */
+const GAP = 2;
 const STRIPES = 12;
 const METRES = { wide: 88, long: 145 };
 
-const pitchHeight = (rowHeight: number): number => PITCH_ROWS.length * rowHeight + 2 * END;
+export interface PitchLayout {
+  width: number;
+  height: number;
+  places: Record<Slot, ViewStyle>;
+}
+
+/** Fifteen places in 1-3-3-2-3-3, each `placeHeight` high in the middle of its row. */
+export function pitchLayout(width: number, rowHeight: number, placeHeight: number): PitchLayout {
+  const third = (width - 2 * SIDE) / 3;
+  const places = PITCH_ROWS.flatMap((row, down) =>
+    row.map((slot, across): [Slot, ViewStyle] => [
+      slot,
+      {
+        position: 'absolute',
+        left: width / 2 + (across - row.length / 2) * third + GAP / 2,
+        top: END + down * rowHeight + (rowHeight - placeHeight + GAP) / 2,
+        width: third - GAP,
+        minHeight: placeHeight - GAP,
+      },
+    ]),
+  );
+  return {
+    width,
+    height: PITCH_ROWS.length * rowHeight + 2 * END,
+    places: Object.fromEntries(places) as PitchLayout['places'],
+  };
+}
 
 interface MarkingsProps {
   width: number;
@@ -56,7 +84,6 @@ const Markings = memo(function Markings(pitch: MarkingsProps): ReactElement {
   const halfway = `M${width / 2 - 18} ${height / 2}h36`;
   return (
     <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
-      <Rect width={width} height={height} fill={paint.grass} />
       <Path d={stripes.join('')} fill={paint.mownGrass} />
       <Path
         d={boundary + halfway + top.lines + bottom.lines}
@@ -70,34 +97,21 @@ const Markings = memo(function Markings(pitch: MarkingsProps): ReactElement {
 });
 
 interface PitchDrawingProps {
-  width: number;
-  rowHeight: number;
+  pitch: PitchLayout;
   code: Code;
-  draw(slot: Slot): ReactNode;
+  /** What stands on the pitch, each in one of its `places`. */
+  children: ReactNode;
 }
 
-/** A Gaelic pitch with fifteen places on it, in 1-3-3-2-3-3. */
-export function PitchDrawing({ width, rowHeight, code, draw }: PitchDrawingProps): ReactElement {
-  const height = pitchHeight(rowHeight);
-  const place = { width: (width - 2 * SIDE) / 3, height: rowHeight };
+/** A Gaelic pitch. */
+export function PitchDrawing({ pitch, code, children }: PitchDrawingProps): ReactElement {
+  const { width, height } = pitch;
   return (
     <View style={[styles.pitch, { width, height }]}>
       <Markings width={width} height={height} code={code} />
-      {PITCH_ROWS.map((row) => (
-        <View key={row[0]} style={styles.row}>
-          {row.map((slot) => (
-            <View key={slot} style={[styles.place, place]}>
-              {draw(slot)}
-            </View>
-          ))}
-        </View>
-      ))}
+      {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  pitch: { alignSelf: 'center', paddingVertical: END, backgroundColor: paint.grass },
-  row: { flexDirection: 'row', justifyContent: 'center' },
-  place: { justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ pitch: { alignSelf: 'center', backgroundColor: paint.grass } });

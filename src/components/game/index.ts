@@ -4,4 +4,5 @@ export * from './Jersey';
 export * from './PitchDrawing';
 export * from './RestoreAction';
 export * from './SharePreview';
+export * from './UndoTool';
 export * from './words';

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Words } from '../../components/common';
-import { CARD_WIDTH, PitchDrawing, SharePreview } from '../../components/game';
+import { CARD_WIDTH, PitchDrawing, pitchLayout, SharePreview } from '../../components/game';
 import { usePlayers, useRecord, useTeam } from '../../hooks';
 import { nameTeam, plateNames, positionOf } from '../../rules';
 import { space } from '../../theme';
-import { SLOTS, type ScreenProps, type Slot } from '../../types';
-import { Figure } from './components/Figure';
+import type { Player, ScreenProps } from '../../types';
+import { Figure, starterKind } from './components/Figure';
 import { fixtureDetail, fixtureTitle } from './fixtureWords';
+
+const PITCH = pitchLayout(CARD_WIDTH, 72, 66);
 
 /** Names and numbers only: no guesses, selection, ratings or injuries. */
 export function PitchImageScreen({ route }: ScreenProps<'PitchImage'>): ReactElement | null {
@@ -16,27 +18,8 @@ export function PitchImageScreen({ route }: ScreenProps<'PitchImage'>): ReactEle
   const players = usePlayers();
   if (!match) return null;
   const { starters, subs } = nameTeam(match, players, numbering);
-  const plates = plateNames(players);
-
-  const draw = (slot: Slot): ReactElement => {
-    const { player, number } = starters[SLOTS.indexOf(slot)]!;
-    return (
-      <Figure
-        isFixed
-        plate={
-          player
-            ? player.nameEn.length <= 32
-              ? player.nameEn
-              : plates.get(player.id)!
-            : positionOf(slot)
-        }
-        number={number}
-        kind={player ? (slot === 'GK' ? 'keeper' : 'outfield') : 'vacant'}
-        jerseyHeight={42}
-        staysUp={player !== null && match.threeUp.includes(player.id)}
-      />
-    );
-  };
+  const plateOf = ({ id, nameEn }: Player): string =>
+    nameEn.length <= 32 ? nameEn : plateNames(players).get(id)!;
 
   return (
     <SharePreview
@@ -44,7 +27,20 @@ export function PitchImageScreen({ route }: ScreenProps<'PitchImage'>): ReactEle
       detail={fixtureDetail(match)}
       nameParts={['v', match.opponent, match.date]}
     >
-      <PitchDrawing width={CARD_WIDTH} rowHeight={72} code={code} draw={draw} />
+      <PitchDrawing pitch={PITCH} code={code}>
+        {starters.map(({ slot, player, number }) => (
+          <View key={slot} style={[PITCH.places[slot], styles.place]}>
+            <Figure
+              isFixed
+              plate={player ? plateOf(player) : positionOf(slot)}
+              number={number}
+              kind={starterKind(slot, player)}
+              jerseyHeight={42}
+              staysUp={player !== null && match.threeUp.includes(player.id)}
+            />
+          </View>
+        ))}
+      </PitchDrawing>
       <View style={styles.foot}>
         {subs.length > 0 && (
           <Words kind="strong" mostScale={1} style={styles.whole}>
@@ -72,6 +68,7 @@ export function PitchImageScreen({ route }: ScreenProps<'PitchImage'>): ReactEle
 }
 
 const styles = StyleSheet.create({
+  place: { paddingHorizontal: space.hair },
   foot: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, padding: space.m },
   whole: { width: '100%' },
   sub: { width: '50%', flexDirection: 'row', paddingRight: space.xs },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
+  AfterOpening,
   Cluster,
   layout,
   Notice,
@@ -80,16 +81,18 @@ export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): Reac
         )}
       </Surface>
       <Surface heading="Squad averages">
-        {summaries.map(({ skill, average, top, bottom }) => (
-          <View key={skill} accessible style={layout.tight}>
-            <Cluster style={styles.average}>
-              <Words kind="label">{skill}</Words>
-              <Words kind="label">{write(average)}</Words>
-            </Cluster>
-            {top && <Words kind="detail">{`Top: ${spellExtreme(top)}`}</Words>}
-            {bottom && <Words kind="detail">{`Bottom: ${spellExtreme(bottom)}`}</Words>}
-          </View>
-        ))}
+        <AfterOpening>
+          {summaries.map(({ skill, average, top, bottom }) => (
+            <View key={skill} accessible style={layout.tight}>
+              <Cluster style={styles.average}>
+                <Words kind="label">{skill}</Words>
+                <Words kind="label">{write(average)}</Words>
+              </Cluster>
+              {top && <Words kind="detail">{`Top: ${spellExtreme(top)}`}</Words>}
+              {bottom && <Words kind="detail">{`Bottom: ${spellExtreme(bottom)}`}</Words>}
+            </View>
+          ))}
+        </AfterOpening>
       </Surface>
     </Page>
   );

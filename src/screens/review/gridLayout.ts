@@ -22,14 +22,15 @@ export function indexAt(tracks: readonly Track<unknown>[], offset: number): numb
   return index < 0 ? tracks.length - 1 : index;
 }
 
-/** The tracks that a window of this length shows from `first` on, and one more at each end. */
+/** The tracks that a window of this length shows from `first` on, and `spare` more at each end. */
 export function inView<Item>(
   tracks: readonly Track<Item>[],
   first: number,
   length: number,
+  spare: number,
 ): Track<Item>[] {
   const last = indexAt(tracks, (tracks[first]?.start ?? 0) + length);
-  return tracks.slice(Math.max(0, first - 1), last + 2);
+  return tracks.slice(Math.max(0, first - spare), last + 1 + spare);
 }
 
 /** Rows are placed before they are drawn, so a name's lines are estimated, on the generous side. */

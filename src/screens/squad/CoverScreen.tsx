@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Cluster, layout, Page, Surface, Tag, Words } from '../../components/common';
+import { AfterOpening, Cluster, layout, Page, Surface, Tag, Words } from '../../components/common';
 import { usePlayers } from '../../hooks';
-import { coverFor, LINE_NAMES, POSITION_FACTS, positionOf, positionsIn } from '../../rules';
+import {
+  coverFor,
+  LINE_NAMES,
+  POSITION_FACTS,
+  positionOf,
+  positionsIn,
+  type Line,
+} from '../../rules';
 import type { Tone } from '../../theme';
 import { SLOTS, type Position } from '../../types';
 
@@ -14,29 +21,38 @@ function strength(position: Position, available: number): { words: string; tone:
   return { words: `${available} available`, tone: 'good' };
 }
 
-export function CoverScreen(): ReactElement {
+function LineCover({ line }: { line: Line }): ReactElement {
   const players = usePlayers();
+  return (
+    <Surface heading={LINE_NAMES[line]}>
+      {positionsIn(line).map((position) => {
+        const cover = coverFor(players, position);
+        return (
+          <View key={position} accessible style={layout.tight}>
+            <Cluster style={styles.heading}>
+              <Words kind="label">{POSITION_FACTS[position].en}</Words>
+              <Tag {...strength(position, cover.length)} />
+            </Cluster>
+            {cover.length > 0 && (
+              <Words kind="detail">{cover.map(({ nameEn }) => nameEn).join(', ')}</Words>
+            )}
+          </View>
+        );
+      })}
+    </Surface>
+  );
+}
+
+export function CoverScreen(): ReactElement {
   return (
     <Page title="Cover">
       <Words kind="detail">Who is available for each position.</Words>
-      {(['keepers', 'backs', 'midfield', 'forwards'] as const).map((line) => (
-        <Surface key={line} heading={LINE_NAMES[line]}>
-          {positionsIn(line).map((position) => {
-            const cover = coverFor(players, position);
-            return (
-              <View key={position} accessible style={layout.tight}>
-                <Cluster style={styles.heading}>
-                  <Words kind="label">{POSITION_FACTS[position].en}</Words>
-                  <Tag {...strength(position, cover.length)} />
-                </Cluster>
-                {cover.length > 0 && (
-                  <Words kind="detail">{cover.map(({ nameEn }) => nameEn).join(', ')}</Words>
-                )}
-              </View>
-            );
-          })}
-        </Surface>
-      ))}
+      <LineCover line="keepers" />
+      <LineCover line="backs" />
+      <AfterOpening>
+        <LineCover line="midfield" />
+        <LineCover line="forwards" />
+      </AfterOpening>
     </Page>
   );
 }

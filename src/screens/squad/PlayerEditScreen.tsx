@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import {
   ActionButton,
+  AfterOpening,
   Cluster,
   Notice,
   Page,
@@ -118,26 +119,28 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
           }
         />
       </Surface>
-      <Surface>
-        <StandingFields status={draft.status} rating={draft.rating} onChange={form.set} />
-        <TextField
-          label="Notes"
-          multiline
-          autoCapitalize="sentences"
-          autoCorrect
-          {...form.field('notes')}
-        />
-      </Surface>
-      {player && (
-        <ActionButton
-          kind="danger"
-          label="Delete player"
-          icon="trash-can-outline"
-          onPress={async () =>
-            (await askToDeletePlayer(player)) && form.leave(() => navigation.popTo('TeamHub'))
-          }
-        />
-      )}
+      <AfterOpening>
+        <Surface>
+          <StandingFields status={draft.status} rating={draft.rating} onChange={form.set} />
+          <TextField
+            label="Notes"
+            multiline
+            autoCapitalize="sentences"
+            autoCorrect
+            {...form.field('notes')}
+          />
+        </Surface>
+        {player && (
+          <ActionButton
+            kind="danger"
+            label="Delete player"
+            icon="trash-can-outline"
+            onPress={async () =>
+              (await askToDeletePlayer(player)) && form.leave(() => navigation.popTo('TeamHub'))
+            }
+          />
+        )}
+      </AfterOpening>
     </Page>
   );
 }

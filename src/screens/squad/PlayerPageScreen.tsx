@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   ActionButton,
+  AfterOpening,
   layout,
   Notice,
   Page,
@@ -45,11 +46,13 @@ export function PlayerPageScreen({
   const profile = (
     <Surface>
       <View style={isLarge ? layout.tight : layout.row}>
-        <Jersey
-          number={player.number}
-          kind={keepsGoal(player) ? 'keeper' : 'outfield'}
-          height={56}
-        />
+        <View>
+          <Jersey
+            number={player.number}
+            kind={keepsGoal(player) ? 'keeper' : 'outfield'}
+            height={56}
+          />
+        </View>
         <View style={!isLarge && layout.fill}>
           <Words kind="title" role="heading">
             {player.nameEn}
@@ -97,14 +100,17 @@ export function PlayerPageScreen({
         data={reviews}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
-        renderItem={({ item, index }) => (
-          <ReviewBars
-            review={item}
-            before={reviews[index + 1]}
-            playerId={playerId}
-            players={players}
-          />
-        )}
+        renderItem={({ item, index }) => {
+          const bars = (
+            <ReviewBars
+              review={item}
+              before={reviews[index + 1]}
+              playerId={playerId}
+              players={players}
+            />
+          );
+          return index === 0 ? <AfterOpening>{bars}</AfterOpening> : bars;
+        }}
         ListHeaderComponent={profile}
         ListEmptyComponent={
           <Notice

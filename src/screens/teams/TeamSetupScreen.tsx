@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import * as v from 'valibot';
-import { ActionButton, ChoiceChips, Page, Surface, TextField } from '../../components/common';
+import {
+  ActionButton,
+  AfterOpening,
+  ChoiceChips,
+  Page,
+  Surface,
+  TextField,
+} from '../../components/common';
 import { CODE_NAMES } from '../../components/game';
 import { ClubColoursProvider } from '../../contexts';
 import { useForm } from '../../hooks';
@@ -79,25 +86,29 @@ export function TeamSetupScreen({ navigation, route }: ScreenProps<'TeamSetup'>)
             crestUri={draft.crestUri}
             onChange={(crestUri) => form.set({ crestUri })}
           />
-          <ColourField label="Primary colour" {...form.field('primaryColour')} />
-          <ColourField label="Secondary colour" {...form.field('secondaryColour')} />
-          <ChoiceChips
-            label="Jersey numbers"
-            choices={
-              [
-                ['position', 'By position'],
-                ['squad', 'By squad number'],
-              ] as const
-            }
-            value={draft.numbering}
-            onChoose={(numbering) => form.set({ numbering })}
-          />
+          <AfterOpening>
+            <ColourField label="Primary colour" {...form.field('primaryColour')} />
+            <ColourField label="Secondary colour" {...form.field('secondaryColour')} />
+            <ChoiceChips
+              label="Jersey numbers"
+              choices={
+                [
+                  ['position', 'By position'],
+                  ['squad', 'By squad number'],
+                ] as const
+              }
+              value={draft.numbering}
+              onChoose={(numbering) => form.set({ numbering })}
+            />
+          </AfterOpening>
         </Surface>
-        <OfficerFields
-          officers={draft.officers}
-          stateOf={form.stateOf}
-          onChange={(officers) => form.set({ officers })}
-        />
+        <AfterOpening>
+          <OfficerFields
+            officers={draft.officers}
+            stateOf={form.stateOf}
+            onChange={(officers) => form.set({ officers })}
+          />
+        </AfterOpening>
       </Page>
     </ClubColoursProvider>
   );

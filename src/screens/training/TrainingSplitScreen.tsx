@@ -1,24 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ActionButton, EmptyState, Words, type IconActionProps } from '../../components/common';
+import { ActionButton, EmptyState, type IconActionProps } from '../../components/common';
 import { HubPage } from '../../components/game';
-import { useHistory, usePlayers, useSteady, useTeam } from '../../hooks';
-import { isSplit, keepsGoal, SIDE_NAMES, sideOf } from '../../rules';
-import { blankSession, club, NEW_SESSION, shownSession } from '../../store';
-import { counted, dayOf, dotted, withIds } from '../../utils';
+import { useTeam } from '../../hooks';
+import { isSplit } from '../../rules';
+import { club, NEW_SESSION, shownSession } from '../../store';
+import { dayOf } from '../../utils';
 import { Attendance } from './components/Attendance';
+import { AttendanceTools } from './components/AttendanceTools';
 import { SidesTools } from './components/SidesTools';
 import { SidesView } from './components/SidesView';
+import { OpenSessionProvider } from './OpenSession';
 
 export function TrainingSplitScreen(): ReactElement {
   const navigation = useNavigation();
-  const players = usePlayers();
   const today = dayOf(new Date());
-  const stored = useTeam((document, state) => shownSession(state, document, today));
-  const { canUndo } = useHistory();
+  const hasPlayers = useTeam(({ players }) => players.length > 0);
+  const isStored = useTeam((document, state) => shownSession(state, document, today) !== undefined);
+  const splitId = useTeam((document, state) => {
+    const session = shownSession(state, document, today);
+    return session && isSplit(session) ? session.id : null;
+  });
   /** The split session whose attendance is being changed. */
   const [amending, setAmending] = useState<string | null>(null);
-  const amend = useSteady(() => setAmending(stored?.id ?? null));
 
   const actions: IconActionProps[] = [
     {
@@ -29,12 +33,12 @@ export function TrainingSplitScreen(): ReactElement {
     {
       label: 'New session',
       icon: 'plus',
-      disabled: !stored,
+      disabled: !isStored,
       onPress: () => club.openSession(NEW_SESSION),
     },
   ];
 
-  if (players.length === 0) {
+  if (!hasPlayers) {
     return (
       <HubPage title="Training" actions={actions}>
         <EmptyState
@@ -52,62 +56,26 @@ export function TrainingSplitScreen(): ReactElement {
     );
   }
 
-  const split = stored && isSplit(stored) ? stored : null;
-  if (split && amending !== split.id) {
-    return (
+  const showsSides = splitId !== null && amending !== splitId;
+  return (
+    <OpenSessionProvider today={today}>
       <HubPage
         title="Training"
         actions={actions}
         scrolls={false}
         pinned={
-          <SidesTools session={split} players={players} canUndo={canUndo} onAttendance={amend} />
+          showsSides ? (
+            <SidesTools
+              onAttendance={() => setAmending(splitId)}
+              onShare={() => navigation.navigate('SidesImage', { sessionId: splitId })}
+            />
+          ) : (
+            <AttendanceTools onDone={() => setAmending(null)} />
+          )
         }
       >
-        <SidesView session={split} players={players} />
+        {showsSides ? <SidesView /> : <Attendance />}
       </HubPage>
-    );
-  }
-
-  const { date, present } = stored ?? blankSession(players, today);
-  const keepers = withIds(players, present).filter(keepsGoal).length;
-  const isTooFew = present.length < 2;
-  const showSides = (): void => {
-    if (!split) club.split();
-    setAmending(null);
-  };
-
-  return (
-    <HubPage
-      title="Training"
-      actions={actions}
-      scrolls={false}
-      pinned={
-        <>
-          <Words kind="label" role="status" centred>
-            {dotted(`${present.length} present`, counted(keepers, 'keeper'))}
-          </Words>
-          <ActionButton
-            label={
-              split
-                ? 'Back to the teams'
-                : isTooFew
-                  ? 'Tick at least 2 players to split'
-                  : 'Split into 2 teams'
-            }
-            disabled={!split && isTooFew}
-            onPress={showSides}
-          />
-        </>
-      }
-    >
-      <Attendance
-        date={date}
-        present={present}
-        players={players}
-        sideNameOf={(id) =>
-          split && present.includes(id) ? SIDE_NAMES[sideOf(split, id)] : undefined
-        }
-      />
-    </HubPage>
+    </OpenSessionProvider>
   );
 }

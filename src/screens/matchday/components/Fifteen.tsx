@@ -1,81 +1,60 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PitchDrawing } from '../../../components/game';
-import { plateNames, positionOf, prefers, slotName, type NamedTeam } from '../../../rules';
-import { reach, useLargeText } from '../../../theme';
-import { SLOTS, type Code, type Match, type Player, type Slot } from '../../../types';
+import { Afterwards } from '../../../components/common';
+import { PitchDrawing, type PitchLayout } from '../../../components/game';
+import { useTeam } from '../../../hooks';
+import { plateNames, positionOf, prefers, slotName } from '../../../rules';
 import { spoken } from '../../../utils';
-import type { PitchTaps } from '../usePitchTaps';
-import { PlayerTile } from './PlayerTile';
+import { useOpenPitch } from '../OpenPitch';
+import { Arrivals } from './Arrivals';
+import { starterKind } from './Figure';
+import { PlayerTile, spokenNumber } from './PlayerTile';
 
-/** The band, the ends of the pitch, the first row of the bench and the tools. */
-const OTHER_HEIGHT = 292;
-
-export interface SelectionProps {
-  match: Match;
-  players: Player[];
-  named: NamedTeam;
-  taps: PitchTaps;
-  animates: boolean;
+interface FifteenProps {
+  pitch: PitchLayout;
+  jerseyHeight: number;
 }
 
-export const spokenNumber = (number: number | null): string | null =>
-  number === null ? null : `number ${number}`;
-
-/** The starting team, on a pitch as tall as the screen has room for. */
-export function Fifteen({
-  match,
-  players,
-  named,
-  taps,
-  animates,
-  code,
-}: SelectionProps & { code: Code }): ReactElement {
-  const screen = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
-  const plateHeight = useLargeText() ? 26 : 21;
-  const room = Math.floor((screen.height - top - bottom - OTHER_HEIGHT) / 6);
-  const rowHeight = Math.max(36 + plateHeight, Math.min(room, 84));
+/** The starting team. */
+export function Fifteen({ pitch, jerseyHeight }: FifteenProps): ReactElement {
+  const { match, players, named, taps } = useOpenPitch();
+  const code = useTeam(({ team }) => team.code);
   const plates = plateNames(players);
 
-  function draw(slot: Slot): ReactElement {
-    const { player, number } = named.starters[SLOTS.indexOf(slot)]!;
-    const isGuess = player !== null && match.guessed.includes(slot);
-    const staysUp = player !== null && match.threeUp.includes(player.id);
-    const isSelected = player ? player === taps.player : slot === taps.slot;
-    const isLit = !isSelected && taps.player !== undefined && prefers(taps.player, slot);
-    return (
-      <PlayerTile
-        label={spoken(
-          slotName(slot),
-          spokenNumber(number),
-          player?.nameEn ?? 'empty',
-          isGuess && 'guessed',
-          staysUp && 'stays up',
-          isLit && 'preferred',
-        )}
-        target={slot}
-        onTap={taps.tapSlot}
-        plate={player ? plates.get(player.id)! : positionOf(slot)}
-        number={number}
-        kind={player ? (slot === 'GK' ? 'keeper' : 'outfield') : 'vacant'}
-        jerseyHeight={Math.min(rowHeight - plateHeight, 50)}
-        badge={isGuess ? 'guess' : undefined}
-        staysUp={staysUp}
-        isSelected={isSelected}
-        isLit={isLit}
-        animates={animates}
-      />
-    );
-  }
-
   return (
-    <PitchDrawing
-      width={Math.min(screen.width, reach.widestPage)}
-      rowHeight={rowHeight}
-      code={code}
-      draw={draw}
-    />
+    <PitchDrawing pitch={pitch} code={code}>
+      <Afterwards>
+        <Arrivals slots={match.slots} places={pitch.places} />
+      </Afterwards>
+      {named.starters.map(({ slot, player, number }) => {
+        const isGuess = player !== null && match.guessed.includes(slot);
+        const staysUp = player !== null && match.threeUp.includes(player.id);
+        const isSelected = player ? player === taps.player : slot === taps.slot;
+        const isLit = !isSelected && taps.player !== undefined && prefers(taps.player, slot);
+        return (
+          <PlayerTile
+            key={slot}
+            label={spoken(
+              slotName(slot),
+              spokenNumber(number),
+              player?.nameEn ?? 'empty',
+              isGuess && 'guessed',
+              staysUp && 'stays up',
+              isLit && 'preferred',
+            )}
+            target={slot}
+            onTap={taps.tapSlot}
+            place={pitch.places[slot]}
+            plate={player ? plates.get(player.id)! : positionOf(slot)}
+            number={number}
+            kind={starterKind(slot, player)}
+            jerseyHeight={jerseyHeight}
+            badge={isGuess ? 'guess' : undefined}
+            staysUp={staysUp}
+            isSelected={isSelected}
+            isLit={isLit}
+          />
+        );
+      })}
+    </PitchDrawing>
   );
 }

@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Glyph, Words, type GlyphName } from '../../../components/common';
 import { Jersey, JERSEY_SCALE, type JerseyKind } from '../../../components/game';
-import { corner, paint, space } from '../../../theme';
+import { paint, space } from '../../../theme';
+import type { Player, Slot } from '../../../types';
 
 export interface FigureProps {
   plate: string;
@@ -22,7 +23,10 @@ const BADGES: Record<'injured' | 'out' | 'suits', [GlyphName, string]> = {
   suits: ['check-bold', paint.good],
 };
 
-/** A jersey over a name plate. */
+export const starterKind = (slot: Slot, player: Player | null): JerseyKind =>
+  player ? (slot === 'GK' ? 'keeper' : 'outfield') : 'vacant';
+
+/** A jersey over a name plate, from the top of the view that holds it. */
 export const Figure = memo(function Figure({
   plate,
   number,
@@ -33,54 +37,50 @@ export const Figure = memo(function Figure({
   isFixed,
 }: FigureProps): ReactElement {
   const mostScale = isFixed ? 1 : JERSEY_SCALE;
-  const isVacant = kind === 'vacant';
+  const shoulder = jerseyHeight * 0.55;
+  const remark = [styles.badge, styles.remark, { marginLeft: shoulder }];
   return (
-    <View style={[styles.figure, isFixed && styles.fromTop]}>
+    <>
       <Jersey number={number} kind={kind} height={jerseyHeight} mostScale={mostScale} />
       <Words
         kind="plate"
         centred
         numberOfLines={isFixed ? 2 : 1}
         mostScale={mostScale}
-        colour={isVacant ? paint.onDark : paint.ink}
         style={[
           styles.plate,
-          isVacant && styles.vacant,
+          kind === 'vacant' && styles.vacant,
           isFixed && plate.length > 16 && styles.long,
         ]}
       >
         {plate}
       </Words>
       {staysUp && (
-        <View style={[styles.badge, styles.arrow, { marginRight: jerseyHeight * 0.55 }]}>
-          <Glyph name="arrow-up-bold" size={16} colour={paint.onDark} />
-        </View>
+        <Glyph
+          name="arrow-up-bold"
+          size={16}
+          colour={paint.onDark}
+          style={[styles.badge, styles.arrow, { marginRight: shoulder }]}
+        />
       )}
-      {badge && (
-        <View
-          style={[
-            styles.badge,
-            styles.remark,
-            badge === 'guess' && styles.guess,
-            { marginLeft: jerseyHeight * 0.55 },
-          ]}
-        >
-          {badge === 'guess' ? (
-            <Words kind="label" mostScale={1}>
-              ?
-            </Words>
-          ) : (
-            <Glyph name={BADGES[badge][0]} size={14} colour={BADGES[badge][1]} />
-          )}
-        </View>
+      {badge === 'guess' ? (
+        <Words kind="label" mostScale={1} style={[remark, styles.guess]}>
+          ?
+        </Words>
+      ) : (
+        badge && (
+          <Glyph name={BADGES[badge][0]} size={14} colour={BADGES[badge][1]} style={remark} />
+        )
       )}
-    </View>
+    </>
   );
 });
 
+const BADGE = 20;
+
 const styles = StyleSheet.create({
-  figure: { alignItems: 'center' },
   plate: {
+    alignSelf: 'center',
     maxWidth: '100%',
     flexShrink: 0,
     marginTop: -space.hair,
@@ -89,17 +89,16 @@ const styles = StyleSheet.create({
     borderRadius: space.xs,
     backgroundColor: paint.card,
   },
-  fromTop: { flex: 1, marginTop: space.xs },
-  vacant: { backgroundColor: paint.emptyPlate },
+  vacant: { color: paint.onDark, backgroundColor: paint.emptyPlate },
   long: { fontSize: 11 },
   badge: {
     position: 'absolute',
     top: 0,
-    width: 20,
-    height: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corner.round,
+    width: BADGE,
+    lineHeight: BADGE,
+    textAlign: 'center',
+    overflow: 'hidden',
+    borderRadius: BADGE / 2,
   },
   arrow: { right: '50%', backgroundColor: paint.ink },
   remark: { left: '50%', backgroundColor: paint.card },

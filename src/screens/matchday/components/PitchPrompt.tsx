@@ -15,7 +15,7 @@ import { club, threeUpTicks } from '../../../store';
 import { paint, reach, space } from '../../../theme';
 import { SLOTS, type Match, type Player } from '../../../types';
 import { counted } from '../../../utils';
-import type { SelectionProps } from './Fifteen';
+import { useOpenPitch } from '../OpenPitch';
 
 interface Prompt {
   lead: string;
@@ -35,13 +35,8 @@ function aboutPlayer(match: Match, player: Player): Prompt {
 }
 
 /** One line on what is selected or was just done, and the one next step worth offering. */
-export function PitchPrompt({
-  match,
-  players,
-  named,
-  taps,
-  onThreeUp,
-}: SelectionProps & { onThreeUp(): void }): ReactElement {
+export function PitchPrompt({ onThreeUp }: { onThreeUp(): void }): ReactElement {
+  const { match, players, named, taps } = useOpenPitch();
   const ticks = useTeam((_, state) => threeUpTicks(state, match).length);
   const starters = startersOf(match).length;
   const last = useTeam(({ matches }) =>

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
-import { Tool, Toolbar, type GlyphName } from '../../../components/common';
+import { memo, type ReactElement } from 'react';
+import { AfterOpening, Tool, Toolbar, type GlyphName } from '../../../components/common';
 import { STATUS_TAGS } from '../../../components/game';
 import { useHistory } from '../../../hooks';
 import { placeOf } from '../../../rules';
-import { BENCH_SIZE, STATUSES, type Match, type Status } from '../../../types';
+import { BENCH_SIZE, STATUSES, type Status } from '../../../types';
 import { without } from '../../../utils';
-import { canMove, type PitchTaps } from '../usePitchTaps';
+import { useOpenPitch } from '../OpenPitch';
+import { canMove } from '../usePitchTaps';
 
 const STATUS_ICONS: Record<Status, GlyphName> = {
   available: 'account-check-outline',
@@ -14,28 +15,47 @@ const STATUS_ICONS: Record<Status, GlyphName> = {
 };
 
 interface PitchToolsProps {
-  match: Match;
-  taps: PitchTaps;
   onThreeUp(): void;
   onMore(): void;
 }
 
-/** The team's tools, or while a player is selected, what can be done with that player. */
-export function PitchTools({ match, taps, onThreeUp, onMore }: PitchToolsProps): ReactElement {
+interface StatusToolProps {
+  status: Status;
+  onMark(status: Status): void;
+}
+
+const StatusTool = memo(function StatusTool({ status, onMark }: StatusToolProps): ReactElement {
+  const { words } = STATUS_TAGS[status];
+  return <Tool label={words} icon={STATUS_ICONS[status]} onPress={() => onMark(status)} />;
+});
+
+/**
+ * The team's tools, or while a player is selected, what can be done with that player. Both bars
+ * stay drawn and one is hidden, since nearly every tap changes from one to the other.
+ */
+export function PitchTools({ onThreeUp, onMore }: PitchToolsProps): ReactElement {
+  const { match, taps } = useOpenPitch();
   const { canUndo, canRedo } = useHistory();
   const { player } = taps;
   const place = player && placeOf(match, player.id).kind;
+  const isStuck = player !== undefined && !canMove(match, player);
+  const undo = <Tool label="Undo" icon="undo" disabled={!canUndo} onPress={taps.undo} />;
   return (
-    <Toolbar>
-      <Tool label="Undo" icon="undo" disabled={!canUndo} onPress={taps.undo} />
-      {player ? (
-        <>
+    <>
+      <Toolbar isHidden={player !== undefined}>
+        {undo}
+        <Tool label="Redo" icon="redo" disabled={!canRedo} onPress={taps.redo} />
+        <Tool main label="Auto-fill" icon="auto-fix" onPress={taps.autoFill} />
+        <Tool label="Three up" icon="arrow-up-bold-circle-outline" onPress={onThreeUp} />
+        <Tool label="More" icon="dots-horizontal" onPress={onMore} />
+      </Toolbar>
+      <AfterOpening>
+        <Toolbar isHidden={player === undefined}>
+          {undo}
           <Tool
             label="Bench"
             icon="seat-outline"
-            disabled={
-              place === 'bench' || match.subs.length >= BENCH_SIZE || !canMove(match, player)
-            }
+            disabled={place === 'bench' || match.subs.length >= BENCH_SIZE || isStuck}
             onPress={taps.toBench}
           />
           <Tool
@@ -44,23 +64,11 @@ export function PitchTools({ match, taps, onThreeUp, onMore }: PitchToolsProps):
             disabled={place === 'unselected'}
             onPress={taps.leaveOut}
           />
-          {without(STATUSES, player.status).map((status) => (
-            <Tool
-              key={status}
-              label={STATUS_TAGS[status].words}
-              icon={STATUS_ICONS[status]}
-              onPress={() => taps.mark(status)}
-            />
+          {without(STATUSES, player?.status ?? 'available').map((status) => (
+            <StatusTool key={status} status={status} onMark={taps.mark} />
           ))}
-        </>
-      ) : (
-        <>
-          <Tool label="Redo" icon="redo" disabled={!canRedo} onPress={taps.redo} />
-          <Tool main label="Auto-fill" icon="auto-fix" onPress={taps.autoFill} />
-          <Tool label="Three up" icon="arrow-up-bold-circle-outline" onPress={onThreeUp} />
-          <Tool label="More" icon="dots-horizontal" onPress={onMore} />
-        </>
-      )}
-    </Toolbar>
+        </Toolbar>
+      </AfterOpening>
+    </>
   );
 }

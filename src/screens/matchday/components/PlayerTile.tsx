@@ -1,5 +1,5 @@
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Animated, Platform, StyleSheet } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { Tap } from '../../../components/common';
 import { corner, paint } from '../../../theme';
 import { Figure, type FigureProps } from './Figure';
@@ -8,42 +8,27 @@ interface PlayerTileProps<Target> extends FigureProps {
   label: string;
   target: Target;
   onTap(target: Target): void;
+  /** Where it stands, and how wide. */
+  place: ViewStyle;
   isSelected: boolean;
   /** A slot that the selected player prefers. */
   isLit?: boolean;
-  animates: boolean;
   disabled?: boolean;
 }
 
-/** A newcomer to a place settles into it. */
-function useSettling(occupant: string, animates: boolean): Animated.Value {
-  const [scale] = useState(() => new Animated.Value(1));
-  const last = useRef(occupant);
-  useEffect(() => {
-    if (last.current === occupant) return;
-    last.current = occupant;
-    if (!animates) return;
-    scale.setValue(0.7);
-    Animated.timing(scale, {
-      toValue: 1,
-      duration: 160,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [occupant, animates, scale]);
-  return scale;
-}
+export const spokenNumber = (number: number | null): string | null =>
+  number === null ? null : `number ${number}`;
 
 function Tile<Target>({
   label,
   target,
   onTap,
+  place,
   isSelected,
   isLit,
-  animates,
   disabled,
   ...figure
 }: PlayerTileProps<Target>): ReactElement {
-  const scale = useSettling(figure.plate, animates);
   return (
     <Tap
       label={label}
@@ -52,14 +37,13 @@ function Tile<Target>({
       onPress={() => onTap(target)}
       style={[
         styles.tile,
+        place,
         isLit && styles.lit,
         figure.badge === 'guess' && styles.guessed,
         isSelected && styles.selected,
       ]}
     >
-      <Animated.View style={{ transform: [{ scale }] }}>
-        <Figure {...figure} />
-      </Animated.View>
+      <Figure {...figure} />
     </Tap>
   );
 }
@@ -69,7 +53,7 @@ export const PlayerTile = memo(Tile) as typeof Tile;
 const styles = StyleSheet.create({
   // Android keeps a dashed border unless it is told "solid".
   tile: {
-    margin: 1,
+    justifyContent: 'flex-start',
     paddingHorizontal: 1,
     borderRadius: corner.card,
     borderWidth: 2,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Cluster, layout, Words } from '../../../components/common';
+import { AfterOpening, Cluster, layout, Words } from '../../../components/common';
 import { Crest } from '../../../components/game';
 import type { SheetLine, TeamSheet } from '../../../formats';
 import { lift, paint, space, useLargeText } from '../../../theme';
@@ -65,22 +65,24 @@ export function SheetPreview({ sheet }: { sheet: TeamSheet }): ReactElement {
         ))}
       </Cluster>
       <Lines {...sheet.starters} />
-      <Lines {...sheet.subs} />
-      {sheet.officers.lines.length > 0 && (
-        <View style={layout.tight}>
-          <Heading words={sheet.officers.heading} />
-          <Cluster style={styles.facts}>
-            {sheet.officers.lines.map(({ role, name }, at) => (
-              <Fact key={at} label={role} value={name} />
-            ))}
-          </Cluster>
-        </View>
-      )}
-      {sheet.signatures.map((label) => (
-        <Words key={label} kind="detail" style={styles.signature}>
-          {label}
-        </Words>
-      ))}
+      <AfterOpening>
+        <Lines {...sheet.subs} />
+        {sheet.officers.lines.length > 0 && (
+          <View style={layout.tight}>
+            <Heading words={sheet.officers.heading} />
+            <Cluster style={styles.facts}>
+              {sheet.officers.lines.map(({ role, name }, at) => (
+                <Fact key={at} label={role} value={name} />
+              ))}
+            </Cluster>
+          </View>
+        )}
+        {sheet.signatures.map((label) => (
+          <Words key={label} kind="detail" style={styles.signature}>
+            {label}
+          </Words>
+        ))}
+      </AfterOpening>
     </View>
   );
 }

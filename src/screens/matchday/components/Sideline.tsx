@@ -1,6 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Words } from '../../../components/common';
+import { cloneElement, memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Afterwards, Words } from '../../../components/common';
 import {
   candidatesFor,
   keepsGoal,
@@ -12,29 +12,43 @@ import {
 import { space, useLargeText } from '../../../theme';
 import { BENCH_SIZE, type Player } from '../../../types';
 import { spoken } from '../../../utils';
+import { useOpenPitch } from '../OpenPitch';
 import { canMove } from '../usePitchTaps';
-import { spokenNumber, type SelectionProps } from './Fifteen';
-import { PlayerTile } from './PlayerTile';
+import { PlayerTile, spokenNumber } from './PlayerTile';
 
 const JERSEY_HEIGHT = 34;
+const ROW_HEIGHT = 55;
+const HEADING_HEIGHT = 23;
+/** How far past the screen a large squad is drawn before the page is scrolled. */
+const ROWS_IN_HAND = 4;
+
+const Heading = memo(function Heading({ words }: { words: string }): ReactElement {
+  return (
+    <Words kind="label" role="heading" style={styles.heading}>
+      {words}
+    </Words>
+  );
+});
+
+interface SidelineProps {
+  /** The height that is in view until the page is scrolled. */
+  room: number;
+  isScrolled: boolean;
+}
 
 /**
  * Everyone who is not starting: the bench, "Not selected" and "Not available". While an empty slot
  * is selected, the first two become one list with the best candidates for it at the front.
  */
-export function Sideline({
-  match,
-  players,
-  named,
-  taps,
-  animates,
-  isScrolled,
-}: SelectionProps & { isScrolled: boolean }): ReactElement {
+export function Sideline({ room, isScrolled }: SidelineProps): ReactElement {
+  const { match, players, named, taps } = useOpenPitch();
   const { unselected, unavailable } = useMemo(() => restOfSquad(match, players), [match, players]);
-  const place = useLargeText() ? styles.third : styles.quarter;
-  const { height } = useWindowDimensions();
+  const [across, place] = useLargeText() ? [3, styles.third] : [4, styles.quarter];
   const plates = plateNames(players);
   const { slot, player: selected } = taps;
+
+  const inView = 1 + across * Math.max(0, Math.ceil((room - HEADING_HEIGHT) / ROW_HEIGHT));
+  const mostDrawn = isScrolled ? undefined : inView + across * ROWS_IN_HAND;
 
   function tile(player: Player): ReactElement {
     const sub = named.subs.find((one) => one.player === player);
@@ -42,52 +56,48 @@ export function Sideline({
     const suits = slot !== null && !absence && prefers(player, slot);
     const where = sub ? 'Sub' : absence ? 'Not available' : 'Not selected';
     return (
-      <View key={player.id} style={place}>
-        <PlayerTile
-          label={spoken(
-            where,
-            sub && spokenNumber(sub.number),
-            player.nameEn,
-            absence,
-            suits && 'plays there',
-          )}
-          target={player.id}
-          onTap={taps.tapPlayer}
-          plate={plates.get(player.id)!}
-          number={sub?.number ?? null}
-          kind={sub ? (keepsGoal(player) ? 'keeper' : 'outfield') : 'unnamed'}
-          jerseyHeight={JERSEY_HEIGHT}
-          badge={absence ?? (suits ? 'suits' : undefined)}
-          isSelected={player === selected}
-          animates={animates}
-        />
-      </View>
+      <PlayerTile
+        key={player.id}
+        label={spoken(
+          where,
+          sub && spokenNumber(sub.number),
+          player.nameEn,
+          absence,
+          suits && 'plays there',
+        )}
+        target={player.id}
+        onTap={taps.tapPlayer}
+        place={place}
+        plate={plates.get(player.id)!}
+        number={sub?.number ?? null}
+        kind={sub ? (keepsGoal(player) ? 'keeper' : 'outfield') : 'unnamed'}
+        jerseyHeight={JERSEY_HEIGHT}
+        badge={absence ?? (suits ? 'suits' : undefined)}
+        isSelected={player === selected}
+      />
     );
   }
 
-  const heading = (words: string): ReactElement => (
-    <Words key={words.replace(/ \(.*/, '')} kind="label" role="heading" style={styles.heading}>
-      {words}
-    </Words>
+  const heading = (title: string, some: Player[]): ReactElement => (
+    <Heading key={title} words={`${title} (${some.length})`} />
   );
   const group = (title: string, some: Player[]): ReactElement[] =>
-    some.length === 0 ? [] : [heading(`${title} (${some.length})`), ...some.map(tile)];
+    some.length === 0 ? [] : [heading(title, some), ...some.slice(0, mostDrawn).map(tile)];
 
-  const spareSeat = match.subs.length < BENCH_SIZE && (
-    <View key="spare seat" style={place}>
-      <PlayerTile
-        label="Empty place on the bench"
-        target={null}
-        onTap={taps.toBench}
-        plate="Bench"
-        number={null}
-        kind="vacant"
-        jerseyHeight={JERSEY_HEIGHT}
-        isSelected={false}
-        disabled={!selected || !canMove(match, selected)}
-        animates={false}
-      />
-    </View>
+  const spareSeat = (
+    <PlayerTile
+      key="spare seat"
+      label="Empty place on the bench"
+      target={null}
+      onTap={taps.toBench}
+      place={place}
+      plate="Bench"
+      number={null}
+      kind="vacant"
+      jerseyHeight={JERSEY_HEIGHT}
+      isSelected={false}
+      disabled={!selected || !canMove(match, selected)}
+    />
   );
 
   const subs = named.subs.map(({ player }) => player);
@@ -96,23 +106,27 @@ export function Sideline({
     slot && candidates.length > 0
       ? group(`Best for ${slotName(slot).toLowerCase()}`, [...new Set([...candidates, ...subs])])
       : [
-          heading(`Bench (${subs.length})`),
+          heading('Bench', subs),
           ...subs.map(tile),
-          spareSeat,
+          ...(subs.length < BENCH_SIZE ? [spareSeat] : []),
           ...group('Not selected', unselected),
         ];
+  const cells = [...choosable.slice(0, mostDrawn), ...group('Not available', unavailable)];
 
-  // Until the page is scrolled, only enough of a large squad is drawn to run off the screen.
-  const drawn = isScrolled ? choosable : choosable.slice(0, Math.max(24, (height - 400) / 14));
-
-  // One flat list, so that a player who changes group is moved and not drawn afresh.
-  return <View style={styles.sideline}>{[...drawn, ...group('Not available', unavailable)]}</View>;
+  return (
+    <View style={styles.sideline}>
+      {/* These nearly all change hands at once, so it is quicker to relabel them than to move them. */}
+      {cells.slice(0, inView).map((cell, at) => cloneElement(cell, { key: at }))}
+      <Afterwards isDue={isScrolled}>{cells.slice(inView)}</Afterwards>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   sideline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    rowGap: space.hair,
     paddingHorizontal: space.xs,
     paddingBottom: space.l,
   },

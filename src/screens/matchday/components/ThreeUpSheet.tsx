@@ -2,22 +2,23 @@ import type { ReactElement } from 'react';
 import { BottomSheet, TickRow, Words } from '../../../components/common';
 import { useSay } from '../../../contexts';
 import { useTeam } from '../../../hooks';
-import { slotName, type NamedTeam } from '../../../rules';
+import { slotName } from '../../../rules';
 import { club, threeUpTicks } from '../../../store';
-import type { Match, Player } from '../../../types';
+import type { Player } from '../../../types';
+import { useOpenPitch } from '../OpenPitch';
 
-interface ThreeUpSheetProps {
-  match: Match;
-  named: NamedTeam;
-  onClose(): void;
-}
-
-export function ThreeUpSheet({ match, named, onClose }: ThreeUpSheetProps): ReactElement {
+export function ThreeUpSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { match, named, taps } = useOpenPitch();
   const say = useSay();
   const ticks = useTeam((_, state) => threeUpTicks(state, match));
   const forwardsFirst = named.starters
     .flatMap(({ slot, player }) => (player ? [{ slot, player }] : []))
     .reverse();
+
+  function close(): void {
+    onClose();
+    taps.finish(null);
+  }
 
   function tick({ id, nameEn }: Player): void {
     const refusal = club.tickThreeUp(
@@ -29,7 +30,7 @@ export function ThreeUpSheet({ match, named, onClose }: ThreeUpSheetProps): Reac
   }
 
   return (
-    <BottomSheet title={`Three up: ${ticks.length} of 3`} onClose={onClose}>
+    <BottomSheet title={`Three up: ${ticks.length} of 3`} onClose={close}>
       <Words kind="detail">
         {forwardsFirst.length > 0
           ? "Tick the three who stay in the opponents' half."

@@ -75,6 +75,7 @@ export function OneAtATime({
       <QuickList
         // A new subject starts at the top of its list.
         key={by + at}
+        dense
         data={scores}
         contentContainerStyle={undefined}
         keyExtractor={({ playerId, skill }) => `${playerId} ${skill}`}

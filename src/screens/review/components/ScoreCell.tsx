@@ -33,11 +33,16 @@ export const ScoreCell = memo(function ScoreCell({
         score !== MIDPOINT && { backgroundColor: wash },
       ]}
     >
-      <View accessible role="img" aria-label={`${subject}: ${score}`} style={styles.score}>
-        <Words kind="strong" colour={ink}>
-          {arrow + score}
-        </Words>
-      </View>
+      <Words
+        kind="strong"
+        role="img"
+        aria-label={`${subject}: ${score}`}
+        centred
+        colour={ink}
+        style={styles.score}
+      >
+        {arrow + score}
+      </Words>
       {!cell.isFinal && (
         <>
           <Tap
@@ -70,7 +75,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: paint.line,
   },
-  score: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  score: { position: 'absolute', left: 0, right: 0, alignSelf: 'center' },
   half: { flex: 1, paddingHorizontal: 14, alignItems: 'flex-start' },
   raise: { alignItems: 'flex-end' },
 });

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import {
   Animated,
   Platform,
@@ -73,8 +73,10 @@ export const ScoreGrid = memo(function ScoreGrid({
     [roster, nameWidth, scale],
   );
   const allColumns = useMemo(() => laidOut(skills, () => width), [skills, width]);
-  const rows = inView(allRows, firstRow, screen.height - OTHER_HEIGHT);
-  const columns = inView(allColumns, firstColumn, gridWidth - nameWidth);
+  // The row and column beyond the screen wait until the grid has opened.
+  const spare = useDeferredValue(1, 0);
+  const rows = inView(allRows, firstRow, screen.height - OTHER_HEIGHT, spare);
+  const columns = inView(allColumns, firstColumn, gridWidth - nameWidth, spare);
 
   const onScrollAcross = Animated.event([{ nativeEvent: { contentOffset: { x: across } } }], {
     useNativeDriver: Platform.OS !== 'web',

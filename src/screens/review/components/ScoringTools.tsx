@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Tool, Toolbar } from '../../../components/common';
-import { useSay } from '../../../contexts';
-import { useHistory, useSteady } from '../../../hooks';
-import { club } from '../../../store';
+import { UndoTool } from '../../../components/game';
+import { useHistory } from '../../../hooks';
 
 interface ScoringToolsProps {
   reviewId: string;
@@ -13,13 +12,11 @@ interface ScoringToolsProps {
 
 export function ScoringTools({ reviewId, steps }: ScoringToolsProps): ReactElement {
   const navigation = useNavigation();
-  const say = useSay();
   const { canUndo } = useHistory();
-  const undo = useSteady(() => say({ headline: `Undone: ${club.undo()}` }));
   const hasNext = steps !== null && steps.at < steps.count - 1;
   return (
     <Toolbar>
-      <Tool label="Undo" icon="undo" disabled={!canUndo} onPress={undo} />
+      <UndoTool canUndo={canUndo} />
       <Tool
         main={!hasNext}
         label="Report"

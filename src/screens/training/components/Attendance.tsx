@@ -11,67 +11,77 @@ import {
   Words,
 } from '../../../components/common';
 import { STATUS_TAGS } from '../../../components/game';
-import { useSteady } from '../../../hooks';
-import { byName, isAvailable, keepsGoal, searchSquad } from '../../../rules';
+import { usePlayers } from '../../../hooks';
+import {
+  byName,
+  isAvailable,
+  isSplit,
+  keepsGoal,
+  searchSquad,
+  SIDE_NAMES,
+  sideOf,
+} from '../../../rules';
 import { club } from '../../../store';
 import type { Player } from '../../../types';
-import { dotted, toggled } from '../../../utils';
+import { dotted } from '../../../utils';
+import { useOpenSession } from '../OpenSession';
 
-interface AttendanceRowProps {
+interface PlayerTickProps {
   player: Player;
   isHere: boolean;
   /** The side they are on, once split. */
-  side: string | undefined;
-  onTick(player: Player): void;
+  side: string | false;
 }
 
-const AttendanceRow = memo(function AttendanceRow({
+const PlayerTick = memo(function PlayerTick({
   player,
   isHere,
   side,
-  onTick,
-}: AttendanceRowProps): ReactElement {
-  const detail = dotted(
-    side,
-    keepsGoal(player) && 'Keeper',
-    !isAvailable(player) && STATUS_TAGS[player.status].words,
-  );
+}: PlayerTickProps): ReactElement {
+  const { id, nameEn, status } = player;
   return (
-    <TickRow title={player.nameEn} detail={detail} ticked={isHere} onPress={() => onTick(player)} />
+    <TickRow
+      title={nameEn}
+      detail={dotted(
+        side,
+        keepsGoal(player) && 'Keeper',
+        !isAvailable(player) && STATUS_TAGS[status].words,
+      )}
+      ticked={isHere}
+      onPress={() => club.toggleAttendance(id, `${nameEn} ${isHere ? 'left' : 'arrived'}`)}
+    />
   );
 });
 
-interface AttendanceProps {
-  date: string;
-  present: string[];
-  players: Player[];
-  sideNameOf(playerId: string): string | undefined;
+/** Each row reads the session for itself, so a tick does not redraw the list. */
+function AttendanceRow({ player }: { player: Player }): ReactElement {
+  const { session } = useOpenSession();
+  const isHere = session.present.includes(player.id);
+  const side = isHere && isSplit(session) && SIDE_NAMES[sideOf(session, player.id)];
+  return <PlayerTick player={player} isHere={isHere} side={side} />;
 }
 
-export function Attendance({ date, present, players, sideNameOf }: AttendanceProps): ReactElement {
+const DrawnDay = memo(DayField);
+
+function SessionDay(): ReactElement {
+  const { date } = useOpenSession().session;
+  return <DrawnDay beside label="Date" day={date} onPick={club.setSessionDate} />;
+}
+
+export const Attendance = memo(function Attendance(): ReactElement {
+  const players = usePlayers();
   const [query, setQuery] = useState('');
   const shown = useMemo(() => searchSquad(players, query).sort(byName), [players, query]);
-  const here = new Set(present);
-  const tick = useSteady(({ id, nameEn }: Player) =>
-    club.setAttendance(toggled(present, id), `${nameEn} ${here.has(id) ? 'left' : 'arrived'}`),
-  );
 
   return (
     <QuickList
       dense
       data={shown}
-      renderItem={({ item }) => (
-        <AttendanceRow
-          player={item}
-          isHere={here.has(item.id)}
-          side={sideNameOf(item.id)}
-          onTick={tick}
-        />
-      )}
+      renderItem={({ item }) => <AttendanceRow player={item} />}
       ListEmptyComponent={<Words centred>Nobody matches that name.</Words>}
       ListHeaderComponent={
         <View style={layout.stack}>
-          <DayField beside label="Date" day={date} onPick={club.setSessionDate} />
+          <SessionDay />
           <Cluster>
             <SearchField query={query} onChange={setQuery} />
             <Chip
@@ -89,4 +99,4 @@ export function Attendance({ date, present, players, sideNameOf }: AttendancePro
       }
     />
   );
-}
+});

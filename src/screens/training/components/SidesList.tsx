@@ -1,18 +1,16 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Glyph, layout, QuickList, Tap, Words } from '../../../components/common';
-import {
-  LINE_NAMES,
-  LINES,
-  linesOfSide,
-  otherSide,
-  SIDE_NAMES,
-  sideTotal,
-  type Line,
-} from '../../../rules';
-import { corner, paint, space, useLargeText } from '../../../theme';
-import { SIDE_KEYS, type Player, type SideKey, type TrainingSession } from '../../../types';
-import { counted, spellDay } from '../../../utils';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Afterwards, Tap, Words } from '../../../components/common';
+import { useScrolled } from '../../../hooks';
+import { LINE_NAMES, LINES, linesOfSide, otherSide, SIDE_NAMES, type Line } from '../../../rules';
+import { corner, paint, reach, space, useLargeText } from '../../../theme';
+import { SIDE_KEYS, type Player, type SessionDetails, type SideKey } from '../../../types';
+import { useOpenSession } from '../OpenSession';
+import { COLUMNS, HALF, SideHeads } from './SideHeads';
+
+/** The band, the heads, the first line's name, the tools and the tabs. */
+const OTHER_HEIGHT = 310;
+const STICKY_HEADS = [0];
 
 interface Pairing {
   line: Line;
@@ -23,7 +21,7 @@ interface Pairing {
 }
 
 /** The two sides level with each other, line by line. Goal always has a row, even if it is empty. */
-function pairings(session: TrainingSession, players: Player[]): Pairing[] {
+function pairings(session: SessionDetails, players: Player[]): Pairing[] {
   const [a, b] = [linesOfSide(session, 'teamA', players), linesOfSide(session, 'teamB', players)];
   return LINES.flatMap((line, at) => {
     const [ofA, ofB] = [a[at]!.players, b[at]!.players];
@@ -60,23 +58,34 @@ const Bib = memo(function Bib({ player, side, line, isStandIn, onMove }: BibProp
   );
 });
 
+const LineName = memo(function LineName({ line }: { line: Line }): ReactElement {
+  return (
+    <Words kind="tag" role="heading" colour={paint.quiet} style={styles.line}>
+      {LINE_NAMES[line]}
+    </Words>
+  );
+});
+
 interface SidesListProps {
-  session: TrainingSession;
-  players: Player[];
   onMove(player: Player): void;
   onStandIn(side: SideKey): void;
 }
 
-export function SidesList({ session, players, onMove, onStandIn }: SidesListProps): ReactElement {
+export function SidesList({ onMove, onStandIn }: SidesListProps): ReactElement {
+  const { session, players } = useOpenSession();
   const rows = useMemo(() => pairings(session, players), [session, players]);
   const isLarge = useLargeText();
+  const [isScrolled, watching] = useScrolled();
+  const room = useWindowDimensions().height - OTHER_HEIGHT;
+  const inView = Math.max(1, Math.ceil(room / (reach.target + space.xs)));
 
   function cell(pairing: Pairing, side: SideKey): ReactElement {
     const { line, place, [side]: player } = pairing;
+    const key = `${line} ${place} ${side}`;
     if (player)
       return (
         <Bib
-          key={side}
+          key={key}
           player={player}
           side={side}
           line={line}
@@ -84,10 +93,10 @@ export function SidesList({ session, players, onMove, onStandIn }: SidesListProp
           onMove={onMove}
         />
       );
-    if (line !== 'keepers' || place > 0) return <View key={side} style={styles.gap} />;
+    if (line !== 'keepers' || place > 0) return <View key={key} style={HALF} />;
     return (
       <Tap
-        key={side}
+        key={key}
         label={`No keeper on ${SIDE_NAMES[side]}. Name a stand-in`}
         onPress={() => onStandIn(side)}
         style={[styles.bib, styles.noKeeper]}
@@ -102,67 +111,38 @@ export function SidesList({ session, players, onMove, onStandIn }: SidesListProp
     );
   }
 
-  const bibs = (
-    <View style={styles.heads}>
-      <Words kind="label" centred>
-        {spellDay(session.date)}
-      </Words>
-      <View style={styles.pair}>
-        {SIDE_KEYS.map((side) => (
-          <View key={side} accessible style={[styles.head, { backgroundColor: paint[side] }]}>
-            <View style={layout.cluster}>
-              {!isLarge && <Glyph name="tshirt-v" size={20} colour={paint.onDark} />}
-              <Words kind="strong" role="heading" colour={paint.onDark}>
-                {SIDE_NAMES[side]}
-              </Words>
-            </View>
-            <Words kind="detail" colour={paint.onDark}>
-              {`${counted(session[side].length, 'player')} · total ${sideTotal(session[side], players)}`}
-            </Words>
-          </View>
-        ))}
-      </View>
-    </View>
-  );
+  const draw = (row: Pairing): ReactElement[] => [
+    ...(row.place === 0 ? [<LineName key={row.line} line={row.line} />] : []),
+    ...SIDE_KEYS.map((side) => cell(row, side)),
+  ];
 
   return (
-    <QuickList
-      data={rows}
+    <ScrollView
+      {...watching}
       contentContainerStyle={styles.list}
-      keyExtractor={({ line, place }) => line + place}
-      ListHeaderComponent={bibs}
-      stickyHeaderIndices={isLarge ? undefined : STICKY_HEADER}
-      renderItem={({ item }) => (
-        <>
-          {item.place === 0 && (
-            <Words kind="tag" role="heading" colour={paint.quiet} style={styles.line}>
-              {LINE_NAMES[item.line]}
-            </Words>
-          )}
-          <View style={styles.pair}>{SIDE_KEYS.map((side) => cell(item, side))}</View>
-        </>
-      )}
-    />
+      stickyHeaderIndices={isLarge ? undefined : STICKY_HEADS}
+    >
+      <SideHeads />
+      <View style={styles.columns}>
+        {rows.slice(0, inView).flatMap(draw)}
+        <Afterwards isDue={isScrolled}>{rows.slice(inView).flatMap(draw)}</Afterwards>
+      </View>
+    </ScrollView>
   );
 }
 
-const STICKY_HEADER = [0];
-
-const half = {
-  flex: 1,
-  paddingHorizontal: space.s,
-  paddingVertical: space.xs,
-  borderLeftWidth: 6,
-} as const;
-
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.m, paddingBottom: space.l },
-  pair: { flexDirection: 'row', gap: space.s, marginBottom: space.xs },
-  heads: { gap: space.xs, paddingTop: space.xs, backgroundColor: paint.page },
-  head: { flex: 1, paddingHorizontal: space.m, paddingVertical: 6, borderRadius: corner.card },
-  line: { paddingVertical: space.xs },
-  bib: { ...half, borderRadius: corner.tag, backgroundColor: paint.card },
-  gap: { ...half, borderColor: 'transparent' },
+  columns: COLUMNS,
+  line: { width: '100%', paddingTop: space.xs },
+  bib: {
+    ...HALF,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderLeftWidth: 6,
+    borderRadius: corner.tag,
+    backgroundColor: paint.card,
+  },
   name: { fontSize: 16 },
   teamA: { borderColor: paint.teamA },
   teamB: { borderColor: paint.teamB },

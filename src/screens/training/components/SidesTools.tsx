@@ -1,27 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { ActionButton, Tool, Toolbar, Words } from '../../../components/common';
+import { UndoTool } from '../../../components/game';
 import { useSay } from '../../../contexts';
 import { useSteady } from '../../../hooks';
 import { bestEvener, plateNames, verdict } from '../../../rules';
 import { club } from '../../../store';
-import type { Player, TrainingSession } from '../../../types';
 import { listed } from '../../../utils';
+import { useOpenSession } from '../OpenSession';
 
 interface SidesToolsProps {
-  session: TrainingSession;
-  players: Player[];
-  canUndo: boolean;
   onAttendance(): void;
+  onShare(): void;
 }
 
-export function SidesTools({
-  session,
-  players,
-  canUndo,
-  onAttendance,
-}: SidesToolsProps): ReactElement {
-  const navigation = useNavigation();
+export function SidesTools({ onAttendance, onShare }: SidesToolsProps): ReactElement {
+  const { session, players, canUndo } = useOpenSession();
   const say = useSay();
   const crossing = useMemo(
     () => bestEvener(session, players).map(({ id }) => id),
@@ -29,11 +22,9 @@ export function SidesTools({
   );
   const remedy = `${crossing.length === 1 ? 'move' : 'swap'} ${listed(crossing.map((id) => plateNames(players).get(id)!))}`;
 
-  const undo = useSteady(() => say({ headline: `Undone: ${club.undo()}` }));
   const resplit = useSteady(
     () => club.split() || say({ headline: 'No other draw is as fair as this one' }),
   );
-  const share = useSteady(() => navigation.navigate('SidesImage', { sessionId: session.id }));
 
   return (
     <>
@@ -50,7 +41,7 @@ export function SidesTools({
         />
       )}
       <Toolbar>
-        <Tool label="Undo" icon="undo" disabled={!canUndo} onPress={undo} />
+        <UndoTool canUndo={canUndo} />
         <Tool label="Who's here" icon="account-check-outline" onPress={onAttendance} />
         <Tool
           main
@@ -59,7 +50,7 @@ export function SidesTools({
           disabled={session.present.length < 2}
           onPress={resplit}
         />
-        <Tool label="Share" icon="share-variant" onPress={share} />
+        <Tool label="Share" icon="share-variant" onPress={onShare} />
       </Toolbar>
     </>
   );

@@ -3,16 +3,13 @@ import { BottomSheet, MenuRow, Words } from '../../../components/common';
 import { useSteady } from '../../../hooks';
 import { byName, otherSide, SIDE_NAMES, sideOf } from '../../../rules';
 import { club } from '../../../store';
-import type { Player, SideKey, TrainingSession } from '../../../types';
+import type { Player, SideKey } from '../../../types';
 import { withIds } from '../../../utils';
+import { useOpenSession } from '../OpenSession';
 import { SidesList } from './SidesList';
 
-interface SidesViewProps {
-  session: TrainingSession;
-  players: Player[];
-}
-
-export function SidesView({ session, players }: SidesViewProps): ReactElement {
+export function SidesView(): ReactElement {
+  const { session, players } = useOpenSession();
   const [needsKeeper, setNeedsKeeper] = useState<SideKey | null>(null);
 
   const move = useSteady(({ id, nameEn }: Player) =>
@@ -26,7 +23,7 @@ export function SidesView({ session, players }: SidesViewProps): ReactElement {
 
   return (
     <>
-      <SidesList session={session} players={players} onMove={move} onStandIn={setNeedsKeeper} />
+      <SidesList onMove={move} onStandIn={setNeedsKeeper} />
       {needsKeeper && (
         <BottomSheet
           title={`In goal for ${SIDE_NAMES[needsKeeper]}`}

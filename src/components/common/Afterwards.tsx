@@ -1,0 +1,18 @@
+import { useDeferredValue, type ReactNode } from 'react';
+
+interface AfterwardsProps {
+  /** True once the content may be on the screen, and so can no longer wait. */
+  isDue?: boolean;
+  children: ReactNode;
+}
+
+/** Content that is off the screen. It is drawn, and redrawn, after what is in view. */
+export function Afterwards({ isDue, children }: AfterwardsProps): ReactNode {
+  const later = useDeferredValue(children, null);
+  return isDue ? children : later;
+}
+
+/** Content that is off the screen at first. It waits only once, so it can hold text fields. */
+export function AfterOpening({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
