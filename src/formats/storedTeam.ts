@@ -20,32 +20,48 @@ const storedTeamSchema = v.object({
 
 const utf8 = new TextEncoder();
 
-/** Each record is written out once, so a save or a size check costs only what has changed. */
-const written = remembered((record: object) => {
-  const text = JSON.stringify(record, 'crestUri' in record ? withoutCrest : undefined);
-  return { text, bytes: utf8.encode(text).length };
-});
-
 const withoutCrest = (key: string, value: unknown): unknown =>
   key === 'crestUri' ? undefined : value;
 
-const listBytes = remembered((records: object[]) =>
-  sumOf(records, (record) => written(record).bytes + 1),
+/** Each record is written out once, so a save costs little more than what has changed. */
+const written = remembered((record: object) =>
+  JSON.stringify(record, 'crestUri' in record ? withoutCrest : undefined),
 );
 
-/** The size of a team's stored document in UTF-8, rounded up. */
-export const storedBytes = (document: TeamDocument): number =>
-  ENVELOPE_BYTES +
-  written(document.team).bytes +
-  sumOf(RECORD_KINDS, (kind) => listBytes(document[kind]));
+/** The bytes of the records that are not in the same place in the other document. */
+function bytesApart(document: TeamDocument, other?: TeamDocument): number {
+  const bytesIn = (records: object[], others: object[] = []): number =>
+    records === others
+      ? 0
+      : sumOf(records, (record, at) =>
+          record === others[at] ? 0 : utf8.encode(written(record)).length + 1,
+        );
+  return (
+    bytesIn([document.team], other && [other.team]) +
+    sumOf(RECORD_KINDS, (kind) => bytesIn(document[kind], other?.[kind]))
+  );
+}
+
+const sizes = new WeakMap<TeamDocument, number>();
+
+/**
+ * The size of a team's stored document in UTF-8, rounded up. Given the document that it was edited
+ * from, only the difference is measured, since every tap asks.
+ */
+export function storedBytes(document: TeamDocument, earlier?: TeamDocument): number {
+  const size =
+    sizes.get(document) ??
+    bytesApart(document, earlier) +
+      (earlier ? storedBytes(earlier) - bytesApart(earlier, document) : ENVELOPE_BYTES);
+  sizes.set(document, size);
+  return size;
+}
 
 /** The crest is left out. It is stored under `crestKey`. */
 export function writeStoredTeam(document: TeamDocument, crestKey: string | null): string {
-  const lists = RECORD_KINDS.map(
-    (kind) => `"${kind}":[${document[kind].map((record) => written(record).text).join(',')}]`,
-  );
+  const lists = RECORD_KINDS.map((kind) => `"${kind}":[${document[kind].map(written).join(',')}]`);
   const head = `"version":${DATA_VERSION},"crestKey":${JSON.stringify(crestKey)}`;
-  return `{${head},"team":${written(document.team).text},${lists.join(',')}}`;
+  return `{${head},"team":${written(document.team)},${lists.join(',')}}`;
 }
 
 export function readStoredTeam(text: string): { document: TeamDocument; crestKey: string | null } {
@@ -54,5 +70,7 @@ export function readStoredTeam(text: string): { document: TeamDocument; crestKey
   const { version } = parseOr(v.object({ version: v.number() }), json, damaged);
   if (version !== DATA_VERSION) throw new Error('It was saved by a newer version of the app.');
   const { team, crestKey, ...records } = parseOr(storedTeamSchema, json, damaged);
-  return { document: { team: { ...team, crestUri: null }, ...records }, crestKey };
+  const document = { team: { ...team, crestUri: null }, ...records };
+  sizes.set(document, utf8.encode(text).length + ENVELOPE_BYTES);
+  return { document, crestKey };
 }

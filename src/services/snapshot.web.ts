@@ -1,4 +1,4 @@
-import { toPng } from 'html-to-image';
+import { domToPng } from 'modern-screenshot';
 import { PNG_URI_PREFIX } from '../types';
 import { SHARPNESS, type Snapshot } from './snapshot.types';
 
@@ -12,8 +12,8 @@ const STYLES =
 /** view-shot's web build draws at the screen's own density, which is too blurred to share. */
 export const snapshot = {
   take: async (view) => {
-    const uri = await toPng(view as unknown as HTMLElement, {
-      pixelRatio: SHARPNESS,
+    const uri = await domToPng(view as unknown as HTMLElement, {
+      scale: SHARPNESS,
       includeStyleProperties: STYLES,
     });
     return uri.slice(PNG_URI_PREFIX.length);

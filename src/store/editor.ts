@@ -81,7 +81,11 @@ export function createEditor(store: StoreApi<ClubState>, surroundings: Surroundi
     if (!before) return false;
     const after = change(before);
     if (after === before && !threeUpDrafts) return false;
-    if ((adds && storedBytes(before) >= FULL_AT_BYTES) || storedBytes(after) > MOST_BYTES) {
+    const held = storedBytes(before);
+    if (
+      (adds && held >= FULL_AT_BYTES) ||
+      storedBytes(after, before) > Math.max(held, MOST_BYTES)
+    ) {
       const detail =
         'Make a backup, then delete old training sessions, matches or reviews. Nothing has been lost.';
       store.setState({ refusal: { headline: `${before.team.name} is full`, detail } });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { readStoredTeam, storedBytes } from '../formats';
+import { readStoredTeam } from '../formats';
 import type { KeyValueStorage } from '../services';
 import { crestSchema, type TeamDocument } from '../types';
 import { causeOf, groupedBy } from '../utils';
@@ -43,8 +43,6 @@ async function readTeam(storage: KeyValueStorage, key: string): Promise<ShelvedT
       .then((text) => v.parse(crestSchema, text))
       .catch(() => null);
   }
-  // Measured now, so that the first tap does not pay for it.
-  storedBytes(document);
   return { document, crestKey };
 }
 

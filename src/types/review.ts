@@ -1,21 +1,28 @@
 import * as v from 'valibot';
-import { idSchema, isId, MAX_NAME, momentSchema, requiredText, wholeNumber } from './fields';
+import { idSchema, isId, MAX_NAME, momentSchema, requiredText } from './fields';
+import { SCALE } from './player';
 
 export const MAX_SKILLS = 12;
 
 /** valibot's `record` drops the keys `constructor` and `prototype`, and a skill may be either. */
-const keyed = <Value>(
-  schema: v.GenericSchema<Value>,
-  message: string,
-): v.GenericSchema<Record<string, Value>> =>
-  v.custom<Record<string, Value>>(
-    (input) =>
-      typeof input === 'object' &&
-      input !== null &&
-      !Array.isArray(input) &&
-      Object.entries(input).every(([key, value]) => isId(key) && v.is(schema, value)),
-    message,
-  );
+const isKeyed = (input: unknown, isValue: (value: unknown) => boolean): boolean =>
+  typeof input === 'object' &&
+  input !== null &&
+  !Array.isArray(input) &&
+  Object.keys(input).every(isId) &&
+  Object.values(input).every(isValue);
+
+const isScore = (value: unknown): boolean => (SCALE as readonly unknown[]).includes(value);
+
+const scoresSchema = v.custom<Record<string, Record<string, number>>>(
+  (input) => isKeyed(input, (row) => isKeyed(row, isScore)),
+  'must be whole numbers from 1 to 5',
+);
+
+const namesSchema = v.custom<Record<string, string>>(
+  (input) => isKeyed(input, (name) => typeof name === 'string'),
+  'must be names',
+);
 
 export const reviewTitleSchema = requiredText(MAX_NAME, 'Enter a title');
 
@@ -23,8 +30,6 @@ export const skillSchema = v.pipe(
   requiredText(30, 'Enter a skill'),
   v.notValue('__proto__', 'Choose another name'),
 );
-
-const BAD_SCORE = 'must be whole numbers from 1 to 5';
 
 export const reviewSchema = v.object({
   id: idSchema,
@@ -39,10 +44,10 @@ export const reviewSchema = v.object({
     v.check((skills) => new Set(skills).size === skills.length, 'lists a skill twice'),
   ),
   /** By player id, then skill. A missing score is the midpoint. */
-  scores: keyed(keyed(wholeNumber(1, 5), BAD_SCORE), BAD_SCORE),
+  scores: scoresSchema,
   reportText: v.nullable(v.string('must be text')),
   /** By player id: the names as they stood when the review was marked final. */
-  finalNames: v.optional(keyed(v.string(), 'must be names')),
+  finalNames: v.optional(namesSchema),
 });
 
 export type Review = v.InferOutput<typeof reviewSchema>;

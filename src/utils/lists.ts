@@ -1,5 +1,7 @@
-export const sumOf = <Item>(items: readonly Item[], value: (item: Item) => number): number =>
-  items.reduce((total, item) => total + value(item), 0);
+export const sumOf = <Item>(
+  items: readonly Item[],
+  value: (item: Item, at: number) => number,
+): number => items.reduce((total, item, at) => total + value(item, at), 0);
 
 export const without = <Item>(items: readonly Item[], unwanted: Item): Item[] =>
   items.filter((item) => item !== unwanted);

@@ -18,7 +18,15 @@ export const Tool = memo(function Tool({ icon, main, ...tap }: ToolProps): React
   const isLarge = useLargeText();
   const ink = main ? onFill : paint.ink;
   return (
-    <Tap {...tap} style={[styles.tool, main && styles.main, main && { backgroundColor: fill }]}>
+    <Tap
+      {...tap}
+      style={[
+        styles.tool,
+        isLarge && styles.setApart,
+        main && styles.main,
+        main && { backgroundColor: fill },
+      ]}
+    >
       <Glyph name={icon} size={22} colour={ink} />
       <Words kind="plate" colour={ink} centred style={isLarge && styles.narrow}>
         {tap.label}
@@ -46,6 +54,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 3,
     borderRadius: corner.card,
   },
+  // Large labels all but touch, so each gets a ground of its own.
+  setApart: { marginHorizontal: 1, paddingHorizontal: space.hair, backgroundColor: paint.field },
   narrow: { fontSize: 12 },
   main: { flexGrow: 3 },
 });

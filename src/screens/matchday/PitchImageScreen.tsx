@@ -18,6 +18,7 @@ export function PitchImageScreen({ route }: ScreenProps<'PitchImage'>): ReactEle
   const players = usePlayers();
   if (!match) return null;
   const { starters, subs } = nameTeam(match, players, numbering);
+  const half = Math.ceil(subs.length / 2);
   const plateOf = ({ id, nameEn }: Player): string =>
     nameEn.length <= 32 ? nameEn : plateNames(players).get(id)!;
 
@@ -47,14 +48,18 @@ export function PitchImageScreen({ route }: ScreenProps<'PitchImage'>): ReactEle
             Subs
           </Words>
         )}
-        {subs.map(({ player, number }) => (
-          <View key={player.id} style={styles.sub}>
-            <Words kind="label" mostScale={1} style={styles.number}>
-              {number}
-            </Words>
-            <Words kind="plate" mostScale={1}>
-              {player.nameEn}
-            </Words>
+        {[subs.slice(0, half), subs.slice(half)].map((column, at) => (
+          <View key={at} style={styles.column}>
+            {column.map(({ player, number }) => (
+              <View key={player.id} style={styles.sub}>
+                <Words kind="label" mostScale={1} style={styles.number}>
+                  {number}
+                </Words>
+                <Words kind="plate" mostScale={1}>
+                  {player.nameEn}
+                </Words>
+              </View>
+            ))}
           </View>
         ))}
         {match.threeUp.length > 0 && (
@@ -68,9 +73,10 @@ export function PitchImageScreen({ route }: ScreenProps<'PitchImage'>): ReactEle
 }
 
 const styles = StyleSheet.create({
-  place: { paddingHorizontal: space.hair },
+  place: { paddingHorizontal: 1 },
   foot: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, padding: space.m },
   whole: { width: '100%' },
-  sub: { width: '50%', flexDirection: 'row', paddingRight: space.xs },
+  column: { width: '50%', gap: space.xs, paddingRight: space.xs },
+  sub: { flexDirection: 'row' },
   number: { width: 24, flexShrink: 0 },
 });

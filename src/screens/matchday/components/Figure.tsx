@@ -50,7 +50,7 @@ export const Figure = memo(function Figure({
         style={[
           styles.plate,
           kind === 'vacant' && styles.vacant,
-          isFixed && plate.length > 16 && styles.long,
+          isFixed && (plate.length > 16 ? styles.long : styles.short),
         ]}
       >
         {plate}
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     backgroundColor: paint.card,
   },
   vacant: { color: paint.onDark, backgroundColor: paint.emptyPlate },
+  short: { fontSize: 13 },
   long: { fontSize: 11 },
   badge: {
     position: 'absolute',

@@ -24,7 +24,7 @@ const SideHead = memo(function SideHead({ side, size, total }: SideHeadProps): R
         </Words>
       </View>
       <Words kind="detail" colour={paint.onDark}>
-        {`${counted(size, 'player')} · total ${total}`}
+        {`${counted(size, 'player')}${isLarge ? '\n' : ' · '}total ${total}`}
       </Words>
     </View>
   );

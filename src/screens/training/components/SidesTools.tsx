@@ -5,6 +5,7 @@ import { useSay } from '../../../contexts';
 import { useSteady } from '../../../hooks';
 import { bestEvener, plateNames, verdict } from '../../../rules';
 import { club } from '../../../store';
+import { useLargeText } from '../../../theme';
 import { listed } from '../../../utils';
 import { useOpenSession } from '../OpenSession';
 
@@ -15,6 +16,7 @@ interface SidesToolsProps {
 
 export function SidesTools({ onAttendance, onShare }: SidesToolsProps): ReactElement {
   const { session, players, canUndo } = useOpenSession();
+  const isLarge = useLargeText();
   const say = useSay();
   const crossing = useMemo(
     () => bestEvener(session, players).map(({ id }) => id),
@@ -28,8 +30,8 @@ export function SidesTools({ onAttendance, onShare }: SidesToolsProps): ReactEle
 
   return (
     <>
-      <Words kind="strong" role="status" centred>
-        {verdict(session, players)}
+      <Words kind={isLarge ? 'label' : 'strong'} role="status" centred>
+        {verdict(session, players).replace(' v ', '\u00A0v\u00A0')}
       </Words>
       {crossing.length > 0 && (
         <ActionButton
