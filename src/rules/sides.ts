@@ -83,6 +83,8 @@ export function bestEvener(sides: Sides, players: readonly Player[]): Player[] {
     ),
   ];
   const lead = leadOf(sides, players);
+  // Crossing over changes the gap by an even number, so a gap of one cannot be bettered.
+  if (unfairness(lead) <= 1) return [];
   const fromB = oneOfEach(sides.teamB);
   let best = { rank: unfairness(lead) * 4, crossing: [] as Player[] };
   for (const a of oneOfEach(sides.teamA)) {

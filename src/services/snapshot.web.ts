@@ -14,6 +14,7 @@ export const snapshot = {
   take: async (view) => {
     const uri = await domToPng(view as unknown as HTMLElement, {
       scale: SHARPNESS,
+      features: { copyScrollbar: false },
       includeStyleProperties: STYLES,
     });
     return uri.slice(PNG_URI_PREFIX.length);

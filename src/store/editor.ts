@@ -108,10 +108,13 @@ export function createEditor(store: StoreApi<ClubState>, surroundings: Surroundi
     editRecord: (kind, id, change, options) =>
       edit((document) => {
         const records: RecordOf<typeof kind>[] = document[kind];
-        const next = revised(records, (record) =>
-          record.id === id ? change(record, document) : record,
-        );
-        return next === records ? document : { ...document, [kind]: next };
+        // From the end, where the records in use are.
+        const at = records.findLastIndex((record) => record.id === id);
+        const changed = records[at] && change(records[at], document);
+        if (!changed || changed === records[at]) return document;
+        const next = [...records];
+        next[at] = changed;
+        return { ...document, [kind]: next };
       }, options),
 
     addRecord(kind, make) {

@@ -59,7 +59,7 @@ export function trainingActions(editor: Editor): TrainingActions {
       (document && shownSession(store.getState(), document, today)?.id) ??
       editor.addRecord('sessions', ({ players }) => blankSession(players, today));
     if (id === null) return;
-    store.setState({ openSessionId: id });
+    if (store.getState().openSessionId !== id) store.setState({ openSessionId: id });
     editor.editRecord('sessions', id, (session, { players }) => change(session, players), {
       label,
     });

@@ -1,3 +1,5 @@
+import { remembered } from './remembered';
+
 export const sumOf = <Item>(
   items: readonly Item[],
   value: (item: Item, at: number) => number,
@@ -9,8 +11,10 @@ export const without = <Item>(items: readonly Item[], unwanted: Item): Item[] =>
 export const toggled = <Item>(items: readonly Item[], item: Item): Item[] =>
   items.includes(item) ? without(items, item) : [...items, item];
 
-export const byId = <Item extends { id: string }>(items: readonly Item[]): Map<string, Item> =>
-  new Map(items.map((item) => [item.id, item]));
+/** An index of a list that never changes in place. It is built once. */
+export const byId = remembered(
+  (items: readonly { id: string }[]) => new Map(items.map((item) => [item.id, item])),
+) as <Item extends { id: string }>(items: readonly Item[]) => Map<string, Item>;
 
 export const withId = <Item extends { id: string }>(
   items: readonly Item[],

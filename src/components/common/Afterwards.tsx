@@ -12,7 +12,10 @@ export function Afterwards({ isDue, children }: AfterwardsProps): ReactNode {
   return isDue ? children : later;
 }
 
+/** False for a screen's first drawing, which need hold only what is in view. */
+export const useHasOpened = (): boolean => useDeferredValue(true, false);
+
 /** Content that is off the screen at first. It waits only once, so it can hold text fields. */
 export function AfterOpening({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children;
+  return useHasOpened() && children;
 }

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
-import { ActionButton, IconAction, Page, Surface, TextField, Words } from '../../components/common';
+import {
+  ActionButton,
+  IconAction,
+  Page,
+  Surface,
+  TextField,
+  useHasOpened,
+  Words,
+} from '../../components/common';
 import { useForm, useRecord } from '../../hooks';
 import { isScored, type SkillEdit } from '../../rules';
 import { dialogs } from '../../services';
@@ -15,6 +23,8 @@ import {
   type ScreenProps,
 } from '../../types';
 import { nameKey, tidy } from '../../utils';
+
+const FIRST_SCREENFUL = 5;
 
 interface Draft {
   title: string;
@@ -51,6 +61,7 @@ function ReviewSetup({ review }: { review: Review }): ReactElement {
   };
   const form = useForm(start, draftSchema, tidied);
   const { skills } = form.draft;
+  const drawn = useHasOpened() ? skills : skills.slice(0, FIRST_SCREENFUL);
 
   const add = (): void =>
     form.set({
@@ -94,7 +105,7 @@ function ReviewSetup({ review }: { review: Review }): ReactElement {
       </Surface>
       <Surface heading="Skills">
         <Words kind="detail">From 1 to 12. A renamed skill keeps its scores.</Words>
-        {skills.map((skill, at) => {
+        {drawn.map((skill, at) => {
           const called = skill.name || `skill ${at + 1}`;
           return (
             <View key={skill.key} style={styles.skill}>

@@ -3,7 +3,7 @@ import { isChanged, scoreOf } from '../../rules';
 import { club } from '../../store';
 import type { Tone } from '../../theme';
 import { MIDPOINT, type Review } from '../../types';
-import { withId } from '../../utils';
+import { byId } from '../../utils';
 
 /** Reads one thing from a review, so that only what shows that thing redraws when it changes. */
 export const useReview = <Selected>(
@@ -11,7 +11,7 @@ export const useReview = <Selected>(
   select: (review: Review) => Selected,
 ): Selected | undefined =>
   useTeam(({ reviews }) => {
-    const review = withId(reviews, reviewId);
+    const review = byId(reviews).get(reviewId);
     return review && select(review);
   });
 

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import {
   Animated,
   Platform,
@@ -9,7 +9,7 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import { Words } from '../../../components/common';
+import { useHasOpened, Words } from '../../../components/common';
 import type { Reviewed } from '../../../rules';
 import { paint, reach, space, useFontScale } from '../../../theme';
 import { sumOf } from '../../../utils';
@@ -73,8 +73,7 @@ export const ScoreGrid = memo(function ScoreGrid({
     [roster, nameWidth, scale],
   );
   const allColumns = useMemo(() => laidOut(skills, () => width), [skills, width]);
-  // The row and column beyond the screen wait until the grid has opened.
-  const spare = useDeferredValue(1, 0);
+  const spare = useHasOpened() ? 1 : 0;
   const rows = inView(allRows, firstRow, screen.height - OTHER_HEIGHT, spare);
   const columns = inView(allColumns, firstColumn, gridWidth - nameWidth, spare);
 
