@@ -202,3 +202,15 @@ journey('scrolling reaches everyone in a squad of 40', async ({ manager, page })
   await page.mouse.wheel(0, 400);
   await expect(manager.button(/^Not selected, /)).toHaveCount(40);
 });
+
+journey('a swap glows briefly, unless motion is reduced', async ({ manager, page }) => {
+  const arrivals = page.getByTestId('arrivals');
+  await manager.startOnPitch(picked);
+  await manager.tap(NIAMH, /^Full back, /);
+  await expect(arrivals.locator('div')).toHaveCount(2);
+  await expect(arrivals).toHaveCSS('opacity', '0');
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await manager.tap('Undo');
+  await expect(manager.button(NIAMH)).toBeVisible();
+  await expect(arrivals).toHaveCount(0);
+});

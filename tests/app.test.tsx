@@ -59,7 +59,7 @@ afterEach(async () => {
 });
 
 describe.each([1, 3.57])('at a font scale of %d', (fontScale) => {
-  test('from Home to an auto-filled pitch, a swap and its undo', async () => {
+  test('from Home to an auto-filled pitch, a swap, its undo and an injury', async () => {
     await start([], fontScale);
     await press('Try a sample squad', 'Match Day', /^v Kilmorna Rovers/, 'Auto-fill');
     expect(screen.getByLabelText('Goalkeeper, number 1, Cillian Brody')).toBeOnTheScreen();
@@ -68,6 +68,9 @@ describe.each([1, 3.57])('at a font scale of %d', (fontScale) => {
     expect(screen.getByLabelText('Full forward, number 14, Cillian Brody')).toBeOnTheScreen();
     await press('Undo');
     expect(screen.getByLabelText('Goalkeeper, number 1, Cillian Brody')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Injured')).toBeNull();
+    await press(/^Goalkeeper, /, 'Injured');
+    expect(screen.getByLabelText('Not available, Cillian Brody, injured')).toBeOnTheScreen();
   });
 
   test('a split, then a score and its export', async () => {

@@ -6,10 +6,9 @@ import {
   type TeamDocument,
   type TrainingSession,
 } from '../types';
+import { hasRepeats } from '../utils';
 
 type IsKnown = (id: string) => boolean;
-
-const hasRepeats = (ids: readonly string[]): boolean => new Set(ids).size < ids.length;
 
 function matchFault(match: Match, isKnown: IsKnown): string | null {
   const named = [...startersOf(match), ...match.subs, ...match.leftOut];

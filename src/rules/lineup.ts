@@ -68,7 +68,7 @@ function put(lineup: Lineup, place: Place, id: string | null): Lineup {
   }
 }
 
-export function occupantOf(lineup: Lineup, place: Place): string | null {
+function occupantOf(lineup: Lineup, place: Place): string | null {
   if (place.kind === 'slot') return lineup.slots[place.slot];
   return place.kind === 'bench' ? (lineup.subs[place.index] ?? null) : null;
 }

@@ -2,7 +2,7 @@ import { MIDPOINT, type Player, type Review } from '../types';
 import { counted, listed, upperFirst } from '../utils';
 import { hasScores, isChanged, REMOVED, rosterOf, scoreOf, squadAverages } from './scores';
 
-export const NO_STANDOUTS = 'No standout scores yet';
+const NO_STANDOUTS = 'No standout scores yet';
 
 export interface Extreme {
   score: number;

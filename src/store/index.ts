@@ -15,7 +15,6 @@ export const useClub = <Selected>(select: (state: ClubState) => Selected): Selec
   useStore(club.store, select);
 
 export { threeUpTicks, type FitOffer } from './matchActions';
-export type { PlayerChange } from './squadActions';
 export { findTeam, lacksCrest, openTeamOf, type ClubState, type Fault } from './state';
 export { hasRoomForTeam } from './teamActions';
 export { blankSession, NEW_SESSION, shownSession } from './trainingActions';

@@ -8,7 +8,7 @@ export const STATUSES = ['available', 'injured', 'out'] as const;
 export const SCALE = [1, 2, 3, 4, 5] as const;
 export const MIDPOINT = 3;
 
-export const squadNumberSchema = wholeNumber(1, 99);
+const squadNumberSchema = wholeNumber(1, 99);
 
 export const playerDetailsSchema = v.object({
   nameEn: requiredText(MAX_NAME, "Enter the player's name"),

@@ -4,7 +4,7 @@ import { idSchema, MAX_NAME, momentSchema, optionalText, requiredText } from './
 export const MAX_TEAMS = 2;
 export const MAX_OFFICERS = 4;
 export const CODES = ['football', 'hurling', 'camogie'] as const;
-export const NAME_LANGUAGES = ['en', 'ga', 'both'] as const;
+const NAME_LANGUAGES = ['en', 'ga', 'both'] as const;
 export const PNG_URI_PREFIX = 'data:image/png;base64,';
 
 const colourSchema = v.pipe(

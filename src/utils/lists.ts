@@ -44,6 +44,9 @@ export function groupedBy<Item, Key>(
   return groups;
 }
 
+export const hasRepeats = (items: readonly unknown[]): boolean =>
+  new Set(items).size < items.length;
+
 /** The values that occur more than once. */
 export const repeats = <Item>(items: readonly Item[]): Item[] =>
   [...groupedBy(items, (item) => item)].flatMap(([item, all]) => (all.length > 1 ? [item] : []));

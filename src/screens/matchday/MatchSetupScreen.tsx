@@ -10,7 +10,7 @@ import {
 } from '../../components/common';
 import { useForm, useTeam } from '../../hooks';
 import { lastTeamNamed } from '../../rules';
-import { dialogs } from '../../services';
+import { confirmDelete } from '../../services';
 import { club } from '../../store';
 import { fixtureSchema, type Fixture, type Match, type ScreenProps } from '../../types';
 import { dayOf, dotted, spellDay, tidy, withId } from '../../utils';
@@ -38,12 +38,7 @@ export function MatchSetupScreen({ navigation, route }: ScreenProps<'MatchSetup'
   }
 
   async function remove({ id, opponent }: Match): Promise<void> {
-    const question = {
-      title: `Delete the match against ${opponent}?`,
-      message: 'Its team goes with it. This cannot be undone.',
-      yes: 'Delete',
-    };
-    if (!(await dialogs.confirm(question))) return;
+    if (!(await confirmDelete(`the match against ${opponent}`, 'Its team goes with it.'))) return;
     form.leave(() => navigation.popTo('TeamHub'));
     club.deleteMatch(id);
   }

@@ -12,18 +12,13 @@ import {
 import { HubPage } from '../../components/game';
 import { useTeam } from '../../hooks';
 import { newestFirst } from '../../rules';
-import { dialogs } from '../../services';
+import { confirmDelete } from '../../services';
 import { club } from '../../store';
 import type { Review } from '../../types';
 import { spellDay } from '../../utils';
 
 async function askToDelete({ id, title }: Review): Promise<void> {
-  const question = {
-    title: `Delete ${title}?`,
-    message: 'Its scores go with it. This cannot be undone.',
-    yes: 'Delete',
-  };
-  if (await dialogs.confirm(question)) club.deleteReview(id);
+  if (await confirmDelete(title, 'Its scores go with it.')) club.deleteReview(id);
 }
 
 export function ReviewListScreen(): ReactElement {

@@ -1,5 +1,5 @@
 import { hasScores, isNamed, REMOVED } from '../../rules';
-import { dialogs } from '../../services';
+import { confirmDelete } from '../../services';
 import { club, findTeam } from '../../store';
 import type { Player } from '../../types';
 import { counted, listed } from '../../utils';
@@ -19,16 +19,11 @@ export async function askToDeletePlayer({ id, teamId, nameEn }: Player): Promise
     named > 0 && counted(named, 'match', 'matches'),
     attended > 0 && counted(attended, 'training session'),
   ];
-  const message = [
+  const agreed = await confirmDelete(
+    nameEn,
     `They will be removed from ${listed(leaves.filter((place) => place !== false))}.`,
     scored > 0 && `Their scores stay in ${counted(scored, 'review')}, shown as "${REMOVED}".`,
-    'This cannot be undone.',
-  ];
-  const agreed = await dialogs.confirm({
-    title: `Delete ${nameEn}?`,
-    message: message.filter(Boolean).join(' '),
-    yes: 'Delete',
-  });
+  );
   if (agreed) club.deletePlayer(id);
   return agreed;
 }

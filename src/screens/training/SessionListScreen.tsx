@@ -9,18 +9,13 @@ import {
 } from '../../components/common';
 import { useTeam } from '../../hooks';
 import { isSplit } from '../../rules';
-import { dialogs } from '../../services';
+import { confirmDelete } from '../../services';
 import { club } from '../../store';
 import type { ScreenProps, TrainingSession } from '../../types';
 import { dotted, earliestFirst, spellDay } from '../../utils';
 
 async function askToDelete({ id, date }: TrainingSession): Promise<void> {
-  const question = {
-    title: `Delete the session on ${spellDay(date)}?`,
-    message: 'This cannot be undone.',
-    yes: 'Delete',
-  };
-  if (await dialogs.confirm(question)) club.deleteSession(id);
+  if (await confirmDelete(`the session on ${spellDay(date)}`)) club.deleteSession(id);
 }
 
 export function SessionListScreen({ navigation }: ScreenProps<'SessionList'>): ReactElement {
