@@ -2,7 +2,7 @@ import { upperFirst } from '../../utils';
 
 /** 7, 07, 7.0 and #7 are all 7. Anything else, or outside 1–99, is null. */
 export function readNumber(cell: string): number | null {
-  const number = Number(/^(?:#|no\.?)? ?(\d+)(?:[.,]0*)?$/i.exec(cell)?.[1]);
+  const number = Number(/^(?:#|no\.?)? ?(\d+)(?:[.,]0*)?$/i.exec(cell.normalize('NFKC'))?.[1]);
   return number >= 1 && number <= 99 ? number : null;
 }
 

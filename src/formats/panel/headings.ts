@@ -67,14 +67,18 @@ function headingCount({ cells }: TableRow, rows: TableRow[]): number {
 const TITLE_WORDS =
   /\b(panel|squad|team|list|players|gaa|clg|club|football|hurling|camogie|u\d+|(19|20)\d\d)\b|:$/i;
 
-export interface Layout {
+interface Layout {
   /** Rows above the table. */
   titles: TableRow[];
   headings: string[] | null;
   body: TableRow[];
 }
 
-export function findLayout(rows: TableRow[]): Layout {
+/** A ruled line, a code fence or a `# comment`, as come with text that is pasted or exported. */
+const DECORATION = /^(`{3}\w*|[-–—=_*~]{3,}|# .*:.*)$/;
+
+export function findLayout(table: TableRow[]): Layout {
+  const rows = table.filter(({ cells }) => !DECORATION.test(cells.join('')));
   const top = rows.slice(0, HEADING_DEPTH);
   const counts = top.map((row) => headingCount(row, top));
   let header = counts.findIndex((count) => count > 0);

@@ -114,8 +114,21 @@ describe('guessing the columns', () => {
     'U14 panel\n1. Tara Furey',
     '• Tara Furey',
     'Name,No\nTara Furey,1\nTotal,1',
+    '```csv\nName,No\nTara Furey,1\n```',
+    '# Source: club office\nTara Furey\n------',
   ])('finds the name in %j', (text) => {
     expect(names(text)).toEqual(['Tara Furey']);
+  });
+
+  test('a first line that stands apart from a bare list is kept, and queried', () => {
+    const apart = 'For Saturday\n\nTara Furey\nÚna Quirke';
+    expect(names(apart)).toHaveLength(3);
+    expect(readPanel(utf8(apart)).doubtfulTitle).toBe('For Saturday');
+    expect(readPanel(utf8('Mia Igoe\n\nTara Furey\n\nÚna Quirke')).doubtfulTitle).toBeNull();
+  });
+
+  test('full-width digits are a number', () => {
+    expect(added('Name,No\nTara Furey,１２')[0]!.number).toBe(12);
   });
 
   test('Ainm beside Name is the Irish name, and the English half stands in', () => {

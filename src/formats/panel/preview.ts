@@ -12,6 +12,8 @@ export type ImportedPlayer = Pick<Player, 'nameEn' | 'nameGa' | 'number' | 'posi
 /** A file, read once. It can then be previewed under any mapping. */
 export interface Panel {
   titles: string[];
+  /** In a bare list, a first line that stands apart. It may be a title, or the goalkeeper. */
+  doubtfulTitle: string | null;
   columns: Column[];
   headings: string[] | null;
   body: TableRow[];
@@ -37,6 +39,11 @@ export interface ImportPreview {
   skipped: SkippedRow[];
 }
 
+const lineApart = ([first, second, third]: TableRow[]): string | null =>
+  first && second && third && second.row > first.row + 1 && third.row === second.row + 1
+    ? first.cells.join('')
+    : null;
+
 export function readPanel(bytes: Uint8Array): Panel {
   const { titles, headings, body } = findLayout(readTable(bytes));
   if (body.length > MOST_ROWS) throw tooManyRows();
@@ -52,6 +59,7 @@ export function readPanel(bytes: Uint8Array): Panel {
   ).filter(({ values }) => values.length > 0);
   return {
     titles: titles.map(({ cells }) => cells.filter(Boolean).join(' ')),
+    doubtfulTitle: headings === null && columns.length === 1 ? lineApart(body) : null,
     columns,
     headings,
     body,

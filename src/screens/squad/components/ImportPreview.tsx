@@ -64,8 +64,19 @@ export function ImportPreview({ panel, onBack, onImported }: ImportPreviewProps)
       {panel.titles.length > 0 && (
         <Notice headline="Read as a title, not as players" detail={panel.titles.join('\n')} />
       )}
+      {panel.doubtfulTitle !== null && (
+        <Notice
+          tone="caution"
+          headline={`Is "${panel.doubtfulTitle}" a player?`}
+          detail="It stands apart from the list. Untick it if it is a title."
+        />
+      )}
       {mapping.name === null && mapping.surname === null ? (
-        <Notice tone="caution" headline="Choose the column that holds the names" />
+        <Notice
+          tone="caution"
+          headline="Choose the column that holds the names"
+          detail="If none does, move the squad to the workbook's first sheet. Only that one is read."
+        />
       ) : (
         skipped.length > 0 && (
           <Notice
