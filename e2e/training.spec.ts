@@ -103,3 +103,20 @@ journey('too few to split, and no other draw, each explain themselves', async ({
   await manager.tap('Tick all', 'Split into 2 teams', 'Re-split');
   await expect(manager.text('No other draw is as fair as this one')).toBeVisible();
 });
+
+journey('an app left open for a week starts a new session', async ({ manager, page }) => {
+  await page.clock.setFixedTime('2031-06-03T19:00:00');
+  await manager.startIn(aDocument({ players: exactSquad(8) }), 'Training');
+  await manager.tap('Split into 2 teams');
+  await expect(manager.text('Tue 3 Jun 2031')).toBeVisible();
+
+  await page.clock.setFixedTime('2031-06-10T19:00:00');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(manager.field('Date')).toHaveValue('2031-06-10');
+  await manager.tick(/^Ciara Fallon/);
+  await manager.tap('Earlier sessions');
+  expect(await manager.labels(manager.button(/^Tue /))).toEqual([
+    'Tue 10 Jun 2031, 7 present · Not split',
+    'Tue 3 Jun 2031, 8 present · 4 v 4',
+  ]);
+});

@@ -28,8 +28,6 @@ const written = remembered((record: object) =>
   JSON.stringify(record, 'crestUri' in record ? withoutCrest : undefined),
 );
 
-const writtenList = remembered((records: object[]) => records.map(written).join(','));
-
 /** The bytes of the records that are not in the same place in the other document. */
 function bytesApart(document: TeamDocument, other?: TeamDocument): number {
   const bytesIn = (records: object[], others: object[] = []): number =>
@@ -61,7 +59,7 @@ export function storedBytes(document: TeamDocument, earlier?: TeamDocument): num
 
 /** The crest is left out. It is stored under `crestKey`. */
 export function writeStoredTeam(document: TeamDocument, crestKey: string | null): string {
-  const lists = RECORD_KINDS.map((kind) => `"${kind}":[${writtenList(document[kind])}]`);
+  const lists = RECORD_KINDS.map((kind) => `"${kind}":[${document[kind].map(written).join(',')}]`);
   const head = `"version":${DATA_VERSION},"crestKey":${JSON.stringify(crestKey)}`;
   return `{${head},"team":${written(document.team)},${lists.join(',')}}`;
 }

@@ -6,3 +6,4 @@ export * from './useStartUp';
 export * from './useSteady';
 export * from './useTask';
 export * from './useTeam';
+export * from './useToday';

@@ -1,9 +1,14 @@
 import { AppState } from 'react-native';
 
-/** Calls back each time the app leaves the foreground, until the returned function is called. */
-export function onLeavingForeground(callback: () => void): () => void {
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') callback();
-  });
-  return () => subscription.remove();
-}
+/** Calls back at each crossing, until the returned function is called. */
+const onCrossing =
+  (isEntering: boolean) =>
+  (callback: () => void): (() => void) => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if ((state === 'active') === isEntering) callback();
+    });
+    return () => subscription.remove();
+  };
+
+export const onEnteringForeground = onCrossing(true);
+export const onLeavingForeground = onCrossing(false);

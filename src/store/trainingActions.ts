@@ -17,7 +17,8 @@ export const NEW_SESSION = 'new';
 
 /** These act on the session that the Training tab shows. A blank one is stored at its first edit. */
 export interface TrainingActions {
-  openSession(sessionId: string): void;
+  /** Null opens the last session made for today or later, or else a blank one. */
+  openSession(sessionId: string | null): void;
   deleteSession(sessionId: string): void;
   setSessionDate(date: string): void;
   setAttendance(present: string[], label: string): void;

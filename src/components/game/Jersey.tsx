@@ -68,7 +68,7 @@ const Numeral = memo(function Numeral({
   );
 });
 
-/** Drawn at the top centre of the view that holds it. Forty are on a pitch, so it adds none. */
+/** Drawn at the top centre of the view that holds it. A pitch has dozens, so it has no wrapper. */
 export const Jersey = memo(function Jersey({
   number,
   kind,

@@ -10,10 +10,10 @@ import {
   Words,
 } from '../../components/common';
 import { HubPage } from '../../components/game';
-import { useTeam } from '../../hooks';
+import { useTeam, useToday } from '../../hooks';
 import { startersOf } from '../../rules';
 import { SLOTS, type Match } from '../../types';
-import { dayOf, earliestFirst } from '../../utils';
+import { earliestFirst } from '../../utils';
 import { fixtureDetail, fixtureTitle } from './fixtureWords';
 
 /** Coming matches, soonest first, then earlier ones, latest first, each under its heading. */
@@ -56,7 +56,7 @@ const MatchCard = memo(function MatchCard({ match }: { match: Match }): ReactEle
 export function MatchListScreen(): ReactElement {
   const navigation = useNavigation();
   const matches = useTeam((document) => document.matches);
-  const today = dayOf(new Date());
+  const today = useToday();
   const rows = useMemo(() => listing(matches, today), [matches, today]);
   const add = (): void => navigation.navigate('MatchSetup', {});
 

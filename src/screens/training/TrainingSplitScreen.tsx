@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActionButton, EmptyState, type IconActionProps } from '../../components/common';
 import { HubPage } from '../../components/game';
-import { useTeam } from '../../hooks';
+import { useTeam, useToday } from '../../hooks';
 import { isSplit } from '../../rules';
 import { club, NEW_SESSION, shownSession } from '../../store';
-import { dayOf } from '../../utils';
 import { Attendance } from './components/Attendance';
 import { AttendanceTools } from './components/AttendanceTools';
 import { SidesTools } from './components/SidesTools';
@@ -14,7 +13,9 @@ import { OpenSessionProvider } from './OpenSession';
 
 export function TrainingSplitScreen(): ReactElement {
   const navigation = useNavigation();
-  const today = dayOf(new Date());
+  const today = useToday();
+  // On a new day the last session is put away, so that tonight's ticks do not rewrite it.
+  useEffect(() => club.openSession(null), [today]);
   const hasPlayers = useTeam(({ players }) => players.length > 0);
   const isStored = useTeam((document, state) => shownSession(state, document, today) !== undefined);
   const splitId = useTeam((document, state) => {

@@ -12,6 +12,9 @@ interface ScoreCellProps extends ScoreProps {
   height: number;
 }
 
+const MINUS = <Words colour={paint.quiet}>−</Words>;
+const PLUS = <Words colour={paint.quiet}>+</Words>;
+
 /** A stepper: each half of the cell is a button, with the score between them. */
 export const ScoreCell = memo(function ScoreCell({
   left,
@@ -51,7 +54,7 @@ export const ScoreCell = memo(function ScoreCell({
             onPress={() => setScore(score - 1)}
             style={styles.half}
           >
-            <Words colour={paint.quiet}>−</Words>
+            {MINUS}
           </Tap>
           <Tap
             label={`Raise ${subject}, now ${score}`}
@@ -59,7 +62,7 @@ export const ScoreCell = memo(function ScoreCell({
             onPress={() => setScore(score + 1)}
             style={[styles.half, styles.raise]}
           >
-            <Words colour={paint.quiet}>+</Words>
+            {PLUS}
           </Tap>
         </>
       )}

@@ -37,7 +37,7 @@ export function SidesTools({ onAttendance, onShare }: SidesToolsProps): ReactEle
         <ActionButton
           compact
           kind="outlined"
-          icon="scale-balance"
+          icon={isLarge ? undefined : 'scale-balance'}
           label={`Even up: ${remedy}`}
           onPress={() => club.moveAcross(crossing, 'Even up')}
         />
