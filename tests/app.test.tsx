@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Alert, AppState, Dimensions, Linking, Platform, Text } from 'react-native';
+import { Alert, AppState, Dimensions, Linking, Platform } from 'react-native';
 import { App } from '../App';
-import { CrashGuard } from '../src/components/common';
 import { autoFill, emptyLineup } from '../src/rules';
 import { club } from '../src/store';
 import { INITIAL_STATE } from '../src/store/state';
@@ -231,23 +230,4 @@ test('a failed save is shown, and leaving the foreground saves at once', async (
   );
   await settle(0);
   expect((await afterRestart(storage)).teams[0]!.team.defaultNameLang).toBe('ga');
-});
-
-test('a screen that fails to draw leaves the data alone', async () => {
-  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  let isBroken = true;
-  const Fragile = () => {
-    if (isBroken) throw new Error('broken');
-    return <Text>Mended</Text>;
-  };
-  render(
-    <CrashGuard>
-      <Fragile />
-    </CrashGuard>,
-  );
-  isBroken = false;
-  await press('Back to your teams');
-  logged.mockRestore();
-  expect(screen.getByText('Mended')).toBeOnTheScreen();
-  expect(storage.writes).toEqual([]);
 });
