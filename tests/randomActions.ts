@@ -89,6 +89,7 @@ export function anyAction(app: Launched, random: () => number): void {
       () => match && random() < 0.3 && club.deleteMatch(match.id),
       () => club.split(),
       () => player && club.setAttendance(toggled(shown?.present ?? [], player.id), 'tick'),
+      () => player && club.toggleAttendance(player.id, 'tick'),
       () => split && club.moveAcross([pick(split.present, random)], 'move'),
       () => split && club.nameStandIn(pick(split.present, random), 'stand-in'),
       () => club.openSession(session && random() < 0.5 ? session.id : 'new'),

@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { club, openTeamOf, type ClubState } from '../store';
-import type { RecordKind, TeamDocument } from '../types';
-import { withId } from '../utils';
+import type { RecordKind, RecordOf, TeamDocument } from '../types';
+import { byId } from '../utils';
 
 /** Screens linger for a moment after their team is deleted or replaced, and go on showing it. */
 let lastOpen: TeamDocument | undefined;
@@ -38,11 +38,21 @@ export function useTeam<Selected>(
   });
 }
 
-export function useRecord<Kind extends RecordKind>(
+/** Reads one thing from a record, so that only what shows that thing redraws when it changes. */
+export function useFromRecord<Kind extends RecordKind, Selected>(
   kind: Kind,
-  id: string | undefined,
-): TeamDocument[Kind][number] | undefined {
-  return useTeam((document) => withId<TeamDocument[Kind][number]>(document[kind], id));
+  id: string,
+  select: (record: RecordOf<Kind>) => Selected,
+): Selected | undefined {
+  return useTeam((document) => {
+    const record = byId<RecordOf<Kind>>(document[kind]).get(id);
+    return record && select(record);
+  });
 }
+
+export const useRecord = <Kind extends RecordKind>(
+  kind: Kind,
+  id: string,
+): RecordOf<Kind> | undefined => useFromRecord(kind, id, (record) => record);
 
 export const usePlayers = (): TeamDocument['players'] => useTeam(({ players }) => players);

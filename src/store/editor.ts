@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 import { FULL_AT_BYTES, MOST_BYTES, storedBytes } from '../formats';
 import { startsOutfield } from '../rules';
-import type { RecordKind, TeamDocument } from '../types';
+import type { RecordKind, RecordOf, TeamDocument } from '../types';
 import { revised } from '../utils';
 import { findTeam, openTeamOf, type ClubState, type Step, type ThreeUpDrafts } from './state';
 
@@ -23,8 +23,6 @@ export interface EditOptions {
   teamId?: string;
   threeUpDrafts?: ThreeUpDrafts;
 }
-
-type RecordOf<Kind extends RecordKind> = TeamDocument[Kind][number];
 
 /** The one path by which a team's data changes. Each method says whether it changed anything. */
 export interface Editor extends Surroundings {

@@ -24,3 +24,5 @@ export type RecordKind = (typeof RECORD_KINDS)[number];
 export interface TeamDocument extends Records {
   team: Team;
 }
+
+export type RecordOf<Kind extends RecordKind> = TeamDocument[Kind][number];

@@ -18,3 +18,6 @@ export const LANGUAGE_CHOICES: [NameLanguage, string][] = [
   ['ga', 'Irish'],
   ['both', 'Both'],
 ];
+
+export const spokenNumber = (number: number | null): string | null =>
+  number === null ? null : `number ${number}`;

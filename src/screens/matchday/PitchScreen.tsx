@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Page } from '../../components/common';
-import { useTeam } from '../../hooks';
+import { useFromRecord } from '../../hooks';
 import { useLargeText } from '../../theme';
-import type { Match, ScreenProps } from '../../types';
-import { withId } from '../../utils';
+import type { ScreenProps } from '../../types';
 import { MatchOptionsSheet } from './components/MatchOptionsSheet';
 import { PitchAndSideline } from './components/PitchAndSideline';
 import { PitchPrompt } from './components/PitchPrompt';
@@ -12,16 +11,10 @@ import { ThreeUpSheet } from './components/ThreeUpSheet';
 import { fixtureDetail, fixtureTitle } from './fixtureWords';
 import { OpenPitchProvider } from './OpenPitch';
 
-const useFixtureWords = (matchId: string, words: (match: Match) => string): string | undefined =>
-  useTeam(({ matches }) => {
-    const match = withId(matches, matchId);
-    return match && words(match);
-  });
-
 export function PitchScreen({ navigation, route }: ScreenProps<'Pitch'>): ReactElement {
   const { matchId } = route.params;
-  const title = useFixtureWords(matchId, fixtureTitle) ?? '';
-  const subtitle = useFixtureWords(matchId, fixtureDetail);
+  const title = useFromRecord('matches', matchId, fixtureTitle) ?? '';
+  const subtitle = useFromRecord('matches', matchId, fixtureDetail);
   const isLarge = useLargeText();
   const [sheet, setSheet] = useState<'threeUp' | 'options' | null>(null);
   const openThreeUp = (): void => setSheet('threeUp');

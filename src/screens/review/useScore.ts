@@ -1,19 +1,13 @@
-import { useTeam } from '../../hooks';
+import { useFromRecord } from '../../hooks';
 import { isChanged, scoreOf } from '../../rules';
 import { club } from '../../store';
 import type { Tone } from '../../theme';
 import { MIDPOINT, type Review } from '../../types';
-import { byId } from '../../utils';
 
-/** Reads one thing from a review, so that only what shows that thing redraws when it changes. */
 export const useReview = <Selected>(
   reviewId: string,
   select: (review: Review) => Selected,
-): Selected | undefined =>
-  useTeam(({ reviews }) => {
-    const review = byId(reviews).get(reviewId);
-    return review && select(review);
-  });
+): Selected | undefined => useFromRecord('reviews', reviewId, select);
 
 export const useIsChanged = (reviewId: string, playerId: string): boolean =>
   useReview(reviewId, (review) => isChanged(review, playerId)) ?? false;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Afterwards } from '../../../components/common';
-import { PitchDrawing, type PitchLayout } from '../../../components/game';
+import { PitchDrawing, spokenNumber, type PitchLayout } from '../../../components/game';
 import { useTeam } from '../../../hooks';
 import { plateNames, positionOf, prefers, slotName } from '../../../rules';
 import { spoken } from '../../../utils';
 import { useOpenPitch } from '../OpenPitch';
 import { Arrivals } from './Arrivals';
 import { starterKind } from './Figure';
-import { PlayerTile, spokenNumber } from './PlayerTile';
+import { PlayerTile } from './PlayerTile';
 
 interface FifteenProps {
   pitch: PitchLayout;

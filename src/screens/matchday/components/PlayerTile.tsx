@@ -16,9 +16,6 @@ interface PlayerTileProps<Target> extends FigureProps {
   disabled?: boolean;
 }
 
-export const spokenNumber = (number: number | null): string | null =>
-  number === null ? null : `number ${number}`;
-
 function Tile<Target>({
   label,
   target,

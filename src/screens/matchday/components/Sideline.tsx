@@ -1,6 +1,7 @@
 import { cloneElement, memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Afterwards, Words } from '../../../components/common';
+import { spokenNumber } from '../../../components/game';
 import {
   candidatesFor,
   keepsGoal,
@@ -14,7 +15,7 @@ import { BENCH_SIZE, type Player } from '../../../types';
 import { spoken } from '../../../utils';
 import { useOpenPitch } from '../OpenPitch';
 import { canMove } from '../usePitchTaps';
-import { PlayerTile, spokenNumber } from './PlayerTile';
+import { PlayerTile } from './PlayerTile';
 
 const JERSEY_HEIGHT = 34;
 const ROW_HEIGHT = 55;

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, Tag, Tap, Words } from '../../../components/common';
-import { JERSEY_SCALE, STATUS_TAGS } from '../../../components/game';
+import { JERSEY_SCALE, spokenNumber, STATUS_TAGS } from '../../../components/game';
 import { useClubColours } from '../../../contexts';
 import { POSITION_FACTS, preferredPositions } from '../../../rules';
 import { corner, space, useLargeText } from '../../../theme';
@@ -27,7 +27,7 @@ export const PlayerRow = memo(function PlayerRow({
   const label = spoken(
     nameEn,
     nameGa,
-    number !== null && `number ${number}`,
+    spokenNumber(number),
     ...positions.map((one) => POSITION_FACTS[one].en),
   );
   return (
