@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashGuard, ToastHost } from './src/components/common';
+import { CrashBoundary, ToastHost } from './src/components/common';
 import { ToastsProvider } from './src/contexts';
 import { useStartUp } from './src/hooks';
 import { AppStack } from './src/navigation/AppStack';
@@ -9,7 +9,7 @@ import { AppStack } from './src/navigation/AppStack';
 export function App(): ReactElement | null {
   if (!useStartUp()) return null;
   return (
-    <CrashGuard>
+    <CrashBoundary>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <ToastsProvider>
@@ -18,6 +18,6 @@ export function App(): ReactElement | null {
           </ToastsProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </CrashGuard>
+    </CrashBoundary>
   );
 }

@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { Alert, AppState, Dimensions, Linking, Platform } from 'react-native';
 import { App } from '../App';
 import { autoFill, emptyLineup } from '../src/rules';
-import { club } from '../src/store';
+import { appStore } from '../src/store';
 import { INITIAL_STATE } from '../src/store/state';
 import type { TeamDocument } from '../src/types';
 import { aDocument, aMatch, aTeam, CREST, daysFromNow, exactSquad, TEAM_ID } from './builders';
@@ -44,7 +44,7 @@ async function answer(text: string) {
   await settle();
 }
 
-const teams = () => club.store.getState().teams;
+const teams = () => appStore.store.getState().teams;
 const players = exactSquad(18);
 const named = aDocument({
   players,
@@ -53,8 +53,8 @@ const named = aDocument({
 
 afterEach(async () => {
   storage.fails = () => false;
-  club.store.setState(INITIAL_STATE);
-  await club.flush();
+  appStore.store.setState(INITIAL_STATE);
+  await appStore.flush();
 });
 
 describe.each([1, 3.57])('at a font scale of %d', (fontScale) => {
@@ -154,7 +154,7 @@ test("the training card's content does not change when only ratings change", asy
       .getAllByText(/./)
       .map((text) => text.props.children);
   const before = card();
-  act(() => players.forEach(({ id, rating }) => club.editPlayer(id, { rating: 6 - rating })));
+  act(() => players.forEach(({ id, rating }) => appStore.editPlayer(id, { rating: 6 - rating })));
   expect(before).toContain('Aoife Brannock (GK)');
   expect(card()).toEqual(before);
 });

@@ -1,4 +1,4 @@
-import { createClub } from '../src/store/club';
+import { createAppStore } from '../src/store/appStore';
 import { openTeamOf } from '../src/store/state';
 import type { TeamDocument } from '../src/types';
 import { randomId, seeded } from './builders';
@@ -10,17 +10,17 @@ let launches = 0;
 /** Starts the store on some storage, as the app does at launch. */
 export async function launch(storage: FakeStorage) {
   const random = seeded(++launches);
-  const club = createClub(storage, {
+  const appStore = createAppStore(storage, {
     now: () => new Date(),
     random,
     newId: () => randomId(random),
   });
-  await club.load();
+  await appStore.load();
   return {
-    club,
+    appStore,
     storage,
-    state: club.store.getState,
-    open: () => openTeamOf(club.store.getState())!,
+    state: appStore.store.getState,
+    open: () => openTeamOf(appStore.store.getState())!,
   };
 }
 
@@ -29,7 +29,7 @@ export type Launched = Awaited<ReturnType<typeof launch>>;
 /** Starts on a phone that holds these teams, with the first one open. */
 export async function launchWith(...teams: TeamDocument[]) {
   const app = await launch(new FakeStorage(storedEntries(teams)));
-  if (teams[0]) app.club.openTeam(teams[0].team.id);
+  if (teams[0]) app.appStore.openTeam(teams[0].team.id);
   return app;
 }
 

@@ -6,7 +6,11 @@ import { aTeam, CREST, daysFromNow, nameAt, pick } from './builders';
 import type { Launched } from './launch';
 
 /** One gesture on the pitch of a match. */
-export function pitchAction({ club, open }: Launched, matchId: string, random: () => number): void {
+export function pitchAction(
+  { appStore, open }: Launched,
+  matchId: string,
+  random: () => number,
+): void {
   const { players, matches } = open();
   const match = matches.find(({ id }) => id === matchId)!;
   const player = pick(players, random);
@@ -21,21 +25,21 @@ export function pitchAction({ club, open }: Launched, matchId: string, random: (
     random,
   );
   const move = () =>
-    player && isAvailable(player) && club.movePlayer(matchId, player.id, place, 'move');
+    player && isAvailable(player) && appStore.movePlayer(matchId, player.id, place, 'move');
   const tick = () =>
     startersOf(match).length > 0 &&
-    club.tickThreeUp(matchId, pick(startersOf(match), random), 'tick');
+    appStore.tickThreeUp(matchId, pick(startersOf(match), random), 'tick');
   pick(
     [
       ...[move, move, move, move, tick, tick, tick],
-      () => player && club.markOnPitch(matchId, player.id, pick(STATUSES, random), 'mark'),
-      () => club.acceptGuess(matchId, pick(SLOTS, random), 'accept'),
-      () => club.autoFill(matchId),
-      () => club.autoFill(matchId).offer?.take(),
-      () => random() < 0.3 && club.clearPitch(matchId),
-      () => random() < 0.3 && club.copyTeam(matchId, pick(matches, random)),
-      club.undo,
-      club.redo,
+      () => player && appStore.markOnPitch(matchId, player.id, pick(STATUSES, random), 'mark'),
+      () => appStore.acceptGuess(matchId, pick(SLOTS, random), 'accept'),
+      () => appStore.autoFill(matchId),
+      () => appStore.autoFill(matchId).offer?.take(),
+      () => random() < 0.3 && appStore.clearPitch(matchId),
+      () => random() < 0.3 && appStore.copyTeam(matchId, pick(matches, random)),
+      appStore.undo,
+      appStore.redo,
     ],
     random,
   )();
@@ -43,12 +47,12 @@ export function pitchAction({ club, open }: Launched, matchId: string, random: (
 
 /** One action from anywhere in the app. */
 export function anyAction(app: Launched, random: () => number): void {
-  const { club, state, open } = app;
+  const { appStore, state, open } = app;
   if (state().teams.length === 0 || random() < 0.02)
     return void (random() < 0.5
-      ? club.createSampleTeam()
-      : club.createTeam(aTeam({ id: `t${random()}` })));
-  if (!open() || random() < 0.05) club.openTeam(pick(state().teams, random).team.id);
+      ? appStore.createSampleTeam()
+      : appStore.createTeam(aTeam({ id: `t${random()}` })));
+  if (!open() || random() < 0.05) appStore.openTeam(pick(state().teams, random).team.id);
   const { team, players, matches, sessions, reviews } = open();
   const [player, match, session, review] = [
     pick(players, random),
@@ -68,10 +72,11 @@ export function anyAction(app: Launched, random: () => number): void {
   pick(
     [
       ...[onPitch, onPitch, onPitch, onPitch, onPitch],
-      () => random() < 0.1 && club.deleteTeam(team.id),
-      () => club.editTeam(team.id, { crestUri: pick([CREST, null], random), numbering: 'squad' }),
+      () => random() < 0.1 && appStore.deleteTeam(team.id),
       () =>
-        club.addPlayers([
+        appStore.editTeam(team.id, { crestUri: pick([CREST, null], random), numbering: 'squad' }),
+      () =>
+        appStore.addPlayers([
           {
             nameEn: nameAt(players.length),
             nameGa: null,
@@ -81,24 +86,27 @@ export function anyAction(app: Launched, random: () => number): void {
         ]),
       () =>
         player &&
-        club.editPlayer(player.id, { status: pick(STATUSES, random), rating: pick(SCALE, random) }),
-      () => player && club.editPlayer(player.id, { status: 'out' })?.undo(),
-      () => player && club.deletePlayer(player.id),
-      () => club.createMatch(fixture, match),
-      () => match && club.editMatch(match.id, fixture),
-      () => match && random() < 0.3 && club.deleteMatch(match.id),
-      () => club.split(),
-      () => player && club.setAttendance(toggled(shown?.present ?? [], player.id), 'tick'),
-      () => player && club.toggleAttendance(player.id, 'tick'),
-      () => split && club.moveAcross([pick(split.present, random)], 'move'),
-      () => split && club.nameStandIn(pick(split.present, random), 'stand-in'),
-      () => club.openSession(session && random() < 0.5 ? session.id : 'new'),
-      () => session && random() < 0.3 && club.deleteSession(session.id),
-      () => club.createReview(),
+        appStore.editPlayer(player.id, {
+          status: pick(STATUSES, random),
+          rating: pick(SCALE, random),
+        }),
+      () => player && appStore.editPlayer(player.id, { status: 'out' })?.undo(),
+      () => player && appStore.deletePlayer(player.id),
+      () => appStore.createMatch(fixture, match),
+      () => match && appStore.editMatch(match.id, fixture),
+      () => match && random() < 0.3 && appStore.deleteMatch(match.id),
+      () => appStore.split(),
+      () => player && appStore.setAttendance(toggled(shown?.present ?? [], player.id), 'tick'),
+      () => player && appStore.toggleAttendance(player.id, 'tick'),
+      () => split && appStore.moveAcross([pick(split.present, random)], 'move'),
+      () => split && appStore.nameStandIn(pick(split.present, random), 'stand-in'),
+      () => appStore.openSession(session && random() < 0.5 ? session.id : 'new'),
+      () => session && random() < 0.3 && appStore.deleteSession(session.id),
+      () => appStore.createReview(),
       () =>
         review &&
         player &&
-        club.setScore(
+        appStore.setScore(
           review.id,
           player.id,
           pick(review.skills, random),
@@ -107,11 +115,13 @@ export function anyAction(app: Launched, random: () => number): void {
         ),
       () =>
         review &&
-        club.editReview(review.id, 'Renamed', [
+        appStore.editReview(review.id, 'Renamed', [
           { name: 'constructor', was: review.skills[0]! },
           { name: 'Pace', was: null },
         ]),
-      () => review && (random() < 0.7 ? club.markFinal(review.id) : club.deleteReview(review.id)),
+      () =>
+        review &&
+        (random() < 0.7 ? appStore.markFinal(review.id) : appStore.deleteReview(review.id)),
     ],
     random,
   )();

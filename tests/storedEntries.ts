@@ -1,5 +1,5 @@
 import { writeStoredTeam } from '../src/formats/storedTeam';
-import { crestKeyPrefix, INDEX_KEY, teamKey, writeIndex } from '../src/store/keys';
+import { crestKeyPrefix, INDEX_KEY, teamKey, writeIndex } from '../src/store/storage/keys';
 import type { TeamDocument } from '../src/types';
 
 /** The keys and values of a phone that holds these teams. */

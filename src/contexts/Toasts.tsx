@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { club } from '../store';
+import { appStore } from '../store';
 
 export interface Toast {
   headline: string;
@@ -17,13 +17,13 @@ export interface Toast {
   stays?: boolean;
 }
 
-type Say = (toast: Toast | null) => void;
+type Notify = (toast: Toast | null) => void;
 
-const SayContext = createContext<Say>(() => undefined);
+const NotifyContext = createContext<Notify>(() => undefined);
 const ShownContext = createContext<Toast | null>(null);
 
 export function ToastsProvider({ children }: { children: ReactNode }): ReactElement {
-  const [toast, say] = useState<Toast | null>(null);
+  const [toast, notify] = useState<Toast | null>(null);
 
   useEffect(() => {
     if (!toast) return;
@@ -31,8 +31,8 @@ export function ToastsProvider({ children }: { children: ReactNode }): ReactElem
     if (toast.stays) return;
     // A save that is still failing comes back once a passing toast has gone.
     const next = (): void => {
-      const { saveFault } = club.store.getState();
-      say(saveFault && { ...saveFault, stays: true });
+      const { saveFault } = appStore.store.getState();
+      notify(saveFault && { ...saveFault, stays: true });
     };
     const timer = setTimeout(next, toast.action ? 8000 : 4000);
     return () => clearTimeout(timer);
@@ -40,22 +40,22 @@ export function ToastsProvider({ children }: { children: ReactNode }): ReactElem
 
   useEffect(
     () =>
-      club.store.subscribe(({ saveFault, refusal }, before) => {
+      appStore.store.subscribe(({ saveFault, refusal }, before) => {
         if (saveFault !== before.saveFault)
-          say(saveFault ? { ...saveFault, stays: true } : { headline: 'Saved' });
-        if (refusal && refusal !== before.refusal) say({ ...refusal, stays: true });
+          notify(saveFault ? { ...saveFault, stays: true } : { headline: 'Saved' });
+        if (refusal && refusal !== before.refusal) notify({ ...refusal, stays: true });
       }),
     [],
   );
 
   return (
-    <SayContext value={say}>
+    <NotifyContext value={notify}>
       <ShownContext value={toast}>{children}</ShownContext>
-    </SayContext>
+    </NotifyContext>
   );
 }
 
 /** Shows a toast in place of any other, or with null dismisses it. */
-export const useSay = (): Say => useContext(SayContext);
+export const useNotify = (): Notify => useContext(NotifyContext);
 
 export const useShownToast = (): Toast | null => useContext(ShownContext);

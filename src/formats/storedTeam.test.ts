@@ -17,7 +17,7 @@ test.each([1, 2, 3])(
       for (const document of app.state().teams)
         spare.push(storedBytes(document) - Buffer.byteLength(writeStoredTeam(document, null)));
       if (step % 100 !== 0) continue;
-      await app.club.flush();
+      await app.appStore.flush();
       app = await launch(new FakeStorage(app.storage.values));
     }
     expect(spare.length).toBeGreaterThan(100);

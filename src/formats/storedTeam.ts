@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { DATA_VERSION, RECORD_KINDS, recordsSchema, teamSchema, type TeamDocument } from '../types';
-import { remembered, sumOf } from '../utils';
+import { memoizeWeak, sumOf } from '../utils';
 import { parseOr } from './issues';
 
 /** From here a team takes no new players, matches, sessions or reviews. */
@@ -24,7 +24,7 @@ const withoutCrest = (key: string, value: unknown): unknown =>
   key === 'crestUri' ? undefined : value;
 
 /** Each record is written out once, so a save costs little more than what has changed. */
-const written = remembered((record: object) =>
+const written = memoizeWeak((record: object) =>
   JSON.stringify(record, 'crestUri' in record ? withoutCrest : undefined),
 );
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import * as v from 'valibot';
-import { useAskBeforeLeaving } from './useAskBeforeLeaving';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 type TextKey<Draft> = {
   [Key in keyof Draft]: Draft[Key] extends string ? Key : never;
@@ -39,7 +39,7 @@ export function useForm<Draft extends object, Value>(
   const saved = useRef<Draft | null>(null);
   const isLeaving = useRef(false);
 
-  useAskBeforeLeaving(JSON.stringify(draft) !== JSON.stringify(initial), isLeaving);
+  useConfirmDiscard(JSON.stringify(draft) !== JSON.stringify(initial), isLeaving);
 
   const check = (): v.SafeParseResult<typeof schema> => v.safeParse(schema, toInput(draft));
   const issues = refused ? (check().issues ?? []) : [];

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { club } from '../store';
+import { appStore } from '../store';
 import { useTeam } from './useTeam';
 
-const forgetOnLeaving = (): (() => void) => club.forgetHistory;
+const forgetOnLeaving = (): (() => void) => appStore.forgetHistory;
 
 /** Whether there is anything to undo or redo. The history ends when the screen is left. */
 export function useHistory(): { canUndo: boolean; canRedo: boolean } {

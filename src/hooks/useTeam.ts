@@ -1,13 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
-import { club, openTeamOf, type ClubState } from '../store';
+import { appStore, openTeamOf, type AppStoreState } from '../store';
 import type { RecordKind, RecordOf, TeamDocument } from '../types';
 import { byId } from '../utils';
 
 /** Screens linger for a moment after their team is deleted or replaced, and go on showing it. */
 let lastOpen: TeamDocument | undefined;
 
-function shownTeam(state: ClubState): TeamDocument {
+function shownTeam(state: AppStoreState): TeamDocument {
   lastOpen = openTeamOf(state) ?? lastOpen;
   if (!lastOpen) throw new Error('No team is open.');
   return lastOpen;
@@ -18,13 +18,15 @@ function shownTeam(state: ClubState): TeamDocument {
  * A screen that is covered does not redraw, and catches up when it comes back.
  */
 export function useTeam<Selected>(
-  select: (document: TeamDocument, state: ClubState) => Selected,
+  select: (document: TeamDocument, state: AppStoreState) => Selected,
 ): Selected {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (redraw: () => void) => {
       const stopFocus = navigation?.addListener('focus', redraw);
-      const stopStore = club.store.subscribe(() => navigation?.isFocused() !== false && redraw());
+      const stopStore = appStore.store.subscribe(
+        () => navigation?.isFocused() !== false && redraw(),
+      );
       return () => {
         stopFocus?.();
         stopStore();
@@ -33,7 +35,7 @@ export function useTeam<Selected>(
     [navigation],
   );
   return useSyncExternalStore(subscribe, () => {
-    const state = club.store.getState();
+    const state = appStore.store.getState();
     return select(shownTeam(state), state);
   });
 }

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Glyph, Tap, Words, type GlyphName } from '../components/common';
+import { AppIcon, Touchable, AppText, type IconName } from '../components/common';
 import { useClubColours } from '../contexts';
-import { paint, space } from '../theme';
+import { palette, space } from '../theme';
 import type { HubRoutes } from '../types';
 
-const TABS: Record<keyof HubRoutes, { label: string; idle: GlyphName; current: GlyphName }> = {
+const TABS: Record<keyof HubRoutes, { label: string; idle: IconName; current: IconName }> = {
   Squad: { label: 'Squad', idle: 'account-group-outline', current: 'account-group' },
   MatchDay: { label: 'Match Day', idle: 'tshirt-crew-outline', current: 'tshirt-crew' },
   Training: { label: 'Training', idle: 'whistle-outline', current: 'whistle' },
@@ -25,9 +25,9 @@ export function HubTabBar({ state, navigation, insets }: BottomTabBarProps): Rea
       {state.routes.map(({ key, name }, at) => {
         const { label, idle, current } = TABS[name as keyof HubRoutes];
         const isCurrent = at === state.index;
-        const ink = isCurrent ? accent : paint.quiet;
+        const ink = isCurrent ? accent : palette.quiet;
         return (
-          <Tap
+          <Touchable
             key={key}
             role="tab"
             label={label}
@@ -35,12 +35,12 @@ export function HubTabBar({ state, navigation, insets }: BottomTabBarProps): Rea
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <Glyph name={isCurrent ? current : idle} colour={ink} />
-            <Words kind="tag" colour={ink} mostScale={1.2} centred>
+            <AppIcon name={isCurrent ? current : idle} colour={ink} />
+            <AppText kind="tag" colour={ink} maxScale={1.2} centred>
               {label}
-            </Words>
+            </AppText>
             <View style={[styles.mark, isCurrent && { backgroundColor: accent }]} />
-          </Tap>
+          </Touchable>
         );
       })}
     </View>
@@ -50,9 +50,9 @@ export function HubTabBar({ state, navigation, insets }: BottomTabBarProps): Rea
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    backgroundColor: paint.card,
+    backgroundColor: palette.card,
     borderTopWidth: 1,
-    borderColor: paint.line,
+    borderColor: palette.line,
   },
   tab: { flex: 1, alignItems: 'center', paddingVertical: 6 },
   mark: { width: 22, height: 3, marginTop: space.hair, borderRadius: 2 },

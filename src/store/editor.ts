@@ -3,12 +3,12 @@ import { FULL_AT_BYTES, MOST_BYTES, storedBytes } from '../formats';
 import { startsOutfield } from '../rules';
 import type { RecordKind, RecordOf, TeamDocument } from '../types';
 import { revised } from '../utils';
-import { findTeam, openTeamOf, type ClubState, type Step, type ThreeUpDrafts } from './state';
+import { findTeam, openTeamOf, type AppStoreState, type Step, type ThreeUpDrafts } from './state';
 
 const HISTORY_DEPTH = 50;
 
 /** What the store is given, so that tests can choose the day and the draw. */
-export interface Surroundings {
+export interface StoreDeps {
   now(): Date;
   random(): number;
   newId(): string;
@@ -25,8 +25,8 @@ export interface EditOptions {
 }
 
 /** The one path by which a team's data changes. Each method says whether it changed anything. */
-export interface Editor extends Surroundings {
-  store: StoreApi<ClubState>;
+export interface Editor extends StoreDeps {
+  store: StoreApi<AppStoreState>;
   edit(change: (document: TeamDocument) => TeamDocument, options?: EditOptions): boolean;
   editRecord<Kind extends RecordKind>(
     kind: Kind,
@@ -65,8 +65,8 @@ const NO_TICKS: string[] = [];
 export const draftFor = (drafts: ThreeUpDrafts, matchId: string): string[] =>
   Object.hasOwn(drafts, matchId) ? drafts[matchId]! : NO_TICKS;
 
-export function createEditor(store: StoreApi<ClubState>, surroundings: Surroundings): Editor {
-  function commit(document: TeamDocument, rest: Partial<ClubState>): void {
+export function createEditor(store: StoreApi<AppStoreState>, deps: StoreDeps): Editor {
+  function commit(document: TeamDocument, rest: Partial<AppStoreState>): void {
     store.setState(({ teams }) => ({
       teams: revised(teams, (one) => (one.team.id === document.team.id ? document : one)),
       ...rest,
@@ -99,7 +99,7 @@ export function createEditor(store: StoreApi<ClubState>, surroundings: Surroundi
   };
 
   return {
-    ...surroundings,
+    ...deps,
     store,
     edit,
 
@@ -116,7 +116,7 @@ export function createEditor(store: StoreApi<ClubState>, surroundings: Surroundi
       }, options),
 
     addRecord(kind, make) {
-      const id = surroundings.newId();
+      const id = deps.newId();
       const added = edit(
         (document) => ({
           ...document,

@@ -13,7 +13,7 @@ import type { Fixture, Lineup, Match, Slot, TeamDocument } from '../types';
 import { dayOf, withId } from '../utils';
 import { draftFor, type Editor, type EditOptions } from './editor';
 import { withLineup } from './lineupChange';
-import { openTeamOf, type ClubState } from './state';
+import { openTeamOf, type AppStoreState } from './state';
 
 export interface FitOffer {
   fewerGuesses: number;
@@ -35,7 +35,7 @@ export interface MatchActions {
   tickThreeUp(matchId: string, playerId: string, label: string): string | null;
 }
 
-export const threeUpTicks = (state: ClubState, match: Match): string[] =>
+export const threeUpTicks = (state: AppStoreState, match: Match): string[] =>
   match.threeUp.length > 0 ? match.threeUp : draftFor(state.threeUpDrafts, match.id);
 
 export function matchActions(editor: Editor): MatchActions {

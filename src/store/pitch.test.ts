@@ -59,7 +59,7 @@ test('no run of gestures loses or doubles a player, and undoing them all restore
         expect(match.guessed.every((slot) => match.slots[slot])).toBe(true);
         expect(inconsistencyIn(document)).toBeNull();
       }
-      while (app.club.undo());
+      while (app.appStore.undo());
       expect(app.open()).toEqual(start);
     }),
     { numRuns: 60 },
@@ -67,48 +67,53 @@ test('no run of gestures loses or doubles a player, and undoing them all restore
 });
 
 test('the history is 50 deep, and redo replays it', async () => {
-  const { club, open } = await launchWith(threeMatches());
+  const { appStore, open } = await launchWith(threeMatches());
   for (let step = 0; step < 55; step++)
-    club.movePlayer('next', 'p1', { kind: 'slot', slot: step % 2 ? 'CB' : 'FF' }, `move ${step}`);
+    appStore.movePlayer(
+      'next',
+      'p1',
+      { kind: 'slot', slot: step % 2 ? 'CB' : 'FF' },
+      `move ${step}`,
+    );
   const end = open();
-  const undone = Array.from({ length: 51 }, club.undo);
+  const undone = Array.from({ length: 51 }, appStore.undo);
   expect([undone[0], undone[49], undone[50]]).toEqual(['move 54', 'move 5', null]);
-  while (club.redo());
+  while (appStore.redo());
   expect(open()).toBe(end);
 });
 
 test('an injury empties coming teams and the open one, and keeps earlier teams', async () => {
-  const { club, open } = await launchWith(threeMatches());
+  const { appStore, open } = await launchWith(threeMatches());
   const cornerBacks = () => open().matches.map(({ slots }) => slots.RCB);
-  club.markOnPitch('next', 'p1', 'injured', 'injury');
+  appStore.markOnPitch('next', 'p1', 'injured', 'injury');
   expect(cornerBacks()).toEqual(['p1', null, null]);
-  club.undo();
-  club.markOnPitch('past', 'p1', 'out', 'injury');
+  appStore.undo();
+  appStore.markOnPitch('past', 'p1', 'out', 'injury');
   expect(cornerBacks()).toEqual([null, null, null]);
-  club.undo();
+  appStore.undo();
   expect(open()).toEqual(threeMatches());
 });
 
 test("the list's undo keeps later edits, and does not bring back a deleted player", async () => {
-  const { club, open } = await launchWith(threeMatches());
-  const change = club.editPlayer('p1', { status: 'injured' })!;
+  const { appStore, open } = await launchWith(threeMatches());
+  const change = appStore.editPlayer('p1', { status: 'injured' })!;
   expect(change.dropped.map(({ id }) => id)).toEqual(['today', 'next']);
-  club.editPlayer('p1', { rating: 1 });
-  club.autoFill('next');
+  appStore.editPlayer('p1', { rating: 1 });
+  appStore.autoFill('next');
   change.undo();
   expect(open().players[1]).toMatchObject({ status: 'available', rating: 1 });
   expect(open().matches.map(({ slots }) => slots.RCB)).toEqual(['p1', 'p1', 'p16']);
 
-  const stale = club.editPlayer('p2', { status: 'out' })!;
-  club.deletePlayer('p2');
+  const stale = appStore.editPlayer('p2', { status: 'out' })!;
+  appStore.deletePlayer('p2');
   stale.undo();
   expect(JSON.stringify(open())).not.toContain('"p2"');
 });
 
 test('a postponed match drops players who have since been injured', async () => {
-  const { club, open } = await launchWith(threeMatches());
-  club.editPlayer('p1', { status: 'injured' });
-  club.editMatch('past', {
+  const { appStore, open } = await launchWith(threeMatches());
+  appStore.editPlayer('p1', { status: 'injured' });
+  appStore.editMatch('past', {
     opponent: 'Kilmorna',
     date: daysFromNow(14),
     competition: '',
@@ -118,27 +123,29 @@ test('a postponed match drops players who have since been injured', async () => 
 });
 
 test('three-up refuses the keeper and a fourth, and keeps two ticks when one is benched', async () => {
-  const { club, open, state } = await launchWith(threeMatches());
+  const { appStore, open, state } = await launchWith(threeMatches());
   const match = () => open().matches[2]!;
-  const tick = (id: string) => club.tickThreeUp('next', id, 'tick');
+  const tick = (id: string) => appStore.tickThreeUp('next', id, 'tick');
   expect(tick('p0')).toMatch(/outfield/);
   expect([tick('p12'), tick('p13'), match().threeUp]).toEqual([null, null, []]);
   expect([tick('p14'), match().threeUp]).toEqual([null, ['p12', 'p13', 'p14']]);
   expect(tick('p11')).toMatch(/Only three/);
 
-  club.movePlayer('next', 'p13', END_OF_BENCH, 'bench');
+  appStore.movePlayer('next', 'p13', END_OF_BENCH, 'bench');
   expect([match().threeUp, threeUpTicks(state(), match())]).toEqual([[], ['p12', 'p14']]);
-  club.undo();
+  appStore.undo();
   expect(match().threeUp).toHaveLength(3);
 });
 
 test('a full bench takes a swap but no sixteenth sub', async () => {
   const squad = exactSquad(31);
-  const { club, open } = await launchWith(
+  const { appStore, open } = await launchWith(
     aDocument({ players: squad, matches: [aMatch(autoFill(emptyLineup(), squad))] }),
   );
   const [spare] = restOfSquad(open().matches[0]!, squad).unselected;
-  expect(club.movePlayer('match001', spare!.id, END_OF_BENCH, 'bench')).toBe(false);
-  expect(club.movePlayer('match001', spare!.id, { kind: 'bench', index: 0 }, 'swap')).toBe(true);
+  expect(appStore.movePlayer('match001', spare!.id, END_OF_BENCH, 'bench')).toBe(false);
+  expect(appStore.movePlayer('match001', spare!.id, { kind: 'bench', index: 0 }, 'swap')).toBe(
+    true,
+  );
   expect(open().matches[0]).toMatchObject({ leftOut: ['p15'] });
 });

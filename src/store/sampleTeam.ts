@@ -2,7 +2,7 @@ import { nextSunday } from 'date-fns/nextSunday';
 import { BLANK_PLAYER, emptyLineup } from '../rules';
 import type { Position, Status, TeamDocument } from '../types';
 import { dayOf } from '../utils';
-import type { Surroundings } from './editor';
+import type { StoreDeps } from './editor';
 
 /** Invented players: English name, Irish name, rating, positions and status. */
 const PANEL: [string, string, number, Position[], Status?][] = [
@@ -35,7 +35,7 @@ const PANEL: [string, string, number, Position[], Status?][] = [
 ];
 
 /** An ordinary team to try the app on, with a match next Sunday. */
-export function sampleTeam({ newId, now }: Surroundings): TeamDocument {
+export function sampleTeam({ newId, now }: StoreDeps): TeamDocument {
   const teamId = newId();
   const createdAt = now().toISOString();
   return {

@@ -1,5 +1,5 @@
 import type { TeamDocument } from '../types';
-import type { UnreadableTeam } from './readShelf';
+import type { UnreadableTeam } from './storage/readStorage';
 
 /** One or two three-up ticks by match id. A match itself stores three or none. */
 export type ThreeUpDrafts = Record<string, string[]>;
@@ -16,7 +16,7 @@ export interface Fault {
   detail: string;
 }
 
-export interface ClubState {
+export interface AppStoreState {
   isLoaded: boolean;
   teams: TeamDocument[];
   unreadable: UnreadableTeam[];
@@ -36,7 +36,7 @@ export interface ClubState {
   refusal: Fault | null;
 }
 
-export const INITIAL_STATE: ClubState = {
+export const INITIAL_STATE: AppStoreState = {
   isLoaded: false,
   teams: [],
   unreadable: [],
@@ -52,13 +52,13 @@ export const INITIAL_STATE: ClubState = {
 };
 
 export const findTeam = (
-  state: ClubState,
+  state: AppStoreState,
   teamId: string | null | undefined,
 ): TeamDocument | undefined => state.teams.find(({ team }) => team.id === teamId);
 
-export const openTeamOf = (state: ClubState): TeamDocument | undefined =>
+export const openTeamOf = (state: AppStoreState): TeamDocument | undefined =>
   findTeam(state, state.openTeamId);
 
 /** True while a stored crest could not be read and no other has been chosen. */
-export const lacksCrest = (state: ClubState): boolean =>
+export const lacksCrest = (state: AppStoreState): boolean =>
   state.unreadCrests.some((teamId) => findTeam(state, teamId)?.team.crestUri === null);

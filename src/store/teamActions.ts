@@ -1,7 +1,7 @@
 import { MAX_TEAMS, type TeamDetails, type TeamDocument } from '../types';
 import type { Editor } from './editor';
 import { sampleTeam } from './sampleTeam';
-import type { ClubState } from './state';
+import type { AppStoreState } from './state';
 
 export interface TeamActions {
   /** Creates and opens a team. False if the phone has no room for another. */
@@ -14,7 +14,7 @@ export interface TeamActions {
 }
 
 /** An unreadable team counts toward the two, and so might any that storage would not list. */
-export const hasRoomForTeam = ({ teams, unreadable, isComplete }: ClubState): boolean =>
+export const hasRoomForTeam = ({ teams, unreadable, isComplete }: AppStoreState): boolean =>
   isComplete && teams.length + unreadable.length < MAX_TEAMS;
 
 export function teamActions(editor: Editor): TeamActions {

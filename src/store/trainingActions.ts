@@ -11,7 +11,7 @@ import {
 import type { Player, SessionDetails, TeamDocument, TrainingSession } from '../types';
 import { dayOf, toggled, withIds } from '../utils';
 import type { Editor } from './editor';
-import { openTeamOf, type ClubState } from './state';
+import { openTeamOf, type AppStoreState } from './state';
 
 export const NEW_SESSION = 'new';
 
@@ -31,7 +31,7 @@ export interface TrainingActions {
 
 /** The session that was opened, or else the last one made for today or later. */
 export const shownSession = (
-  { openSessionId }: ClubState,
+  { openSessionId }: AppStoreState,
   { sessions }: TeamDocument,
   today: string,
 ): TrainingSession | undefined =>

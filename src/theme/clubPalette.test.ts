@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { contrast } from '../utils';
 import { clubPalette, SWATCHES } from './clubPalette';
-import { paint, TONES } from './tokens';
+import { palette, TONES } from './tokens';
 
 test('text reads at 4.5:1 in any club colours', () => {
   const anyHex = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
@@ -16,7 +16,7 @@ test('text reads at 4.5:1 in any club colours', () => {
         contrast(primary, onPrimary),
         contrast(secondary, onSecondary),
         contrast(fill, onFill),
-        contrast(accent, paint.page),
+        contrast(accent, palette.page),
       ];
       expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
     }),

@@ -1,6 +1,6 @@
 import type { ClubColours } from '../types';
 import { contrast, inkOn } from '../utils';
-import { paint } from './tokens';
+import { palette } from './tokens';
 
 /** Worn before a team is open, and by a new team until it chooses. */
 export const HOUSE_COLOURS: ClubColours = { primaryColour: '#0B5D3B', secondaryColour: '#F5C400' };
@@ -37,8 +37,8 @@ export function clubPalette({
   secondaryColour: secondary,
 }: ClubColours): ClubPalette {
   const firstToShow = (ground: string, ratio: number): string =>
-    [primary, secondary].find((colour) => contrast(colour, ground) >= ratio) ?? paint.ink;
-  const fill = firstToShow(paint.card, 1.4);
+    [primary, secondary].find((colour) => contrast(colour, ground) >= ratio) ?? palette.ink;
+  const fill = firstToShow(palette.card, 1.4);
   return {
     primary,
     onPrimary: inkOn(primary),
@@ -46,6 +46,6 @@ export function clubPalette({
     onSecondary: inkOn(secondary),
     fill,
     onFill: inkOn(fill),
-    accent: firstToShow(paint.field, 4.5),
+    accent: firstToShow(palette.field, 4.5),
   };
 }

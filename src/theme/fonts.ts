@@ -6,7 +6,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 
 /** True once the shipped fonts are in, or have failed and left the system's to stand in. */
-export function useShippedFonts(): boolean {
+export function useAppFonts(): boolean {
   const [loaded, error] = useFonts({
     Barlow_400Regular,
     Barlow_600SemiBold,

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const paint = {
+export const palette = {
   page: '#F3F4F2',
   card: '#FFFFFF',
   field: '#EBEDEA',
@@ -29,17 +29,17 @@ export const paint = {
 
 export const space = { hair: 2, xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 
-export const corner = { tag: 6, card: 12, sheet: 20, round: 999 } as const;
+export const radii = { tag: 6, card: 12, sheet: 20, round: 999 } as const;
 
 /** Heights are minimums, so that text can grow. */
-export const reach = { target: 48, control: 56, widestPage: 560 } as const;
+export const metrics = { target: 48, control: 56, widestPage: 560 } as const;
 
-export const lift = {
+export const elevation = {
   card: { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.1)' },
   floating: { boxShadow: '0 4px 10px rgba(0, 0, 0, 0.3)' },
 } as const;
 
-export const lettering = {
+export const typography = {
   title: { fontFamily: 'Barlow_700Bold', fontSize: 20 },
   strong: { fontFamily: 'Barlow_600SemiBold', fontSize: 16 },
   body: { fontFamily: 'Barlow_400Regular', fontSize: 16 },
@@ -49,13 +49,13 @@ export const lettering = {
   plate: { fontFamily: 'BarlowSemiCondensed_600SemiBold', fontSize: 14 },
 } as const satisfies Record<string, TextStyle>;
 
-export type Lettering = keyof typeof lettering;
+export type TextVariant = keyof typeof typography;
 
 export const TONES = {
-  plain: { ink: paint.quiet, wash: paint.field },
-  good: { ink: paint.good, wash: paint.goodWash },
-  caution: { ink: paint.caution, wash: paint.cautionWash },
-  bad: { ink: paint.bad, wash: paint.badWash },
+  plain: { ink: palette.quiet, wash: palette.field },
+  good: { ink: palette.good, wash: palette.goodWash },
+  caution: { ink: palette.caution, wash: palette.cautionWash },
+  bad: { ink: palette.bad, wash: palette.badWash },
 } as const;
 
 export type Tone = keyof typeof TONES;

@@ -2,5 +2,5 @@ export * from './contrast';
 export * from './days';
 export * from './lists';
 export * from './Refusal';
-export * from './remembered';
+export * from './memoizeWeak';
 export * from './text';

@@ -1,4 +1,4 @@
-import { remembered } from './remembered';
+import { memoizeWeak } from './memoizeWeak';
 
 export const sumOf = <Item>(
   items: readonly Item[],
@@ -12,7 +12,7 @@ export const toggled = <Item>(items: readonly Item[], item: Item): Item[] =>
   items.includes(item) ? without(items, item) : [...items, item];
 
 /** An index of a list that never changes in place. It is built once. */
-export const byId = remembered(
+export const byId = memoizeWeak(
   (items: readonly { id: string }[]) => new Map(items.map((item) => [item.id, item])),
 ) as <Item extends { id: string }>(items: readonly Item[]) => Map<string, Item>;
 

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useClubColours } from '../../contexts';
-import { corner, paint, reach, space } from '../../theme';
-import { Glyph, type GlyphName } from './Glyph';
-import { Tap, type TapProps } from './Tap';
-import { Words } from './Words';
+import { radii, palette, metrics, space } from '../../theme';
+import { AppIcon, type IconName } from './AppIcon';
+import { Touchable, type TouchableProps } from './Touchable';
+import { AppText } from './AppText';
 
-interface ActionButtonProps extends Pick<TapProps, 'label' | 'onPress' | 'disabled' | 'busy'> {
+interface ActionButtonProps extends Pick<
+  TouchableProps,
+  'label' | 'onPress' | 'disabled' | 'busy'
+> {
   kind?: 'filled' | 'outlined' | 'danger';
-  icon?: GlyphName;
+  icon?: IconName;
   /** Smaller, to sit beside text. */
   compact?: boolean;
   /** Shares the width of a row. */
@@ -23,35 +26,38 @@ export function ActionButton({
   ...tap
 }: ActionButtonProps): ReactElement {
   const { fill, onFill, accent } = useClubColours();
-  const ink = { filled: onFill, outlined: accent, danger: paint.bad }[kind];
+  const ink = { filled: onFill, outlined: accent, danger: palette.bad }[kind];
   const ground =
     kind === 'filled' ? { backgroundColor: fill, borderColor: fill } : { borderColor: ink };
   return (
-    <Tap {...tap} style={[styles.button, compact && styles.compact, grows && styles.grows, ground]}>
+    <Touchable
+      {...tap}
+      style={[styles.button, compact && styles.compact, grows && styles.grows, ground]}
+    >
       {tap.busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        icon && <Glyph name={icon} size={22} colour={ink} />
+        icon && <AppIcon name={icon} size={22} colour={ink} />
       )}
-      <Words kind={compact ? 'label' : 'strong'} colour={ink} centred>
+      <AppText kind={compact ? 'label' : 'strong'} colour={ink} centred>
         {tap.label}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: reach.control,
+    minHeight: metrics.control,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
     paddingHorizontal: space.l,
     paddingVertical: space.xs,
-    borderRadius: corner.card,
+    borderRadius: radii.card,
     borderWidth: 2,
   },
-  compact: { minHeight: reach.target, paddingHorizontal: space.m },
+  compact: { minHeight: metrics.target, paddingHorizontal: space.m },
   grows: { flexGrow: 1 },
 });

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClubColours } from '../../contexts';
-import { corner, lift, reach, space } from '../../theme';
-import { Glyph } from './Glyph';
-import { Tap, type TapProps } from './Tap';
+import { radii, elevation, metrics, space } from '../../theme';
+import { AppIcon } from './AppIcon';
+import { Touchable, type TouchableProps } from './Touchable';
 
-export function AddButton(tap: Pick<TapProps, 'label' | 'onPress'>): ReactElement {
+export function AddButton(tap: Pick<TouchableProps, 'label' | 'onPress'>): ReactElement {
   const { fill, onFill } = useClubColours();
   return (
-    <Tap {...tap} style={[styles.button, { backgroundColor: fill }]}>
-      <Glyph name="plus" size={28} colour={onFill} />
-    </Tap>
+    <Touchable {...tap} style={[styles.button, { backgroundColor: fill }]}>
+      <AppIcon name="plus" size={28} colour={onFill} />
+    </Touchable>
   );
 }
 
@@ -19,10 +19,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: space.l,
     bottom: space.l,
-    width: reach.control,
-    height: reach.control,
+    width: metrics.control,
+    height: metrics.control,
     alignItems: 'center',
-    borderRadius: corner.round,
-    ...lift.floating,
+    borderRadius: radii.round,
+    ...elevation.floating,
   },
 });

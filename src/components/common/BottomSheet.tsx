@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { corner, paint, reach, space } from '../../theme';
+import { radii, palette, metrics, space } from '../../theme';
 import { IconAction } from './IconAction';
 import { layout } from './layout';
-import { Tap } from './Tap';
+import { Touchable } from './Touchable';
 import { ToastHost } from './ToastHost';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface BottomSheetProps {
   title: string;
@@ -26,12 +26,12 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
       onRequestClose={onClose}
     >
       <View style={[styles.veil, { paddingTop: top }]}>
-        <Tap label={`Dismiss ${title}`} onPress={onClose} style={styles.outside} />
+        <Touchable label={`Dismiss ${title}`} onPress={onClose} style={styles.outside} />
         <View style={styles.sheet}>
           <View style={[layout.row, styles.head]}>
-            <Words kind="title" role="heading" style={layout.fill}>
+            <AppText kind="title" role="heading" style={layout.fill}>
               {title}
-            </Words>
+            </AppText>
             <IconAction label="Close" icon="close" onPress={onClose} />
           </View>
           <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.l }]}>
@@ -45,17 +45,17 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
 }
 
 const styles = StyleSheet.create({
-  veil: { flex: 1, backgroundColor: paint.veil },
+  veil: { flex: 1, backgroundColor: palette.veil },
   outside: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: reach.widestPage,
+    maxWidth: metrics.widestPage,
     alignSelf: 'center',
-    backgroundColor: paint.card,
-    borderTopLeftRadius: corner.sheet,
-    borderTopRightRadius: corner.sheet,
+    backgroundColor: palette.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
   },
-  head: { padding: space.s, paddingLeft: space.l, borderBottomWidth: 1, borderColor: paint.line },
+  head: { padding: space.s, paddingLeft: space.l, borderBottomWidth: 1, borderColor: palette.line },
   content: { paddingHorizontal: space.l, paddingTop: space.s },
 });

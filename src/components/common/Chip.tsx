@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClubColours } from '../../contexts';
-import { corner, paint, space } from '../../theme';
-import { Glyph, type GlyphName } from './Glyph';
-import { Cluster, layout } from './layout';
-import { Tap, type TapProps } from './Tap';
-import { Words } from './Words';
+import { radii, palette, space } from '../../theme';
+import { AppIcon, type IconName } from './AppIcon';
+import { WrapRow, layout } from './layout';
+import { Touchable, type TouchableProps } from './Touchable';
+import { AppText } from './AppText';
 
-interface ChipProps extends Pick<TapProps, 'label' | 'onPress' | 'role' | 'chosen'> {
-  icon?: GlyphName;
+interface ChipProps extends Pick<TouchableProps, 'label' | 'onPress' | 'role' | 'chosen'> {
+  icon?: IconName;
 }
 
 export function Chip({ icon, ...tap }: ChipProps): ReactElement {
   const { fill, onFill, accent } = useClubColours();
-  const ink = tap.chosen ? onFill : paint.ink;
+  const ink = tap.chosen ? onFill : palette.ink;
   const shown = tap.chosen ? 'check' : icon;
   return (
-    <Tap {...tap} style={styles.target}>
+    <Touchable {...tap} style={styles.target}>
       <View style={[styles.pill, tap.chosen && { backgroundColor: fill, borderColor: accent }]}>
-        {shown && <Glyph name={shown} size={16} colour={ink} />}
-        <Words kind="label" colour={ink}>
+        {shown && <AppIcon name={shown} size={16} colour={ink} />}
+        <AppText kind="label" colour={ink}>
           {tap.label}
-        </Words>
+        </AppText>
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -45,8 +45,8 @@ export function ChoiceChips<Value>({
 }: ChoiceChipsProps<Value>): ReactElement {
   return (
     <View style={layout.tight}>
-      {!bare && <Words kind="label">{label}</Words>}
-      <Cluster role="radiogroup" aria-label={label} style={styles.group}>
+      {!bare && <AppText kind="label">{label}</AppText>}
+      <WrapRow role="radiogroup" aria-label={label} style={styles.group}>
         {choices.map(([choice, words]) => (
           <Chip
             key={String(choice)}
@@ -56,7 +56,7 @@ export function ChoiceChips<Value>({
             onPress={() => onChoose(choice)}
           />
         ))}
-      </Cluster>
+      </WrapRow>
     </View>
   );
 }
@@ -72,9 +72,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: 10,
-    borderRadius: corner.sheet,
+    borderRadius: radii.sheet,
     borderWidth: 1,
-    borderColor: paint.outline,
-    backgroundColor: paint.card,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
   },
 });

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClubColours } from '../../contexts';
 import { space } from '../../theme';
-import { Glyph, type GlyphName } from './Glyph';
-import { Words } from './Words';
+import { AppIcon, type IconName } from './AppIcon';
+import { AppText } from './AppText';
 
 interface EmptyStateProps {
-  icon: GlyphName;
+  icon: IconName;
   title: string;
   line: string;
   /** The next step. */
@@ -18,11 +18,11 @@ export function EmptyState({ icon, title, line, children }: EmptyStateProps): Re
   return (
     <View style={styles.state}>
       <View style={styles.message}>
-        <Glyph name={icon} size={72} colour={accent} />
-        <Words kind="title" role="heading" centred>
+        <AppIcon name={icon} size={72} colour={accent} />
+        <AppText kind="title" role="heading" centred>
           {title}
-        </Words>
-        <Words centred>{line}</Words>
+        </AppText>
+        <AppText centred>{line}</AppText>
       </View>
       {children}
     </View>

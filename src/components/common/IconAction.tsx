@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Glyph, type GlyphName } from './Glyph';
-import { Tap, type TapProps } from './Tap';
+import { AppIcon, type IconName } from './AppIcon';
+import { Touchable, type TouchableProps } from './Touchable';
 
-export interface IconActionProps extends Pick<TapProps, 'label' | 'onPress' | 'disabled'> {
-  icon: GlyphName;
+export interface IconActionProps extends Pick<TouchableProps, 'label' | 'onPress' | 'disabled'> {
+  icon: IconName;
   colour?: string;
 }
 
 export function IconAction({ icon, colour, ...tap }: IconActionProps): ReactElement {
   return (
-    <Tap {...tap} style={styles.action}>
-      <Glyph name={icon} colour={colour} />
-    </Tap>
+    <Touchable {...tap} style={styles.action}>
+      <AppIcon name={icon} colour={colour} />
+    </Touchable>
   );
 }
 

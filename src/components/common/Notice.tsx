@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { corner, paint, space, TONES, type Tone } from '../../theme';
-import { Glyph, type GlyphName } from './Glyph';
+import { radii, palette, space, TONES, type Tone } from '../../theme';
+import { AppIcon, type IconName } from './AppIcon';
 import { layout } from './layout';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface NoticeProps {
   headline: string;
   detail?: string;
   tone?: Tone;
-  icon?: GlyphName;
+  icon?: IconName;
   children?: ReactNode;
 }
 
-const ICONS: Record<Tone, GlyphName> = {
+const ICONS: Record<Tone, IconName> = {
   plain: 'information-outline',
   good: 'check-circle-outline',
   caution: 'alert-outline',
@@ -33,15 +33,15 @@ export function Notice({
       role={tone === 'bad' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: wash }]}
     >
-      <Glyph name={icon ?? ICONS[tone]} size={20} colour={ink} />
+      <AppIcon name={icon ?? ICONS[tone]} size={20} colour={ink} />
       <View style={[layout.fill, layout.tight]}>
-        <Words kind="label" colour={ink}>
+        <AppText kind="label" colour={ink}>
           {headline}
-        </Words>
+        </AppText>
         {detail !== undefined && (
-          <Words kind="detail" colour={paint.ink}>
+          <AppText kind="detail" colour={palette.ink}>
             {detail}
-          </Words>
+          </AppText>
         )}
         {children}
       </View>
@@ -50,5 +50,5 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: space.s, padding: space.m, borderRadius: corner.card },
+  notice: { flexDirection: 'row', gap: space.s, padding: space.m, borderRadius: radii.card },
 });

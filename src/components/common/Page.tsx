@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { paint, reach, space } from '../../theme';
-import { Band, type BandProps } from './Band';
+import { palette, metrics, space } from '../../theme';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-export interface PageProps extends Omit<BandProps, 'back'> {
+export interface PageProps extends Omit<ScreenHeaderProps, 'back'> {
   /** Null on Home, which has nowhere to go back to. */
-  back?: BandProps['back'] | null;
+  back?: ScreenHeaderProps['back'] | null;
   /** False where the content is a list, which scrolls itself. */
   scrolls?: boolean;
   /** True above the tab bar, which already clears the home bar. */
@@ -23,7 +23,7 @@ export function Page({
   inHub,
   pinned,
   children,
-  ...band
+  ...header
 }: PageProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -31,7 +31,7 @@ export function Page({
   return (
     // Android is edge to edge, so it needs the padding as much as iOS does.
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <Band {...band} back={back === null ? undefined : (back ?? goBack)} />
+      <ScreenHeader {...header} back={back === null ? undefined : (back ?? goBack)} />
       <View style={styles.column}>
         {scrolls ? (
           <ScrollView
@@ -57,26 +57,26 @@ export function Page({
       )}
       {!inHub && (
         <View
-          style={{ height: insets.bottom, backgroundColor: pinned ? paint.card : paint.page }}
+          style={{ height: insets.bottom, backgroundColor: pinned ? palette.card : palette.page }}
         />
       )}
     </KeyboardAvoidingView>
   );
 }
 
-const centredColumn = { width: '100%', maxWidth: reach.widestPage, alignSelf: 'center' } as const;
+const centredColumn = { width: '100%', maxWidth: metrics.widestPage, alignSelf: 'center' } as const;
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: paint.page },
+  page: { flex: 1, backgroundColor: palette.page },
   column: { flex: 1, ...centredColumn },
   content: { flexGrow: 1, padding: space.l, gap: space.m },
   // With very large text the actions scroll, so that they never push the content off the screen.
   pinned: {
     flexGrow: 0,
     maxHeight: '45%',
-    backgroundColor: paint.card,
+    backgroundColor: palette.card,
     borderTopWidth: 1,
-    borderColor: paint.line,
+    borderColor: palette.line,
   },
   actions: { ...centredColumn, paddingHorizontal: space.s, paddingVertical: 6, gap: space.xs },
 });

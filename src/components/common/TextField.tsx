@@ -2,11 +2,11 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useClubColours } from '../../contexts';
 import { DayPicker } from '../../services';
-import { corner, lettering, paint, reach, space } from '../../theme';
-import { Glyph } from './Glyph';
+import { radii, typography, palette, metrics, space } from '../../theme';
+import { AppIcon } from './AppIcon';
 import { IconAction } from './IconAction';
 import { layout } from './layout';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -33,7 +33,7 @@ export function TextField({
   const remark = error ?? caution;
   return (
     <View style={layout.tight}>
-      <Words kind="label">{label}</Words>
+      <AppText kind="label">{label}</AppText>
       <TextInput
         ref={ref}
         aria-label={label}
@@ -41,7 +41,7 @@ export function TextField({
         autoCapitalize="words"
         autoCorrect={false}
         autoComplete="off"
-        placeholderTextColor={paint.quiet}
+        placeholderTextColor={palette.quiet}
         onFocus={() => setFocus(true)}
         onBlur={() => setFocus(false)}
         {...input}
@@ -49,14 +49,14 @@ export function TextField({
           styles.box,
           styles.text,
           input.multiline && styles.tall,
-          hasFocus && { borderColor: accent, backgroundColor: paint.card },
+          hasFocus && { borderColor: accent, backgroundColor: palette.card },
           error !== undefined && styles.wrong,
         ]}
       />
       {remark !== undefined && (
-        <Words kind="label" role="alert" colour={error ? paint.bad : paint.caution}>
+        <AppText kind="label" role="alert" colour={error ? palette.bad : palette.caution}>
           {remark}
-        </Words>
+        </AppText>
       )}
     </View>
   );
@@ -73,9 +73,9 @@ interface DayFieldProps {
 export function DayField({ beside, ...picker }: DayFieldProps): ReactElement {
   return (
     <View style={beside ? layout.row : layout.tight}>
-      <Words kind="label">{picker.label}</Words>
+      <AppText kind="label">{picker.label}</AppText>
       <View style={[styles.box, layout.row, beside && styles.beside]}>
-        <DayPicker {...picker} textStyle={{ ...lettering.body, color: paint.ink }} />
+        <DayPicker {...picker} textStyle={{ ...typography.body, color: palette.ink }} />
       </View>
     </View>
   );
@@ -89,12 +89,12 @@ interface SearchFieldProps {
 export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
   return (
     <View style={styles.search}>
-      <Glyph name="magnify" size={22} />
+      <AppIcon name="magnify" size={22} />
       <TextInput
         role="searchbox"
         aria-label="Search by name"
         placeholder="Search"
-        placeholderTextColor={paint.quiet}
+        placeholderTextColor={palette.quiet}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
@@ -111,23 +111,23 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
 
 const styles = StyleSheet.create({
   box: {
-    minHeight: reach.control,
+    minHeight: metrics.control,
     paddingHorizontal: space.m,
-    borderRadius: corner.card,
+    borderRadius: radii.card,
     borderWidth: 2,
-    borderColor: paint.field,
-    backgroundColor: paint.field,
+    borderColor: palette.field,
+    backgroundColor: palette.field,
   },
-  text: { ...lettering.body, color: paint.ink, outlineWidth: 0, outlineStyle: 'solid' },
-  tall: { minHeight: 2 * reach.control, paddingVertical: space.m, textAlignVertical: 'top' },
+  text: { ...typography.body, color: palette.ink, outlineWidth: 0, outlineStyle: 'solid' },
+  tall: { minHeight: 2 * metrics.control, paddingVertical: space.m, textAlignVertical: 'top' },
   beside: {
     flex: 1,
-    minHeight: reach.target,
+    minHeight: metrics.target,
     borderWidth: 1,
-    borderColor: paint.outline,
-    backgroundColor: paint.card,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
   },
-  wrong: { borderColor: paint.bad },
+  wrong: { borderColor: palette.bad },
   search: {
     flexGrow: 1,
     flexBasis: 130,
@@ -135,10 +135,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.s,
     paddingLeft: space.m,
-    borderRadius: corner.card,
+    borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: paint.outline,
-    backgroundColor: paint.card,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
   },
-  query: { flex: 1, minWidth: 0, minHeight: reach.target },
+  query: { flex: 1, minWidth: 0, minHeight: metrics.target },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSay, useShownToast } from '../../contexts';
-import { corner, lift, paint, reach, space } from '../../theme';
+import { useNotify, useShownToast } from '../../contexts';
+import { radii, elevation, palette, metrics, space } from '../../theme';
 import { IconAction } from './IconAction';
 import { layout } from './layout';
-import { Tap } from './Tap';
-import { Words } from './Words';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 /** Clears the tab bar together with the add button or a pinned bar. */
 const ABOVE_CONTROLS = 144;
@@ -14,7 +14,7 @@ const ABOVE_CONTROLS = 144;
 /** Draws the toast. A native modal covers the app's host, so each sheet has its own. */
 export function ToastHost(): ReactElement | null {
   const toast = useShownToast();
-  const say = useSay();
+  const notify = useNotify();
   const { bottom } = useSafeAreaInsets();
   if (!toast) return null;
   const { headline, detail, action, stays } = toast;
@@ -22,35 +22,35 @@ export function ToastHost(): ReactElement | null {
     <View style={[styles.host, { bottom: bottom + ABOVE_CONTROLS }]}>
       <View role="alert" style={[styles.toast, !action && !stays && styles.untouchable]}>
         <View style={[layout.fill, styles.text]}>
-          <Words kind="strong" colour={paint.onDark}>
+          <AppText kind="strong" colour={palette.onDark}>
             {headline}
-          </Words>
+          </AppText>
           {detail !== undefined && (
-            <Words kind="detail" colour={paint.onDark}>
+            <AppText kind="detail" colour={palette.onDark}>
               {detail}
-            </Words>
+            </AppText>
           )}
         </View>
         {action && (
-          <Tap
+          <Touchable
             label={action.label}
             style={styles.action}
             onPress={() => {
-              say(null);
+              notify(null);
               action.onPress();
             }}
           >
-            <Words kind="strong" colour={paint.spotlight}>
+            <AppText kind="strong" colour={palette.spotlight}>
               {action.label}
-            </Words>
-          </Tap>
+            </AppText>
+          </Touchable>
         )}
         {stays && (
           <IconAction
             label="Dismiss"
             icon="close"
-            colour={paint.onDark}
-            onPress={() => say(null)}
+            colour={palette.onDark}
+            onPress={() => notify(null)}
           />
         )}
       </View>
@@ -68,12 +68,12 @@ const styles = StyleSheet.create({
   },
   toast: {
     width: '100%',
-    maxWidth: reach.widestPage,
+    maxWidth: metrics.widestPage,
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: corner.card,
-    backgroundColor: paint.ink,
-    ...lift.floating,
+    borderRadius: radii.card,
+    backgroundColor: palette.ink,
+    ...elevation.floating,
   },
   untouchable: { pointerEvents: 'none' },
   text: { paddingVertical: space.m, paddingHorizontal: space.l },

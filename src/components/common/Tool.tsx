@@ -1,13 +1,13 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClubColours } from '../../contexts';
-import { corner, paint, space, useLargeText } from '../../theme';
-import { Glyph, type GlyphName } from './Glyph';
-import { Tap, type TapProps } from './Tap';
-import { Words } from './Words';
+import { radii, palette, space, useLargeText } from '../../theme';
+import { AppIcon, type IconName } from './AppIcon';
+import { Touchable, type TouchableProps } from './Touchable';
+import { AppText } from './AppText';
 
-interface ToolProps extends Pick<TapProps, 'label' | 'onPress' | 'disabled'> {
-  icon: GlyphName;
+interface ToolProps extends Pick<TouchableProps, 'label' | 'onPress' | 'disabled'> {
+  icon: IconName;
   /** The main action of its bar. */
   main?: boolean;
 }
@@ -16,9 +16,9 @@ interface ToolProps extends Pick<TapProps, 'label' | 'onPress' | 'disabled'> {
 export const Tool = memo(function Tool({ icon, main, ...tap }: ToolProps): ReactElement {
   const { fill, onFill } = useClubColours();
   const isLarge = useLargeText();
-  const ink = main ? onFill : paint.ink;
+  const ink = main ? onFill : palette.ink;
   return (
-    <Tap
+    <Touchable
       {...tap}
       style={[
         styles.tool,
@@ -27,11 +27,11 @@ export const Tool = memo(function Tool({ icon, main, ...tap }: ToolProps): React
         main && { backgroundColor: fill },
       ]}
     >
-      <Glyph name={icon} size={22} colour={ink} />
-      <Words kind="plate" colour={ink} centred style={isLarge && styles.narrow}>
+      <AppIcon name={icon} size={22} colour={ink} />
+      <AppText kind="plate" colour={ink} centred style={isLarge && styles.narrow}>
         {tap.label}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 });
 
@@ -52,10 +52,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: space.xs,
     paddingHorizontal: 3,
-    borderRadius: corner.card,
+    borderRadius: radii.card,
   },
   // Large labels all but touch, so each gets a ground of its own.
-  setApart: { marginHorizontal: 1, paddingHorizontal: space.hair, backgroundColor: paint.field },
+  setApart: { marginHorizontal: 1, paddingHorizontal: space.hair, backgroundColor: palette.field },
   narrow: { fontSize: 12 },
   main: { flexGrow: 3 },
 });

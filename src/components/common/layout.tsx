@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { corner, lift, paint, space } from '../../theme';
-import { Words } from './Words';
+import { radii, elevation, palette, space } from '../../theme';
+import { AppText } from './AppText';
 
 /** Side by side, wrapping when the text is large. */
-export function Cluster({ style, ...view }: ViewProps): ReactElement {
+export function WrapRow({ style, ...view }: ViewProps): ReactElement {
   return <View {...view} style={[layout.cluster, style]} />;
 }
 
@@ -19,9 +19,9 @@ export function Surface({
   return (
     <View style={[layout.card, layout.padded]}>
       {heading !== undefined && (
-        <Words kind="strong" role="heading">
+        <AppText kind="strong" role="heading">
           {heading}
-        </Words>
+        </AppText>
       )}
       {children}
     </View>
@@ -40,6 +40,6 @@ export const layout = StyleSheet.create({
   stack: { gap: space.m },
   tight: { gap: space.xs },
   fill: { flex: 1 },
-  card: { backgroundColor: paint.card, borderRadius: corner.card, ...lift.card },
+  card: { backgroundColor: palette.card, borderRadius: radii.card, ...elevation.card },
   padded: { padding: space.l, gap: space.m },
 });

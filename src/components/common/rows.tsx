@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClubColours } from '../../contexts';
-import { corner, paint, reach, space, TONES, type Tone } from '../../theme';
+import { radii, palette, metrics, space, TONES, type Tone } from '../../theme';
 import { spoken } from '../../utils';
-import { Glyph, type GlyphName } from './Glyph';
+import { AppIcon, type IconName } from './AppIcon';
 import { layout } from './layout';
-import { Tap, type TapProps } from './Tap';
-import { Words } from './Words';
+import { Touchable, type TouchableProps } from './Touchable';
+import { AppText } from './AppText';
 
-interface RowProps extends Pick<TapProps, 'onPress' | 'disabled'> {
+interface RowProps extends Pick<TouchableProps, 'onPress' | 'disabled'> {
   title: string;
   detail?: string;
 }
@@ -19,16 +19,16 @@ export function MenuRow({
   detail,
   icon,
   ...tap
-}: RowProps & Pick<TapProps, 'role' | 'chosen'> & { icon: GlyphName }): ReactElement {
+}: RowProps & Pick<TouchableProps, 'role' | 'chosen'> & { icon: IconName }): ReactElement {
   const { accent } = useClubColours();
   return (
-    <Tap {...tap} label={spoken(title, detail)} style={[layout.row, styles.row]}>
-      <Glyph name={icon} size={26} colour={tap.chosen === false ? paint.outline : accent} />
+    <Touchable {...tap} label={spoken(title, detail)} style={[layout.row, styles.row]}>
+      <AppIcon name={icon} size={26} colour={tap.chosen === false ? palette.outline : accent} />
       <View style={layout.fill}>
-        <Words kind="strong">{title}</Words>
-        {Boolean(detail) && <Words kind="detail">{detail}</Words>}
+        <AppText kind="strong">{title}</AppText>
+        {Boolean(detail) && <AppText kind="detail">{detail}</AppText>}
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -71,13 +71,17 @@ export function RecordCard({
 }: RecordCardProps): ReactElement {
   return (
     <View style={[layout.card, styles.record]}>
-      <Tap {...tap} label={spoken(title, detail, tag?.words)} style={[layout.row, styles.opener]}>
+      <Touchable
+        {...tap}
+        label={spoken(title, detail, tag?.words)}
+        style={[layout.row, styles.opener]}
+      >
         <View style={[layout.fill, layout.tight]}>
-          <Words kind="strong">{title}</Words>
-          <Words kind="detail">{detail}</Words>
+          <AppText kind="strong">{title}</AppText>
+          <AppText kind="detail">{detail}</AppText>
           {tag && <Tag {...tag} />}
         </View>
-      </Tap>
+      </Touchable>
       {children}
     </View>
   );
@@ -86,14 +90,14 @@ export function RecordCard({
 export function Tag({ words, tone }: { words: string; tone: Tone }): ReactElement {
   const { ink, wash } = TONES[tone];
   return (
-    <Words kind="tag" colour={ink} style={[styles.tag, { backgroundColor: wash }]}>
+    <AppText kind="tag" colour={ink} style={[styles.tag, { backgroundColor: wash }]}>
       {words}
-    </Words>
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: reach.control, paddingVertical: space.xs },
+  row: { minHeight: metrics.control, paddingVertical: space.xs },
   record: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   opener: { flex: 1, padding: space.l, paddingRight: space.xs },
   tag: {
@@ -101,6 +105,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingHorizontal: space.s,
     paddingVertical: space.hair,
-    borderRadius: corner.tag,
+    borderRadius: radii.tag,
   },
 });

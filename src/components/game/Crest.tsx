@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { paint } from '../../theme';
+import { palette } from '../../theme';
 import type { ClubColours, Team } from '../../types';
 
 interface CrestProps {
@@ -30,7 +30,7 @@ export function Crest({ team, size, onSettled }: CrestProps): ReactElement {
     <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48" style={{ flexShrink: 0 }}>
       <Path d={SHIELD} fill={team.primaryColour} />
       <Path d={SHIELD_HALF} fill={team.secondaryColour} />
-      <Path d={SHIELD} fill="none" stroke={paint.line} strokeWidth={2} strokeLinejoin="round" />
+      <Path d={SHIELD} fill="none" stroke={palette.line} strokeWidth={2} strokeLinejoin="round" />
     </Svg>
   );
 }

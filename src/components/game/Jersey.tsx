@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useClubColours } from '../../contexts';
-import { paint } from '../../theme';
-import { Words } from '../common';
+import { palette } from '../../theme';
+import { AppText } from '../common';
 
 /** How far the text on the pitch may grow before fifteen players no longer fit. */
 export const JERSEY_SCALE = 1.3;
@@ -19,7 +19,7 @@ interface JerseyProps {
   number: number | null;
   kind: JerseyKind;
   height: number;
-  mostScale?: number;
+  maxScale?: number;
 }
 
 interface ShirtProps {
@@ -48,23 +48,23 @@ interface NumeralProps {
   number: number;
   ink: string;
   height: number;
-  mostScale: number;
+  maxScale: number;
 }
 
 const Numeral = memo(function Numeral({
   number,
   ink,
   height,
-  mostScale,
+  maxScale,
 }: NumeralProps): ReactElement {
   return (
-    <Words
+    <AppText
       kind="title"
-      mostScale={Math.min(mostScale, 1.15)}
+      maxScale={Math.min(maxScale, 1.15)}
       style={[styles.number, { top: height * 0.27, fontSize: height * 0.47, color: ink }]}
     >
       {number}
-    </Words>
+    </AppText>
   );
 });
 
@@ -73,19 +73,19 @@ export const Jersey = memo(function Jersey({
   number,
   kind,
   height,
-  mostScale = JERSEY_SCALE,
+  maxScale = JERSEY_SCALE,
 }: JerseyProps): ReactElement {
   const { primary, onPrimary, secondary, onSecondary } = useClubColours();
   const [body, trim, ink, edge] = {
     outfield: [primary, secondary, onPrimary, onPrimary],
     keeper: [secondary, primary, onSecondary, onSecondary],
-    vacant: [paint.emptyPlate, paint.emptyPlate, paint.onDark, paint.chalk],
-    unnamed: [paint.field, paint.line, paint.quiet, paint.outline],
+    vacant: [palette.emptyPlate, palette.emptyPlate, palette.onDark, palette.chalk],
+    unnamed: [palette.field, palette.line, palette.quiet, palette.outline],
   }[kind] as [string, string, string, string];
   return (
     <>
       <Shirt body={body} trim={trim} edge={edge} height={height} />
-      {number !== null && <Numeral {...{ number, ink, height, mostScale }} />}
+      {number !== null && <Numeral {...{ number, ink, height, maxScale }} />}
     </>
   );
 });

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { PITCH_ROWS } from '../../rules';
-import { paint } from '../../theme';
+import { palette } from '../../theme';
 import type { Code, Slot } from '../../types';
 
 /** The grass behind each end line, where the posts stand. */
@@ -75,23 +75,23 @@ function markEnd(
 const Markings = memo(function Markings(pitch: MarkingsProps): ReactElement {
   const { width, height } = pitch;
   const [top, bottom] = [markEnd(pitch, true), markEnd(pitch, false)];
-  const band = height / STRIPES;
+  const header = height / STRIPES;
   const stripes = Array.from(
     { length: STRIPES / 2 },
-    (_, at) => `M0 ${2 * at * band}h${width}v${band}H0Z`,
+    (_, at) => `M0 ${2 * at * header}h${width}v${header}H0Z`,
   );
   const boundary = `M${SIDE} ${END}H${width - SIDE}V${height - END}H${SIDE}Z`;
   const halfway = `M${width / 2 - 18} ${height / 2}h36`;
   return (
     <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
-      <Path d={stripes.join('')} fill={paint.mownGrass} />
+      <Path d={stripes.join('')} fill={palette.mownGrass} />
       <Path
         d={boundary + halfway + top.lines + bottom.lines}
         fill="none"
-        stroke={paint.chalk}
+        stroke={palette.chalk}
         strokeWidth={1}
       />
-      <Path d={top.posts + bottom.posts} fill="none" stroke={paint.onDark} strokeWidth={2} />
+      <Path d={top.posts + bottom.posts} fill="none" stroke={palette.onDark} strokeWidth={2} />
     </Svg>
   );
 });
@@ -114,4 +114,6 @@ export function PitchDrawing({ pitch, code, children }: PitchDrawingProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ pitch: { alignSelf: 'center', backgroundColor: paint.grass } });
+const styles = StyleSheet.create({
+  pitch: { alignSelf: 'center', backgroundColor: palette.grass },
+});

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useSay } from '../../contexts';
+import { useNotify } from '../../contexts';
 import { readBackupFile, type Backup } from '../../formats';
-import { useTask } from '../../hooks';
+import { useAsyncTask } from '../../hooks';
 import { dialogs, files } from '../../services';
-import { club } from '../../store';
+import { appStore } from '../../store';
 import { causeOf, counted, listed, Refusal, spellDay } from '../../utils';
 import { ActionButton, Notice } from '../common';
 
@@ -28,8 +28,8 @@ function describe({ exportedAt, teams }: Backup): string {
 /** Picks a backup, shows what it holds, and replaces all data if the user agrees. */
 export function RestoreAction(): ReactElement {
   const navigation = useNavigation();
-  const say = useSay();
-  const task = useTask();
+  const notify = useNotify();
+  const task = useAsyncTask();
 
   const restore = (): void =>
     task.run("Couldn't restore", async () => {
@@ -43,11 +43,11 @@ export function RestoreAction(): ReactElement {
         }))
       )
         return;
-      await club.restore(backup.teams).catch((error: unknown) => {
+      await appStore.restore(backup.teams).catch((error: unknown) => {
         throw new Refusal("Couldn't restore", `${causeOf(error)}\nYour teams are as they were.`);
       });
       navigation.navigate('TeamSwitcher', undefined, { pop: true });
-      say({ headline: `Restored ${counted(backup.teams.length, 'team')}` });
+      notify({ headline: `Restored ${counted(backup.teams.length, 'team')}` });
     });
 
   return (

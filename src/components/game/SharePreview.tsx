@@ -1,11 +1,11 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClubColours } from '../../contexts';
-import { useTask, useTeam } from '../../hooks';
+import { useAsyncTask, useTeam } from '../../hooks';
 import { files, snapshot } from '../../services';
-import { paint, space } from '../../theme';
+import { palette, space } from '../../theme';
 import { fileName } from '../../utils';
-import { ActionButton, layout, Notice, Page, Words } from '../common';
+import { ActionButton, layout, Notice, Page, AppText } from '../common';
 import { Crest } from './Crest';
 
 /** At three pixels to the point, the image is 1,080 wide. */
@@ -29,7 +29,7 @@ export function SharePreview({
 }: SharePreviewProps): ReactElement {
   const team = useTeam((document) => document.team);
   const { primary, onPrimary, secondary } = useClubColours();
-  const task = useTask();
+  const task = useAsyncTask();
   const card = useRef<View>(null);
   const [height, setHeight] = useState(0);
   const [hasCrest, setHasCrest] = useState(team.crestUri === null);
@@ -74,15 +74,15 @@ export function SharePreview({
           >
             <Crest team={team} size={56} onSettled={() => setHasCrest(true)} />
             <View style={layout.fill}>
-              <Words kind="title" colour={onPrimary} mostScale={1}>
+              <AppText kind="title" colour={onPrimary} maxScale={1}>
                 {team.name}
-              </Words>
-              <Words kind="strong" colour={onPrimary} mostScale={1}>
+              </AppText>
+              <AppText kind="strong" colour={onPrimary} maxScale={1}>
                 {headline}
-              </Words>
-              <Words kind="detail" colour={onPrimary} mostScale={1}>
+              </AppText>
+              <AppText kind="detail" colour={onPrimary} maxScale={1}>
                 {detail}
-              </Words>
+              </AppText>
             </View>
           </View>
           {children}
@@ -94,6 +94,6 @@ export function SharePreview({
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', marginHorizontal: -space.l },
-  card: { width: CARD_WIDTH, backgroundColor: paint.card },
+  card: { width: CARD_WIDTH, backgroundColor: palette.card },
   head: { padding: space.m, borderBottomWidth: 4 },
 });

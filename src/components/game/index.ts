@@ -6,3 +6,4 @@ export * from './RestoreAction';
 export * from './SharePreview';
 export * from './UndoTool';
 export * from './words';
+export * from './JerseyWithName';

@@ -5,9 +5,9 @@ import {
   AddButton,
   EmptyState,
   IconAction,
-  QuickList,
+  AppList,
   RecordCard,
-  Words,
+  AppText,
 } from '../../components/common';
 import { HubPage } from '../../components/game';
 import { useTeam, useToday } from '../../hooks';
@@ -72,14 +72,14 @@ export function MatchListScreen(): ReactElement {
     </HubPage>
   ) : (
     <HubPage title="Match Day" scrolls={false}>
-      <QuickList
+      <AppList
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
-            <Words kind="label" role="heading">
+            <AppText kind="label" role="heading">
               {item}
-            </Words>
+            </AppText>
           ) : (
             <MatchCard match={item} />
           )

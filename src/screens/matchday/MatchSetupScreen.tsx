@@ -11,7 +11,7 @@ import {
 import { useForm, useTeam } from '../../hooks';
 import { lastTeamNamed } from '../../rules';
 import { confirmDelete } from '../../services';
-import { club } from '../../store';
+import { appStore } from '../../store';
 import { fixtureSchema, type Fixture, type Match, type ScreenProps } from '../../types';
 import { dayOf, dotted, spellDay, tidy, withId } from '../../utils';
 import { fixtureTitle } from './fixtureWords';
@@ -32,7 +32,7 @@ export function MatchSetupScreen({ navigation, route }: ScreenProps<'MatchSetup'
 
   function create(): void {
     const matchId = form.submit((fixture) =>
-      club.createMatch(fixture, startsFromLast ? last : undefined),
+      appStore.createMatch(fixture, startsFromLast ? last : undefined),
     );
     if (matchId) form.leave(() => navigation.replace('Pitch', { matchId }));
   }
@@ -40,7 +40,7 @@ export function MatchSetupScreen({ navigation, route }: ScreenProps<'MatchSetup'
   async function remove({ id, opponent }: Match): Promise<void> {
     if (!(await confirmDelete(`the match against ${opponent}`, 'Its team goes with it.'))) return;
     form.leave(() => navigation.popTo('TeamHub'));
-    club.deleteMatch(id);
+    appStore.deleteMatch(id);
   }
 
   return (
@@ -51,7 +51,7 @@ export function MatchSetupScreen({ navigation, route }: ScreenProps<'MatchSetup'
           <ActionButton
             label="Save match"
             onPress={() =>
-              form.submit((fixture) => club.editMatch(match.id, fixture)) && form.leave()
+              form.submit((fixture) => appStore.editMatch(match.id, fixture)) && form.leave()
             }
           />
         ) : (

@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '../../components/common';
-import { CARD_WIDTH, PitchDrawing, pitchLayout, SharePreview } from '../../components/game';
+import { AppText } from '../../components/common';
+import {
+  CARD_WIDTH,
+  PitchDrawing,
+  pitchLayout,
+  SharePreview,
+  JerseyWithName,
+  starterKind,
+} from '../../components/game';
 import { usePlayers, useRecord, useTeam } from '../../hooks';
 import { nameTeam, plateNames, positionOf } from '../../rules';
 import { space } from '../../theme';
 import type { Player, ScreenProps } from '../../types';
-import { Figure, starterKind } from './components/Figure';
 import { fixtureDetail, fixtureTitle } from './fixtureWords';
 
 const PITCH = pitchLayout(CARD_WIDTH, 72, 66);
@@ -31,7 +37,7 @@ export function PitchImageScreen({ route }: ScreenProps<'PitchImage'>): ReactEle
       <PitchDrawing pitch={PITCH} code={code}>
         {starters.map(({ slot, player, number }) => (
           <View key={slot} style={[PITCH.places[slot], styles.place]}>
-            <Figure
+            <JerseyWithName
               isFixed
               plate={player ? plateOf(player) : positionOf(slot)}
               number={number}
@@ -44,28 +50,28 @@ export function PitchImageScreen({ route }: ScreenProps<'PitchImage'>): ReactEle
       </PitchDrawing>
       <View style={styles.foot}>
         {subs.length > 0 && (
-          <Words kind="strong" mostScale={1} style={styles.whole}>
+          <AppText kind="strong" maxScale={1} style={styles.whole}>
             Subs
-          </Words>
+          </AppText>
         )}
         {[subs.slice(0, half), subs.slice(half)].map((column, at) => (
           <View key={at} style={styles.column}>
             {column.map(({ player, number }) => (
               <View key={player.id} style={styles.sub}>
-                <Words kind="label" mostScale={1} style={styles.number}>
+                <AppText kind="label" maxScale={1} style={styles.number}>
                   {number}
-                </Words>
-                <Words kind="plate" mostScale={1}>
+                </AppText>
+                <AppText kind="plate" maxScale={1}>
                   {player.nameEn}
-                </Words>
+                </AppText>
               </View>
             ))}
           </View>
         ))}
         {match.threeUp.length > 0 && (
-          <Words kind="detail" mostScale={1} style={styles.whole}>
+          <AppText kind="detail" maxScale={1} style={styles.whole}>
             Arrows mark the three who stay up.
-          </Words>
+          </AppText>
         )}
       </View>
     </SharePreview>

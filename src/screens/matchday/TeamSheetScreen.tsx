@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { ActionButton, ChoiceChips, Cluster, Notice, Page } from '../../components/common';
+import { ActionButton, ChoiceChips, WrapRow, Notice, Page } from '../../components/common';
 import { LANGUAGE_CHOICES } from '../../components/game';
 import { sheetWarnings, teamSheet, teamSheetHtml } from '../../formats';
-import { usePlayers, useRecord, useTask, useTeam } from '../../hooks';
+import { usePlayers, useRecord, useAsyncTask, useTeam } from '../../hooks';
 import { printing } from '../../services';
 import type { ScreenProps } from '../../types';
 import { fileName } from '../../utils';
@@ -16,7 +16,7 @@ export function TeamSheetScreen({ route }: ScreenProps<'TeamSheet'>): ReactEleme
   const match = useRecord('matches', route.params.matchId);
   const players = usePlayers();
   const [language, setLanguage] = useState(team.defaultNameLang);
-  const task = useTask();
+  const task = useAsyncTask();
   if (!match) return null;
 
   const sheet = teamSheet(team, match, players, language);
@@ -29,7 +29,7 @@ export function TeamSheetScreen({ route }: ScreenProps<'TeamSheet'>): ReactEleme
       pinned={
         <>
           {task.fault && <Notice tone="bad" {...task.fault} />}
-          <Cluster>
+          <WrapRow>
             <ActionButton
               grows
               kind="outlined"
@@ -45,7 +45,7 @@ export function TeamSheetScreen({ route }: ScreenProps<'TeamSheet'>): ReactEleme
               busy={task.running === PRINT}
               onPress={() => task.run(PRINT, () => printing.print(teamSheetHtml(sheet), name))}
             />
-          </Cluster>
+          </WrapRow>
         </>
       }
     >

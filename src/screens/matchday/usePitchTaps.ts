@@ -10,7 +10,7 @@ import {
   slotOf,
   type Place,
 } from '../../rules';
-import { club, type FitOffer } from '../../store';
+import { appStore, type FitOffer } from '../../store';
 import type { Match, Player, Slot, Status } from '../../types';
 import { withId } from '../../utils';
 
@@ -60,7 +60,7 @@ export function usePitchTaps(match: Match, players: Player[]): PitchTaps {
 
   function move(mover: Player, to: Place, done: string): void {
     const label = `${mover.nameEn} ${done}`;
-    finish(club.movePlayer(match.id, mover.id, to, label) ? label : null);
+    finish(appStore.movePlayer(match.id, mover.id, to, label) ? label : null);
   }
 
   const intoSlot = (mover: Player, to: Slot): void =>
@@ -69,7 +69,7 @@ export function usePitchTaps(match: Match, players: Player[]): PitchTaps {
   function tapAgain({ id, nameEn }: Player): void {
     const standing = slotOf(match, id);
     const label = `${nameEn} accepted`;
-    finish(standing && club.acceptGuess(match.id, standing, label) ? label : null);
+    finish(standing && appStore.acceptGuess(match.id, standing, label) ? label : null);
   }
 
   const tapPlayer = useSteady((playerId: string) => {
@@ -98,14 +98,14 @@ export function usePitchTaps(match: Match, players: Player[]): PitchTaps {
     if (!player) return;
     const vacated = status === 'available' ? undefined : slotOf(match, player.id);
     const label = `${player.nameEn} marked ${status}`;
-    if (!club.markOnPitch(match.id, player.id, status, label)) return;
+    if (!appStore.markOnPitch(match.id, player.id, status, label)) return;
     finish(label);
     // The gap is selected at once, so the replacement is one more tap.
     if (vacated) select({ slot: vacated });
   });
 
   const autoFill = useSteady(() => {
-    const result = club.autoFill(match.id);
+    const result = appStore.autoFill(match.id);
     if (result.changed) setOffer(result.offer);
     finish(result.changed ? 'Auto-filled' : 'Nothing more to fill');
   });
@@ -124,8 +124,8 @@ export function usePitchTaps(match: Match, players: Player[]): PitchTaps {
     leaveOut: useSteady(() => player && move(player, { kind: 'unselected' }, 'left out')),
     mark,
     autoFill,
-    undo: useSteady(() => retrace('Undone', club.undo())),
-    redo: useSteady(() => retrace('Redone', club.redo())),
+    undo: useSteady(() => retrace('Undone', appStore.undo())),
+    redo: useSteady(() => retrace('Redone', appStore.redo())),
     finish,
   };
 }

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActionButton, ChoiceChips, Notice, Surface, Words } from '../../components/common';
+import { ActionButton, ChoiceChips, Notice, Surface, AppText } from '../../components/common';
 import { HubPage, LANGUAGE_CHOICES, RestoreAction } from '../../components/game';
 import { writeBackup } from '../../formats';
-import { useTask, useTeam } from '../../hooks';
+import { useAsyncTask, useTeam } from '../../hooks';
 import { files } from '../../services';
-import { club, lacksCrest } from '../../store';
+import { appStore, lacksCrest } from '../../store';
 import { dayOf, fileName } from '../../utils';
 
 async function shareBackup(): Promise<void> {
   const now = new Date();
-  const content = writeBackup(club.store.getState().teams, now);
+  const content = writeBackup(appStore.store.getState().teams, now);
   await files.share({
     name: fileName(['squad-backup', dayOf(now)], 'json'),
     type: 'application/json',
@@ -25,14 +25,14 @@ export function MoreScreen(): ReactElement {
     (_, { unreadable, isComplete }) => unreadable.length > 0 || !isComplete,
   );
   const isCrestMissing = useTeam((_, state) => lacksCrest(state));
-  const task = useTask();
+  const task = useAsyncTask();
   return (
     <HubPage title="More">
       <Surface heading="Backup">
-        <Words>
+        <AppText>
           A backup is the only way to move to a new phone. The file holds all your teams, with every
           rating, score and note, so keep it private.
-        </Words>
+        </AppText>
         {(lacksTeam || isCrestMissing) && (
           <Notice
             tone="caution"
@@ -53,7 +53,7 @@ export function MoreScreen(): ReactElement {
           label="Default name language on team sheets"
           choices={LANGUAGE_CHOICES}
           value={team.defaultNameLang}
-          onChoose={(defaultNameLang) => club.editTeam(team.id, { defaultNameLang })}
+          onChoose={(defaultNameLang) => appStore.editTeam(team.id, { defaultNameLang })}
         />
         <ActionButton
           kind="outlined"

@@ -6,19 +6,19 @@ import {
   EmptyState,
   IconAction,
   Notice,
-  QuickList,
+  AppList,
   RecordCard,
 } from '../../components/common';
 import { HubPage } from '../../components/game';
 import { useTeam } from '../../hooks';
 import { newestFirst } from '../../rules';
 import { confirmDelete } from '../../services';
-import { club } from '../../store';
+import { appStore } from '../../store';
 import type { Review } from '../../types';
 import { spellDay } from '../../utils';
 
 async function askToDelete({ id, title }: Review): Promise<void> {
-  if (await confirmDelete(title, 'Its scores go with it.')) club.deleteReview(id);
+  if (await confirmDelete(title, 'Its scores go with it.')) appStore.deleteReview(id);
 }
 
 export function ReviewListScreen(): ReactElement {
@@ -27,13 +27,13 @@ export function ReviewListScreen(): ReactElement {
   const reviews = useMemo(() => newestFirst(stored), [stored]);
 
   function add(): void {
-    const reviewId = navigation.isFocused() && club.createReview();
+    const reviewId = navigation.isFocused() && appStore.createReview();
     if (reviewId) navigation.navigate('ReviewScoring', { reviewId });
   }
 
   return (
     <HubPage title="Review" scrolls={false}>
-      <QuickList
+      <AppList
         data={reviews}
         ListHeaderComponent={
           <Notice

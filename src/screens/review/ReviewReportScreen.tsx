@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
   AfterOpening,
-  Cluster,
+  WrapRow,
   layout,
   Notice,
   Page,
   Surface,
-  Words,
+  AppText,
 } from '../../components/common';
 import { spellExtreme, WORKBOOK_TYPE, writeReviewWorkbook } from '../../formats';
-import { usePlayers, useRecord, useTask, useTeam } from '../../hooks';
+import { usePlayers, useRecord, useAsyncTask, useTeam } from '../../hooks';
 import { averageWriter, reportOf, summariseSkills } from '../../rules';
 import { dialogs, files } from '../../services';
-import { club } from '../../store';
+import { appStore } from '../../store';
 import type { ScreenProps } from '../../types';
 import { fileName } from '../../utils';
 
@@ -28,7 +28,7 @@ export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): Reac
   const review = useRecord('reviews', route.params.reviewId);
   const teamName = useTeam(({ team }) => team.name);
   const players = usePlayers();
-  const task = useTask();
+  const task = useAsyncTask();
   if (!review) return null;
 
   const summaries = summariseSkills(review, players);
@@ -44,7 +44,7 @@ export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): Reac
     );
 
   const markFinal = async (): Promise<void> => {
-    if (await dialogs.confirm(FINAL_QUESTION)) club.markFinal(review.id);
+    if (await dialogs.confirm(FINAL_QUESTION)) appStore.markFinal(review.id);
   };
 
   return (
@@ -53,9 +53,9 @@ export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): Reac
       pinned={
         <>
           {task.fault && <Notice tone="bad" {...task.fault} />}
-          <Words kind="detail" centred>
+          <AppText kind="detail" centred>
             The Excel file holds each player&apos;s scores.
-          </Words>
+          </AppText>
           <ActionButton
             label="Export Excel"
             icon="microsoft-excel"
@@ -69,7 +69,7 @@ export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): Reac
         <Notice tone="good" icon="lock-outline" headline="This review is final." />
       )}
       <Surface heading={review.title}>
-        <Words>{reportOf(review, players)}</Words>
+        <AppText>{reportOf(review, players)}</AppText>
         {review.status === 'draft' && (
           <ActionButton
             compact
@@ -84,12 +84,12 @@ export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): Reac
         <AfterOpening>
           {summaries.map(({ skill, average, top, bottom }) => (
             <View key={skill} accessible style={layout.tight}>
-              <Cluster style={styles.average}>
-                <Words kind="label">{skill}</Words>
-                <Words kind="label">{write(average)}</Words>
-              </Cluster>
-              {top && <Words kind="detail">{`Top: ${spellExtreme(top)}`}</Words>}
-              {bottom && <Words kind="detail">{`Bottom: ${spellExtreme(bottom)}`}</Words>}
+              <WrapRow style={styles.average}>
+                <AppText kind="label">{skill}</AppText>
+                <AppText kind="label">{write(average)}</AppText>
+              </WrapRow>
+              {top && <AppText kind="detail">{`Top: ${spellExtreme(top)}`}</AppText>}
+              {bottom && <AppText kind="detail">{`Bottom: ${spellExtreme(bottom)}`}</AppText>}
             </View>
           ))}
         </AfterOpening>

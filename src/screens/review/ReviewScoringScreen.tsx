@@ -4,15 +4,15 @@ import {
   ActionButton,
   Chip,
   ChoiceChips,
-  Cluster,
+  WrapRow,
   EmptyState,
   Page,
   Tag,
 } from '../../components/common';
 import { usePlayers } from '../../hooks';
 import { isChanged, rosterOf, type Reviewed } from '../../rules';
-import { club, openTeamOf } from '../../store';
-import { paint, space, useLargeText } from '../../theme';
+import { appStore, openTeamOf } from '../../store';
+import { palette, space, useLargeText } from '../../theme';
 import type { Review, ScreenProps } from '../../types';
 import { withId } from '../../utils';
 import { OneAtATime } from './components/OneAtATime';
@@ -27,7 +27,7 @@ const FORMS = [
 ] as const;
 
 const reviewNow = (reviewId: string): Review | undefined =>
-  withId(openTeamOf(club.store.getState())?.reviews ?? [], reviewId);
+  withId(openTeamOf(appStore.store.getState())?.reviews ?? [], reviewId);
 
 interface ChangedChipProps {
   reviewId: string;
@@ -86,7 +86,7 @@ export function ReviewScoringScreen({
   }
 
   const switches = (
-    <Cluster style={styles.switches}>
+    <WrapRow style={styles.switches}>
       <ChoiceChips
         bare
         label="Score by"
@@ -99,7 +99,7 @@ export function ReviewScoringScreen({
       />
       <ChangedChip reviewId={reviewId} isOn={only !== null} onToggle={toggleChanged} />
       {isFinal && <Tag tone="good" words="Final: scores cannot be changed" />}
-    </Cluster>
+    </WrapRow>
   );
 
   const nobody = only ? (
@@ -169,6 +169,6 @@ const styles = StyleSheet.create({
     columnGap: 0,
     paddingHorizontal: space.s,
     paddingVertical: space.hair,
-    backgroundColor: paint.page,
+    backgroundColor: palette.page,
   },
 });

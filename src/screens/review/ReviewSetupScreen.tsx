@@ -8,12 +8,12 @@ import {
   Surface,
   TextField,
   useHasOpened,
-  Words,
+  AppText,
 } from '../../components/common';
 import { useForm, useRecord } from '../../hooks';
 import { isScored, type SkillEdit } from '../../rules';
 import { dialogs } from '../../services';
-import { club } from '../../store';
+import { appStore } from '../../store';
 import { useLargeText } from '../../theme';
 import {
   MAX_SKILLS,
@@ -89,7 +89,7 @@ function ReviewSetup({ review }: { review: Review }): ReactElement {
 
   function save(): void {
     const saved = form.submit((valid) =>
-      club.editReview(
+      appStore.editReview(
         review.id,
         valid.title,
         valid.skills.map((name, at) => ({ name, was: skills[at]!.was })),
@@ -104,7 +104,7 @@ function ReviewSetup({ review }: { review: Review }): ReactElement {
         <TextField label="Title" autoCapitalize="sentences" {...form.field('title')} />
       </Surface>
       <Surface heading="Skills">
-        <Words kind="detail">From 1 to 12. A renamed skill keeps its scores.</Words>
+        <AppText kind="detail">From 1 to 12. A renamed skill keeps its scores.</AppText>
         {drawn.map((skill, at) => {
           const called = skill.name || `skill ${at + 1}`;
           return (

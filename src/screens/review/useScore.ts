@@ -1,6 +1,6 @@
 import { useFromRecord } from '../../hooks';
 import { isChanged, scoreOf } from '../../rules';
-import { club } from '../../store';
+import { appStore } from '../../store';
 import type { Tone } from '../../theme';
 import { MIDPOINT, type Review } from '../../types';
 
@@ -30,7 +30,13 @@ export function useScore({
   return [
     score,
     (next) =>
-      club.setScore(reviewId, playerId, skill, next, `${skill} for ${name}, ${score} to ${next}`),
+      appStore.setScore(
+        reviewId,
+        playerId,
+        skill,
+        next,
+        `${skill} for ${name}, ${score} to ${next}`,
+      ),
   ];
 }
 

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AfterOpening, Cluster, layout, Page, Surface, Tag, Words } from '../../components/common';
+import {
+  AfterOpening,
+  WrapRow,
+  layout,
+  Page,
+  Surface,
+  Tag,
+  AppText,
+} from '../../components/common';
 import { usePlayers } from '../../hooks';
 import {
   coverFor,
@@ -29,12 +37,12 @@ function LineCover({ line }: { line: Line }): ReactElement {
         const cover = coverFor(players, position);
         return (
           <View key={position} accessible style={layout.tight}>
-            <Cluster style={styles.heading}>
-              <Words kind="label">{POSITION_FACTS[position].en}</Words>
+            <WrapRow style={styles.heading}>
+              <AppText kind="label">{POSITION_FACTS[position].en}</AppText>
               <Tag {...strength(position, cover.length)} />
-            </Cluster>
+            </WrapRow>
             {cover.length > 0 && (
-              <Words kind="detail">{cover.map(({ nameEn }) => nameEn).join(', ')}</Words>
+              <AppText kind="detail">{cover.map(({ nameEn }) => nameEn).join(', ')}</AppText>
             )}
           </View>
         );
@@ -46,7 +54,7 @@ function LineCover({ line }: { line: Line }): ReactElement {
 export function CoverScreen(): ReactElement {
   return (
     <Page title="Cover">
-      <Words kind="detail">Who is available for each position.</Words>
+      <AppText kind="detail">Who is available for each position.</AppText>
       <LineCover line="keepers" />
       <LineCover line="backs" />
       <AfterOpening>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ActionButton, EmptyState, Notice, Page } from '../../components/common';
 import type { Panel } from '../../formats';
-import { useAskBeforeLeaving } from '../../hooks';
+import { useConfirmDiscard } from '../../hooks';
 import type { ScreenProps } from '../../types';
 import { ImportPreview, spellSkipped, type ImportOutcome } from './components/ImportPreview';
 import { ImportSource } from './components/ImportSource';
@@ -10,7 +10,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const [pasted, setPasted] = useState('');
   const [panel, setPanel] = useState<Panel | null>(null);
   const [outcome, setOutcome] = useState<ImportOutcome | null>(null);
-  useAskBeforeLeaving(outcome === null && pasted.trim() !== '');
+  useConfirmDiscard(outcome === null && pasted.trim() !== '');
 
   if (outcome) {
     return (

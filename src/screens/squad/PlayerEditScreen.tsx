@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import {
   ActionButton,
   AfterOpening,
-  Cluster,
+  WrapRow,
   Notice,
   Page,
   Surface,
@@ -11,7 +11,7 @@ import {
 } from '../../components/common';
 import { useForm, usePlayers, useSteady } from '../../hooks';
 import { BLANK_PLAYER, namesake, preferredPositions } from '../../rules';
-import { club } from '../../store';
+import { appStore } from '../../store';
 import {
   playerDetailsSchema,
   type PlayerDetails,
@@ -58,7 +58,9 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
   const setPositions = useSteady((positions: Position[]) => form.set({ positions }));
 
   const store = (): boolean =>
-    form.submit((details) => (player ? editPlayer(player, details) : club.addPlayers([details])));
+    form.submit((details) =>
+      player ? editPlayer(player, details) : appStore.addPlayers([details]),
+    );
 
   function addAnother(): void {
     if (!store()) return;
@@ -78,12 +80,12 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
     <Page
       title={route.params.playerId ? 'Edit player' : 'New player'}
       pinned={
-        <Cluster>
+        <WrapRow>
           {!route.params.playerId && (
             <ActionButton grows kind="outlined" label="Save and add another" onPress={addAnother} />
           )}
           <ActionButton grows label="Save" onPress={() => store() && form.leave()} />
-        </Cluster>
+        </WrapRow>
       }
     >
       {added.length > 0 && (

@@ -6,9 +6,9 @@ import {
   layout,
   Notice,
   Page,
-  QuickList,
+  AppList,
   Surface,
-  Words,
+  AppText,
 } from '../../components/common';
 import { Jersey } from '../../components/game';
 import { usePlayers, useTeam } from '../../hooks';
@@ -54,14 +54,14 @@ export function PlayerPageScreen({
           />
         </View>
         <View style={!isLarge && layout.fill}>
-          <Words kind="title" role="heading">
+          <AppText kind="title" role="heading">
             {player.nameEn}
-          </Words>
-          {Boolean(player.nameGa) && <Words>{player.nameGa}</Words>}
-          <Words kind="detail">{positions.join(', ') || 'No preferred position'}</Words>
+          </AppText>
+          {Boolean(player.nameGa) && <AppText>{player.nameGa}</AppText>}
+          <AppText kind="detail">{positions.join(', ') || 'No preferred position'}</AppText>
         </View>
       </View>
-      {player.notes !== '' && <Words>{player.notes}</Words>}
+      {player.notes !== '' && <AppText>{player.notes}</AppText>}
       <StandingFields
         status={player.status}
         rating={player.rating}
@@ -96,7 +96,7 @@ export function PlayerPageScreen({
         />
       }
     >
-      <QuickList
+      <AppList
         data={reviews}
         initialNumToRender={1}
         maxToRenderPerBatch={1}

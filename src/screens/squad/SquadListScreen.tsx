@@ -8,10 +8,10 @@ import {
   Chip,
   ChoiceChips,
   ChoiceRow,
-  Cluster,
+  WrapRow,
   EmptyState,
   layout,
-  QuickList,
+  AppList,
   SearchField,
 } from '../../components/common';
 import { HubPage, STATUS_TAGS } from '../../components/game';
@@ -91,12 +91,12 @@ export function SquadListScreen(): ReactElement {
       scrolls={false}
       actions={[{ label: 'Import', icon: 'tray-arrow-down', onPress: importPanel }]}
     >
-      <QuickList
+      <AppList
         data={shown}
         renderItem={drawRow}
         ListHeaderComponent={
           <View style={layout.tight}>
-            <Cluster>
+            <WrapRow>
               <SearchField query={query} onChange={setQuery} />
               <Chip label="Sort" icon="sort" onPress={() => setSorting(true)} />
               <Chip
@@ -104,7 +104,7 @@ export function SquadListScreen(): ReactElement {
                 icon="shield-account-outline"
                 onPress={() => navigation.navigate('Cover')}
               />
-            </Cluster>
+            </WrapRow>
             <ChoiceChips
               bare
               label="Show"

@@ -1,6 +1,6 @@
 import { hasScores, isNamed, REMOVED } from '../../rules';
 import { confirmDelete } from '../../services';
-import { club, findTeam } from '../../store';
+import { appStore, findTeam } from '../../store';
 import type { Player } from '../../types';
 import { counted, listed } from '../../utils';
 
@@ -10,7 +10,7 @@ export async function askToDeletePlayer({ id, teamId, nameEn }: Player): Promise
     matches = [],
     sessions = [],
     reviews = [],
-  } = findTeam(club.store.getState(), teamId) ?? {};
+  } = findTeam(appStore.store.getState(), teamId) ?? {};
   const named = matches.filter((match) => isNamed(match, id)).length;
   const attended = sessions.filter(({ present }) => present.includes(id)).length;
   const scored = reviews.filter((review) => hasScores(review, id)).length;
@@ -24,6 +24,6 @@ export async function askToDeletePlayer({ id, teamId, nameEn }: Player): Promise
     `They will be removed from ${listed(leaves.filter((place) => place !== false))}.`,
     scored > 0 && `Their scores stay in ${counted(scored, 'review')}, shown as "${REMOVED}".`,
   );
-  if (agreed) club.deletePlayer(id);
+  if (agreed) appStore.deletePlayer(id);
   return agreed;
 }

@@ -11,7 +11,7 @@ import {
 import { CODE_NAMES } from '../../components/game';
 import { ClubColoursProvider } from '../../contexts';
 import { useForm } from '../../hooks';
-import { club, findTeam, useClub } from '../../store';
+import { appStore, findTeam, useAppStore } from '../../store';
 import { HOUSE_COLOURS } from '../../theme';
 import { CODES, teamDetailsSchema, type ScreenProps, type TeamDetails } from '../../types';
 import { tidy } from '../../utils';
@@ -42,7 +42,7 @@ const tidied = (draft: TeamDetails): TeamDetails => ({
 });
 
 export function TeamSetupScreen({ navigation, route }: ScreenProps<'TeamSetup'>): ReactElement {
-  const team = useClub((state) => findTeam(state, route.params.teamId)?.team);
+  const team = useAppStore((state) => findTeam(state, route.params.teamId)?.team);
   const form = useForm<TeamDetails, TeamDetails>(team ?? NEW_TEAM, teamDetailsSchema, tidied);
   const { draft } = form;
 
@@ -57,10 +57,12 @@ export function TeamSetupScreen({ navigation, route }: ScreenProps<'TeamSetup'>)
 
   function save(): void {
     if (
-      !form.submit((details) => (team ? club.editTeam(team.id, details) : club.createTeam(details)))
+      !form.submit((details) =>
+        team ? appStore.editTeam(team.id, details) : appStore.createTeam(details),
+      )
     )
       return;
-    if (team) club.openTeam(team.id);
+    if (team) appStore.openTeam(team.id);
     form.leave(() => navigation.popTo('TeamHub'));
   }
 

@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { ActionButton, EmptyState, Notice, Page, Words } from '../../components/common';
+import { ActionButton, EmptyState, Notice, Page, AppText } from '../../components/common';
 import { RestoreAction } from '../../components/game';
 import { useSteady } from '../../hooks';
-import { club, hasRoomForTeam, useClub } from '../../store';
+import { appStore, hasRoomForTeam, useAppStore } from '../../store';
 import type { ScreenProps } from '../../types';
 import { ReadProblems } from './components/ReadProblems';
 import { TeamCard } from './components/TeamCard';
 
 export function TeamSwitcherScreen({ navigation }: ScreenProps<'TeamSwitcher'>): ReactElement {
-  const teamIds = useClub(useShallow(({ teams }) => teams.map(({ team }) => team.id)));
-  const hasRoom = useClub(hasRoomForTeam);
-  const isComplete = useClub((state) => state.isComplete);
+  const teamIds = useAppStore(useShallow(({ teams }) => teams.map(({ team }) => team.id)));
+  const hasRoom = useAppStore(hasRoomForTeam);
+  const isComplete = useAppStore((state) => state.isComplete);
 
   const open = useSteady((teamId: string) => {
     if (!navigation.isFocused()) return;
-    club.openTeam(teamId);
+    appStore.openTeam(teamId);
     navigation.navigate('TeamHub');
   });
 
   const trySample = (): void => {
-    if (navigation.isFocused() && club.createSampleTeam()) navigation.navigate('TeamHub');
+    if (navigation.isFocused() && appStore.createSampleTeam()) navigation.navigate('TeamHub');
   };
 
   const create = (
@@ -58,9 +58,9 @@ export function TeamSwitcherScreen({ navigation }: ScreenProps<'TeamSwitcher'>):
           ))}
           {create}
           {!hasRoom && isComplete && (
-            <Words kind="detail" centred>
+            <AppText kind="detail" centred>
               Two teams per phone
-            </Words>
+            </AppText>
           )}
           <RestoreAction />
         </>

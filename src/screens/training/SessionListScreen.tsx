@@ -4,18 +4,18 @@ import {
   EmptyState,
   IconAction,
   Page,
-  QuickList,
+  AppList,
   RecordCard,
 } from '../../components/common';
 import { useTeam } from '../../hooks';
 import { isSplit } from '../../rules';
 import { confirmDelete } from '../../services';
-import { club } from '../../store';
+import { appStore } from '../../store';
 import type { ScreenProps, TrainingSession } from '../../types';
 import { dotted, earliestFirst, spellDay } from '../../utils';
 
 async function askToDelete({ id, date }: TrainingSession): Promise<void> {
-  if (await confirmDelete(`the session on ${spellDay(date)}`)) club.deleteSession(id);
+  if (await confirmDelete(`the session on ${spellDay(date)}`)) appStore.deleteSession(id);
 }
 
 export function SessionListScreen({ navigation }: ScreenProps<'SessionList'>): ReactElement {
@@ -23,13 +23,13 @@ export function SessionListScreen({ navigation }: ScreenProps<'SessionList'>): R
   const latestFirst = useMemo(() => earliestFirst(sessions).reverse(), [sessions]);
 
   function open({ id }: TrainingSession): void {
-    club.openSession(id);
+    appStore.openSession(id);
     navigation.popTo('TeamHub');
   }
 
   return (
     <Page title="Sessions" scrolls={false}>
-      <QuickList
+      <AppList
         data={latestFirst}
         renderItem={({ item }) => (
           <RecordCard

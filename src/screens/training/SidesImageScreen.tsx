@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '../../components/common';
+import { AppText } from '../../components/common';
 import { SharePreview } from '../../components/game';
 import { usePlayers, useRecord } from '../../hooks';
 import { byName, linesOfSide, SIDE_NAMES } from '../../rules';
-import { corner, paint, space } from '../../theme';
+import { radii, palette, space } from '../../theme';
 import { SIDE_KEYS, type ScreenProps } from '../../types';
 import { spellDay } from '../../utils';
 
@@ -26,19 +26,19 @@ export function SidesImageScreen({ route }: ScreenProps<'SidesImage'>): ReactEle
           );
           return (
             <View key={side} style={styles.side}>
-              <Words
+              <AppText
                 kind="title"
                 centred
-                colour={paint.onDark}
-                mostScale={1}
-                style={[styles.bib, { backgroundColor: paint[side] }]}
+                colour={palette.onDark}
+                maxScale={1}
+                style={[styles.bib, { backgroundColor: palette[side] }]}
               >
                 {SIDE_NAMES[side]}
-              </Words>
+              </AppText>
               {[...keepers, ...outfield.flat().sort(byName)].map((player) => (
-                <Words key={player.id} kind="plate" mostScale={1} style={styles.name}>
+                <AppText key={player.id} kind="plate" maxScale={1} style={styles.name}>
                   {keepers.includes(player) ? `${player.nameEn} (GK)` : player.nameEn}
-                </Words>
+                </AppText>
               ))}
             </View>
           );
@@ -51,6 +51,6 @@ export function SidesImageScreen({ route }: ScreenProps<'SidesImage'>): ReactEle
 const styles = StyleSheet.create({
   sides: { flexDirection: 'row', gap: space.m, padding: space.m },
   side: { flex: 1 },
-  bib: { overflow: 'hidden', padding: 6, borderRadius: corner.tag },
-  name: { fontSize: 16, padding: space.xs, borderBottomWidth: 1, borderColor: paint.line },
+  bib: { overflow: 'hidden', padding: 6, borderRadius: radii.tag },
+  name: { fontSize: 16, padding: space.xs, borderBottomWidth: 1, borderColor: palette.line },
 });

@@ -4,7 +4,7 @@ import { ActionButton, EmptyState, type IconActionProps } from '../../components
 import { HubPage } from '../../components/game';
 import { useTeam, useToday } from '../../hooks';
 import { isSplit } from '../../rules';
-import { club, NEW_SESSION, shownSession } from '../../store';
+import { appStore, NEW_SESSION, shownSession } from '../../store';
 import { Attendance } from './components/Attendance';
 import { AttendanceTools } from './components/AttendanceTools';
 import { SidesTools } from './components/SidesTools';
@@ -15,7 +15,7 @@ export function TrainingSplitScreen(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   // On a new day the last session is put away, so that tonight's ticks do not rewrite it.
-  useEffect(() => club.openSession(null), [today]);
+  useEffect(() => appStore.openSession(null), [today]);
   const hasPlayers = useTeam(({ players }) => players.length > 0);
   const isStored = useTeam((document, state) => shownSession(state, document, today) !== undefined);
   const splitId = useTeam((document, state) => {
@@ -35,7 +35,7 @@ export function TrainingSplitScreen(): ReactElement {
       label: 'New session',
       icon: 'plus',
       disabled: !isStored,
-      onPress: () => club.openSession(NEW_SESSION),
+      onPress: () => appStore.openSession(NEW_SESSION),
     },
   ];
 

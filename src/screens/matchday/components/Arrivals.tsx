@@ -1,7 +1,7 @@
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import type { PitchLayout } from '../../../components/game';
-import { corner, paint } from '../../../theme';
+import { radii, palette } from '../../../theme';
 import { SLOTS, type Lineup, type Slot } from '../../../types';
 import { useAnimates } from '../useAnimates';
 
@@ -44,5 +44,5 @@ export const Arrivals = memo(function Arrivals({
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  glow: { borderRadius: corner.card, backgroundColor: paint.spotlight },
+  glow: { borderRadius: radii.card, backgroundColor: palette.spotlight },
 });

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { Afterwards } from '../../../components/common';
-import { PitchDrawing, spokenNumber, type PitchLayout } from '../../../components/game';
+import {
+  PitchDrawing,
+  spokenNumber,
+  type PitchLayout,
+  starterKind,
+} from '../../../components/game';
 import { useTeam } from '../../../hooks';
 import { plateNames, positionOf, prefers, slotName } from '../../../rules';
 import { spoken } from '../../../utils';
 import { useOpenPitch } from '../OpenPitch';
 import { Arrivals } from './Arrivals';
-import { starterKind } from './Figure';
 import { PlayerTile } from './PlayerTile';
 
 interface FifteenProps {

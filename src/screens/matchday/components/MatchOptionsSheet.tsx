@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { BottomSheet, MenuRow } from '../../../components/common';
-import { club } from '../../../store';
+import { appStore } from '../../../store';
 import { fixtureTitle } from '../fixtureWords';
 import { useOpenPitch } from '../OpenPitch';
 
@@ -16,7 +16,7 @@ export function MatchOptionsSheet({ onClose }: { onClose(): void }): ReactElemen
         detail="Undo brings the team back"
         onPress={() => {
           onClose();
-          taps.finish(club.clearPitch(match.id) ? 'Pitch cleared' : null);
+          taps.finish(appStore.clearPitch(match.id) ? 'Pitch cleared' : null);
         }}
       />
       <MenuRow

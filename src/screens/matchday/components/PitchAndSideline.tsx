@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pitchLayout } from '../../../components/game';
 import { useScrolled } from '../../../hooks';
-import { reach, useLargeText } from '../../../theme';
+import { metrics, useLargeText } from '../../../theme';
 import { Fifteen } from './Fifteen';
 import { Sideline } from './Sideline';
 
@@ -21,7 +21,7 @@ export function PitchAndSideline(): ReactElement {
   const room = screen.height - top - bottom - BARS;
   const rowHeight = Math.max(36 + plateHeight, Math.min(Math.floor((room - AROUND_ROWS) / 6), 84));
   const jerseyHeight = Math.min(rowHeight - plateHeight, 50);
-  const width = Math.min(screen.width, reach.widestPage);
+  const width = Math.min(screen.width, metrics.widestPage);
   const pitch = useMemo(
     () => pitchLayout(width, rowHeight, jerseyHeight + plateHeight),
     [width, rowHeight, jerseyHeight, plateHeight],

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, Cluster, Words } from '../../../components/common';
+import { ActionButton, WrapRow, AppText } from '../../../components/common';
 import { useTeam } from '../../../hooks';
 import {
   isAvailable,
@@ -11,8 +11,8 @@ import {
   startersOf,
   usualPlace,
 } from '../../../rules';
-import { club, threeUpTicks } from '../../../store';
-import { paint, reach, space } from '../../../theme';
+import { appStore, threeUpTicks } from '../../../store';
+import { palette, metrics, space } from '../../../theme';
 import { SLOTS, type Match, type Player } from '../../../types';
 import { counted } from '../../../utils';
 import { useOpenPitch } from '../OpenPitch';
@@ -77,7 +77,7 @@ export function PitchPrompt({ onThreeUp }: { onThreeUp(): void }): ReactElement 
     if (last) {
       const copy = (): void =>
         taps.finish(
-          club.copyTeam(match.id, last) ? `Team from the match against ${last.opponent}` : null,
+          appStore.copyTeam(match.id, last) ? `Team from the match against ${last.opponent}` : null,
         );
       return { ...prompt, action: { label: 'Use last team', onPress: copy } };
     }
@@ -96,22 +96,22 @@ export function PitchPrompt({ onThreeUp }: { onThreeUp(): void }): ReactElement 
       : atRest();
 
   return (
-    <Cluster style={styles.prompt}>
+    <WrapRow style={styles.prompt}>
       <View role="status" style={styles.words}>
-        <Words kind="label">{lead}</Words>
-        {detail !== undefined && <Words kind="detail">{detail}</Words>}
+        <AppText kind="label">{lead}</AppText>
+        {detail !== undefined && <AppText kind="detail">{detail}</AppText>}
         {cautions.map((caution) => (
-          <Words key={caution} kind="label" colour={paint.bad}>
+          <AppText key={caution} kind="label" colour={palette.bad}>
             {caution}
-          </Words>
+          </AppText>
         ))}
       </View>
       {action && <ActionButton compact kind="outlined" {...action} />}
-    </Cluster>
+    </WrapRow>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: { minHeight: reach.target, alignContent: 'center', paddingLeft: space.xs },
+  prompt: { minHeight: metrics.target, alignContent: 'center', paddingLeft: space.xs },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

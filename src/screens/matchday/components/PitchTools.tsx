@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { AfterOpening, Tool, Toolbar, type GlyphName } from '../../../components/common';
+import { AfterOpening, Tool, Toolbar, type IconName } from '../../../components/common';
 import { STATUS_TAGS } from '../../../components/game';
 import { useHistory } from '../../../hooks';
 import { placeOf } from '../../../rules';
@@ -8,7 +8,7 @@ import { without } from '../../../utils';
 import { useOpenPitch } from '../OpenPitch';
 import { canMove } from '../usePitchTaps';
 
-const STATUS_ICONS: Record<Status, GlyphName> = {
+const STATUS_ICONS: Record<Status, IconName> = {
   available: 'account-check-outline',
   injured: 'medical-bag',
   out: 'close-circle-outline',

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { Tap } from '../../../components/common';
-import { corner, paint } from '../../../theme';
-import { Figure, type FigureProps } from './Figure';
+import { Touchable } from '../../../components/common';
+import { radii, palette } from '../../../theme';
+import { JerseyWithName, type JerseyWithNameProps } from '../../../components/game';
 
-interface PlayerTileProps<Target> extends FigureProps {
+interface PlayerTileProps<Target> extends JerseyWithNameProps {
   label: string;
   target: Target;
   onTap(target: Target): void;
@@ -27,7 +27,7 @@ function Tile<Target>({
   ...figure
 }: PlayerTileProps<Target>): ReactElement {
   return (
-    <Tap
+    <Touchable
       label={label}
       chosen={isSelected}
       disabled={disabled}
@@ -40,8 +40,8 @@ function Tile<Target>({
         isSelected && styles.selected,
       ]}
     >
-      <Figure {...figure} />
-    </Tap>
+      <JerseyWithName {...figure} />
+    </Touchable>
   );
 }
 
@@ -52,12 +52,12 @@ const styles = StyleSheet.create({
   tile: {
     justifyContent: 'flex-start',
     paddingHorizontal: 1,
-    borderRadius: corner.card,
+    borderRadius: radii.card,
     borderWidth: 2,
     borderStyle: 'solid',
     borderColor: 'transparent',
   },
-  lit: { backgroundColor: paint.chalkWash, borderColor: paint.onDark },
-  guessed: { borderStyle: 'dashed', borderColor: paint.spotlight },
-  selected: { backgroundColor: paint.spotlight, borderColor: paint.ink },
+  lit: { backgroundColor: palette.chalkWash, borderColor: palette.onDark },
+  guessed: { borderStyle: 'dashed', borderColor: palette.spotlight },
+  selected: { backgroundColor: palette.spotlight, borderColor: palette.ink },
 });

@@ -1,25 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AfterOpening, Cluster, layout, Words } from '../../../components/common';
+import { AfterOpening, WrapRow, layout, AppText } from '../../../components/common';
 import { Crest } from '../../../components/game';
 import type { SheetLine, TeamSheet } from '../../../formats';
-import { lift, paint, space, useLargeText } from '../../../theme';
+import { elevation, palette, space, useLargeText } from '../../../theme';
 import { inkOn } from '../../../utils';
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View style={useLargeText() ? styles.wideFact : styles.fact}>
-      <Words kind="detail">{label}</Words>
-      <Words kind="label">{value}</Words>
+      <AppText kind="detail">{label}</AppText>
+      <AppText kind="label">{value}</AppText>
     </View>
   );
 }
 
 function Heading({ words }: { words: string }): ReactElement {
   return (
-    <Words kind="strong" role="heading" style={styles.heading}>
+    <AppText kind="strong" role="heading" style={styles.heading}>
       {words}
-    </Words>
+    </AppText>
   );
 }
 
@@ -29,15 +29,15 @@ function Lines({ heading, lines }: { heading: string; lines: SheetLine[] }): Rea
       <Heading words={heading} />
       {lines.map(({ number, name, position }, at) => (
         <View key={at} accessible style={styles.line}>
-          <Words kind="label" style={styles.number}>
+          <AppText kind="label" style={styles.number}>
             {number}
-          </Words>
-          <Cluster style={styles.player}>
-            <Words kind="label" style={styles.name}>
+          </AppText>
+          <WrapRow style={styles.player}>
+            <AppText kind="label" style={styles.name}>
               {name}
-            </Words>
-            <Words kind="detail">{position}</Words>
-          </Cluster>
+            </AppText>
+            <AppText kind="detail">{position}</AppText>
+          </WrapRow>
         </View>
       ))}
     </View>
@@ -48,39 +48,39 @@ function Lines({ heading, lines }: { heading: string; lines: SheetLine[] }): Rea
 export function SheetPreview({ sheet }: { sheet: TeamSheet }): ReactElement {
   return (
     <View style={styles.paper}>
-      <Cluster
+      <WrapRow
         style={[
           styles.head,
           { backgroundColor: sheet.primaryColour, borderColor: sheet.secondaryColour },
         ]}
       >
         {sheet.crestUri !== null && <Crest team={sheet} size={44} />}
-        <Words kind="title" colour={inkOn(sheet.primaryColour)}>
+        <AppText kind="title" colour={inkOn(sheet.primaryColour)}>
           {sheet.title}
-        </Words>
-      </Cluster>
-      <Cluster style={styles.facts}>
+        </AppText>
+      </WrapRow>
+      <WrapRow style={styles.facts}>
         {sheet.facts.map((fact) => (
           <Fact key={fact.label} {...fact} />
         ))}
-      </Cluster>
+      </WrapRow>
       <Lines {...sheet.starters} />
       <AfterOpening>
         <Lines {...sheet.subs} />
         {sheet.officers.lines.length > 0 && (
           <View style={layout.tight}>
             <Heading words={sheet.officers.heading} />
-            <Cluster style={styles.facts}>
+            <WrapRow style={styles.facts}>
               {sheet.officers.lines.map(({ role, name }, at) => (
                 <Fact key={at} label={role} value={name} />
               ))}
-            </Cluster>
+            </WrapRow>
           </View>
         )}
         {sheet.signatures.map((label) => (
-          <Words key={label} kind="detail" style={styles.signature}>
+          <AppText key={label} kind="detail" style={styles.signature}>
             {label}
-          </Words>
+          </AppText>
         ))}
       </AfterOpening>
     </View>
@@ -88,21 +88,21 @@ export function SheetPreview({ sheet }: { sheet: TeamSheet }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  paper: { padding: space.m, gap: space.m, backgroundColor: paint.card, ...lift.card },
+  paper: { padding: space.m, gap: space.m, backgroundColor: palette.card, ...elevation.card },
   head: { padding: space.m, borderBottomWidth: 6 },
   facts: { alignItems: 'flex-start' },
   fact: { width: '48%' },
   wideFact: { width: '100%' },
-  heading: { borderBottomWidth: 2, borderColor: paint.ink },
+  heading: { borderBottomWidth: 2, borderColor: palette.ink },
   player: { flex: 1, rowGap: 0 },
   line: {
     flexDirection: 'row',
     gap: space.s,
     paddingVertical: space.xs,
     borderBottomWidth: 1,
-    borderColor: paint.line,
+    borderColor: palette.line,
   },
   number: { minWidth: 18, flexShrink: 0 },
   name: { flexGrow: 1 },
-  signature: { marginTop: space.xl, borderTopWidth: 1, borderColor: paint.ink },
+  signature: { marginTop: space.xl, borderTopWidth: 1, borderColor: palette.ink },
 });

@@ -1,6 +1,6 @@
 import { cloneElement, memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Afterwards, Words } from '../../../components/common';
+import { Afterwards, AppText } from '../../../components/common';
 import { spokenNumber } from '../../../components/game';
 import {
   candidatesFor,
@@ -25,9 +25,9 @@ const ROWS_IN_HAND = 4;
 
 const Heading = memo(function Heading({ words }: { words: string }): ReactElement {
   return (
-    <Words kind="label" role="heading" style={styles.heading}>
+    <AppText kind="label" role="heading" style={styles.heading}>
       {words}
-    </Words>
+    </AppText>
   );
 });
 

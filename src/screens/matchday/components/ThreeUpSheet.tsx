@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { BottomSheet, TickRow, Words } from '../../../components/common';
-import { useSay } from '../../../contexts';
+import { BottomSheet, TickRow, AppText } from '../../../components/common';
+import { useNotify } from '../../../contexts';
 import { useTeam } from '../../../hooks';
 import { slotName } from '../../../rules';
-import { club, threeUpTicks } from '../../../store';
+import { appStore, threeUpTicks } from '../../../store';
 import type { Player } from '../../../types';
 import { useOpenPitch } from '../OpenPitch';
 
 export function ThreeUpSheet({ onClose }: { onClose(): void }): ReactElement {
   const { match, named, taps } = useOpenPitch();
-  const say = useSay();
+  const notify = useNotify();
   const ticks = useTeam((_, state) => threeUpTicks(state, match));
   const forwardsFirst = named.starters
     .flatMap(({ slot, player }) => (player ? [{ slot, player }] : []))
@@ -21,21 +21,21 @@ export function ThreeUpSheet({ onClose }: { onClose(): void }): ReactElement {
   }
 
   function tick({ id, nameEn }: Player): void {
-    const refusal = club.tickThreeUp(
+    const refusal = appStore.tickThreeUp(
       match.id,
       id,
       `${nameEn} ${ticks.includes(id) ? 'unticked' : 'ticked'} for three up`,
     );
-    say(refusal === null ? null : { headline: refusal });
+    notify(refusal === null ? null : { headline: refusal });
   }
 
   return (
     <BottomSheet title={`Three up: ${ticks.length} of 3`} onClose={close}>
-      <Words kind="detail">
+      <AppText kind="detail">
         {forwardsFirst.length > 0
           ? "Tick the three who stay in the opponents' half."
           : 'Name the team first, then tick the three who stay up.'}
-      </Words>
+      </AppText>
       {forwardsFirst.map(({ slot, player }) => (
         <TickRow
           key={slot}

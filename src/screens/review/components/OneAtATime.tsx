@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import {
   BottomSheet,
   ChoiceRow,
-  Glyph,
+  AppIcon,
   layout,
-  QuickList,
-  Tap,
-  Words,
+  AppList,
+  Touchable,
+  AppText,
 } from '../../../components/common';
-import { paint, space } from '../../../theme';
+import { palette, space } from '../../../theme';
 import { useIsChanged } from '../useScore';
 import type { ScoringProps } from './ScoreGrid';
 import { ScoreRow } from './ScoreRow';
@@ -72,7 +72,7 @@ export function OneAtATime({
 
   return (
     <View style={styles.form}>
-      <QuickList
+      <AppList
         // A new subject starts at the top of its list.
         key={by + at}
         dense
@@ -83,17 +83,17 @@ export function OneAtATime({
         ListHeaderComponent={
           <>
             {switches}
-            <Tap
+            <Touchable
               label={`${subjects[at]}, ${place}. Choose a ${by}`}
               onPress={() => setChoosing(true)}
               style={[layout.cluster, styles.subject]}
             >
-              <Words kind="title">{subjects[at]}</Words>
-              <Glyph name="menu-down" />
-              <Words kind="detail" style={styles.place}>
+              <AppText kind="title">{subjects[at]}</AppText>
+              <AppIcon name="menu-down" />
+              <AppText kind="detail" style={styles.place}>
                 {place}
-              </Words>
-            </Tap>
+              </AppText>
+            </Touchable>
           </>
         }
       />
@@ -111,12 +111,12 @@ export function OneAtATime({
 }
 
 const styles = StyleSheet.create({
-  form: { flex: 1, backgroundColor: paint.card },
+  form: { flex: 1, backgroundColor: palette.card },
   place: { marginLeft: 'auto' },
   subject: {
     alignContent: 'center',
     rowGap: 0,
     paddingHorizontal: space.s,
-    backgroundColor: paint.field,
+    backgroundColor: palette.field,
   },
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Tap, Words } from '../../../components/common';
-import { paint, TONES } from '../../../theme';
+import { Touchable, AppText } from '../../../components/common';
+import { palette, TONES } from '../../../theme';
 import { MIDPOINT } from '../../../types';
 import { scoreLook, useScore, type ScoreProps } from '../useScore';
 
@@ -12,8 +12,8 @@ interface ScoreCellProps extends ScoreProps {
   height: number;
 }
 
-const MINUS = <Words colour={paint.quiet}>−</Words>;
-const PLUS = <Words colour={paint.quiet}>+</Words>;
+const MINUS = <AppText colour={palette.quiet}>−</AppText>;
+const PLUS = <AppText colour={palette.quiet}>+</AppText>;
 
 /** A stepper: each half of the cell is a button, with the score between them. */
 export const ScoreCell = memo(function ScoreCell({
@@ -36,7 +36,7 @@ export const ScoreCell = memo(function ScoreCell({
         score !== MIDPOINT && { backgroundColor: wash },
       ]}
     >
-      <Words
+      <AppText
         kind="strong"
         role="img"
         aria-label={`${subject}: ${score}`}
@@ -45,25 +45,25 @@ export const ScoreCell = memo(function ScoreCell({
         style={styles.score}
       >
         {arrow + score}
-      </Words>
+      </AppText>
       {!cell.isFinal && (
         <>
-          <Tap
+          <Touchable
             label={`Lower ${subject}, now ${score}`}
             disabled={score === 1}
             onPress={() => setScore(score - 1)}
             style={styles.half}
           >
             {MINUS}
-          </Tap>
-          <Tap
+          </Touchable>
+          <Touchable
             label={`Raise ${subject}, now ${score}`}
             disabled={score === 5}
             onPress={() => setScore(score + 1)}
             style={[styles.half, styles.raise]}
           >
             {PLUS}
-          </Tap>
+          </Touchable>
         </>
       )}
     </View>
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     borderRightWidth: 1,
     borderBottomWidth: 1,
-    borderColor: paint.line,
+    borderColor: palette.line,
   },
   score: { position: 'absolute', left: 0, right: 0, alignSelf: 'center' },
   half: { flex: 1, paddingHorizontal: 14, alignItems: 'flex-start' },

@@ -9,9 +9,9 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import { useHasOpened, Words } from '../../../components/common';
+import { useHasOpened, AppText } from '../../../components/common';
 import type { Reviewed } from '../../../rules';
-import { paint, reach, space, useFontScale } from '../../../theme';
+import { palette, metrics, space, useFontScale } from '../../../theme';
 import { sumOf } from '../../../utils';
 import { indexAt, inView, laidOut, rowHeight } from '../gridLayout';
 import { useIsChanged } from '../useScore';
@@ -46,7 +46,7 @@ const NameCell = memo(function NameCell({
       testID="name-cell"
       style={[styles.name, { top, height }, isChanged && styles.changed]}
     >
-      <Words kind="plate">{player.name}</Words>
+      <AppText kind="plate">{player.name}</AppText>
       {isChanged && <View role="img" aria-label="changed" style={styles.dot} />}
     </View>
   );
@@ -65,7 +65,7 @@ export const ScoreGrid = memo(function ScoreGrid({
   const [firstColumn, setFirstColumn] = useState(0);
   const [across] = useState(() => new Animated.Value(0));
 
-  const gridWidth = Math.min(screen.width, reach.widestPage);
+  const gridWidth = Math.min(screen.width, metrics.widestPage);
   const nameWidth = Math.min(112 * scale, gridWidth * 0.5);
   const width = 60 + 44 * scale;
   const allRows = useMemo(
@@ -97,9 +97,9 @@ export const ScoreGrid = memo(function ScoreGrid({
             ]}
           >
             {skills.map((skill) => (
-              <Words key={skill} kind="plate" centred style={[styles.skill, { width }]}>
+              <AppText key={skill} kind="plate" centred style={[styles.skill, { width }]}>
                 {skill}
-              </Words>
+              </AppText>
             ))}
           </Animated.View>
         </View>
@@ -142,8 +142,8 @@ export const ScoreGrid = memo(function ScoreGrid({
 });
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, backgroundColor: paint.card },
-  headings: { backgroundColor: paint.field, borderBottomWidth: 1, borderColor: paint.outline },
+  grid: { flex: 1, backgroundColor: palette.card },
+  headings: { backgroundColor: palette.field, borderBottomWidth: 1, borderColor: palette.outline },
   window: { overflow: 'hidden' },
   strip: { flexDirection: 'row', alignItems: 'center' },
   skill: { paddingVertical: space.s, paddingHorizontal: space.hair },
@@ -156,16 +156,16 @@ const styles = StyleSheet.create({
     paddingRight: space.hair,
     borderRightWidth: 1,
     borderBottomWidth: 1,
-    borderColor: paint.line,
-    backgroundColor: paint.page,
+    borderColor: palette.line,
+    backgroundColor: palette.page,
   },
-  changed: { backgroundColor: paint.cautionWash },
+  changed: { backgroundColor: palette.cautionWash },
   dot: {
     position: 'absolute',
     left: 5,
     width: 8,
     height: 8,
     borderRadius: 4,
-    backgroundColor: paint.ink,
+    backgroundColor: palette.ink,
   },
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Cluster, Tap, Words } from '../../../components/common';
-import { corner, paint, space, TONES, useLargeText } from '../../../theme';
+import { WrapRow, Touchable, AppText } from '../../../components/common';
+import { radii, palette, space, TONES, useLargeText } from '../../../theme';
 import { SCALE } from '../../../types';
 import { scoreLook, useScore, type ScoreProps } from '../useScore';
 
@@ -15,21 +15,21 @@ export const ScoreRow = memo(function ScoreRow({
   const { tone, arrow } = scoreLook(score);
   const { ink } = TONES[tone];
   return (
-    <Cluster style={styles.row}>
-      <Words
+    <WrapRow style={styles.row}>
+      <AppText
         kind="plate"
-        colour={arrow ? ink : paint.ink}
+        colour={arrow ? ink : palette.ink}
         style={isLarge ? styles.titleAbove : styles.title}
       >
         {arrow ? `${title}\u00A0${arrow}` : title}
-      </Words>
+      </AppText>
       <View
         role="radiogroup"
         aria-label={`${cell.skill} for ${cell.name}`}
         style={[styles.scale, isLarge && styles.wide]}
       >
         {SCALE.map((value) => (
-          <Tap
+          <Touchable
             key={value}
             role="radio"
             label={String(value)}
@@ -38,13 +38,13 @@ export const ScoreRow = memo(function ScoreRow({
             onPress={() => setScore(value)}
             style={[styles.value, value === score && { backgroundColor: ink }]}
           >
-            <Words kind="strong" colour={value === score ? paint.onDark : paint.ink}>
+            <AppText kind="strong" colour={value === score ? palette.onDark : palette.ink}>
               {value}
-            </Words>
-          </Tap>
+            </AppText>
+          </Touchable>
         ))}
       </View>
-    </Cluster>
+    </WrapRow>
   );
 });
 
@@ -55,12 +55,12 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingHorizontal: space.s,
     borderBottomWidth: 1,
-    borderColor: paint.line,
+    borderColor: palette.line,
   },
   title: { flex: 1, fontSize: 15 },
   titleAbove: { width: '100%' },
-  scale: { flexDirection: 'row', borderRadius: corner.card, backgroundColor: paint.field },
+  scale: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: palette.field },
   wide: { width: '100%' },
   // A final review's scores are not dimmed, since they are still there to be read.
-  value: { opacity: 1, flexGrow: 1, alignItems: 'center', borderRadius: corner.card },
+  value: { opacity: 1, flexGrow: 1, alignItems: 'center', borderRadius: radii.card },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { BottomSheet, ChoiceRow, MenuRow, Surface, Words } from '../../../components/common';
+import { BottomSheet, ChoiceRow, MenuRow, Surface, AppText } from '../../../components/common';
 import type { Column, ColumnMapping } from '../../../formats';
 import { dotted } from '../../../utils';
 
@@ -40,7 +40,7 @@ export function ColumnMapper({ columns, mapping, onChange }: ColumnMapperProps):
 
   return (
     <Surface heading="Columns">
-      <Words kind="detail">Tap a column to change what it is used for.</Words>
+      <AppText kind="detail">Tap a column to change what it is used for.</AppText>
       <View>
         {columns.map((column) => {
           const field = fieldOf(column);

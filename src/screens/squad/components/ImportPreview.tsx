@@ -3,18 +3,18 @@ import { View } from 'react-native';
 import {
   ActionButton,
   Chip,
-  Cluster,
+  WrapRow,
   layout,
   Notice,
   Page,
-  QuickList,
+  AppList,
   TickRow,
-  Words,
+  AppText,
 } from '../../../components/common';
 import { previewPanel, type Panel, type SkippedRow, type ValidRow } from '../../../formats';
 import { usePlayers } from '../../../hooks';
 import { POSITION_FACTS } from '../../../rules';
-import { club } from '../../../store';
+import { appStore } from '../../../store';
 import { counted, dotted, toggled } from '../../../utils';
 import { ColumnMapper } from './ColumnMapper';
 
@@ -50,7 +50,7 @@ export function ImportPreview({ panel, onBack, onImported }: ImportPreviewProps)
   const ticked = valid.filter(({ row }) => !unticked.includes(row));
 
   function importTicked(): void {
-    if (isDone.current || !club.addPlayers(ticked.map(({ player }) => player))) return;
+    if (isDone.current || !appStore.addPlayers(ticked.map(({ player }) => player))) return;
     isDone.current = true;
     const passedOver = valid.flatMap(({ row, player }) =>
       unticked.includes(row) ? [{ row, reason: `${player.nameEn} was unticked` }] : [],
@@ -86,11 +86,14 @@ export function ImportPreview({ panel, onBack, onImported }: ImportPreviewProps)
           />
         )
       )}
-      <Cluster>
-        <Words kind="strong" role="heading">{`${ticked.length} of ${valid.length} ticked`}</Words>
+      <WrapRow>
+        <AppText
+          kind="strong"
+          role="heading"
+        >{`${ticked.length} of ${valid.length} ticked`}</AppText>
         <Chip label="Tick all" onPress={() => setUnticked([])} />
         <Chip label="Tick none" onPress={() => setUnticked(valid.map(({ row }) => row))} />
-      </Cluster>
+      </WrapRow>
     </View>
   );
 
@@ -107,7 +110,7 @@ export function ImportPreview({ panel, onBack, onImported }: ImportPreviewProps)
         />
       }
     >
-      <QuickList
+      <AppList
         data={valid}
         dense
         keyExtractor={({ row }) => String(row)}

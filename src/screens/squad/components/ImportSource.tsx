@@ -7,12 +7,12 @@ import {
   Page,
   Surface,
   TextField,
-  Words,
+  AppText,
 } from '../../../components/common';
 import { readPanel, refuseLargePanel, type Panel } from '../../../formats';
-import { useTask } from '../../../hooks';
+import { useAsyncTask } from '../../../hooks';
 import { files } from '../../../services';
-import { corner, paint, space } from '../../../theme';
+import { radii, palette, space } from '../../../theme';
 
 const EXAMPLE = [
   'Name, Irish name, Number, Position',
@@ -30,7 +30,7 @@ interface ImportSourceProps {
 
 /** The first step of an import: a file, or a pasted list. */
 export function ImportSource({ pasted, onPaste, onRead }: ImportSourceProps): ReactElement {
-  const task = useTask();
+  const task = useAsyncTask();
 
   const pick = (): void =>
     task.run(FROM_FILE, () =>
@@ -59,15 +59,15 @@ export function ImportSource({ pasted, onPaste, onRead }: ImportSourceProps): Re
       }
     >
       <Surface heading="From a spreadsheet">
-        <Words>
+        <AppText>
           Choose a .csv or .xlsx file of up to 500 rows. Only names are needed, and you check it
           before anyone is added.
-        </Words>
+        </AppText>
         <View style={[layout.tight, styles.example]}>
           {EXAMPLE.map((line, at) => (
-            <Words key={line} kind={at === 0 ? 'label' : 'detail'}>
+            <AppText key={line} kind={at === 0 ? 'label' : 'detail'}>
               {line}
-            </Words>
+            </AppText>
           ))}
         </View>
       </Surface>
@@ -92,5 +92,5 @@ export function ImportSource({ pasted, onPaste, onRead }: ImportSourceProps): Re
 }
 
 const styles = StyleSheet.create({
-  example: { padding: space.m, borderRadius: corner.card, backgroundColor: paint.field },
+  example: { padding: space.m, borderRadius: radii.card, backgroundColor: palette.field },
 });

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, Tag, Tap, Words } from '../../../components/common';
+import { layout, Tag, Touchable, AppText } from '../../../components/common';
 import { JERSEY_SCALE, spokenNumber, STATUS_TAGS } from '../../../components/game';
 import { useClubColours } from '../../../contexts';
 import { POSITION_FACTS, preferredPositions } from '../../../rules';
-import { corner, space, useLargeText } from '../../../theme';
+import { radii, space, useLargeText } from '../../../theme';
 import type { Player } from '../../../types';
 import { counted, spoken } from '../../../utils';
 import { Stars } from './Stars';
@@ -32,23 +32,23 @@ export const PlayerRow = memo(function PlayerRow({
   );
   return (
     <View style={[layout.card, !isLarge && styles.sideBySide]}>
-      <Tap
+      <Touchable
         label={label}
         onPress={() => onOpen(id)}
         style={[layout.row, styles.opener, !isLarge && layout.fill]}
       >
         <View style={[styles.disc, { backgroundColor: primary, borderColor: secondary }]}>
-          <Words kind="strong" colour={onPrimary} mostScale={JERSEY_SCALE}>
+          <AppText kind="strong" colour={onPrimary} maxScale={JERSEY_SCALE}>
             {number ?? '–'}
-          </Words>
+          </AppText>
         </View>
         <View style={layout.fill}>
-          <Words kind="strong">{nameEn}</Words>
-          {Boolean(nameGa) && <Words kind="detail">{nameGa}</Words>}
-          <Words kind="tag">{positions.join(' · ') || 'No position'}</Words>
+          <AppText kind="strong">{nameEn}</AppText>
+          {Boolean(nameGa) && <AppText kind="detail">{nameGa}</AppText>}
+          <AppText kind="tag">{positions.join(' · ') || 'No position'}</AppText>
         </View>
-      </Tap>
-      <Tap
+      </Touchable>
+      <Touchable
         label={`Status and rating of ${nameEn}: ${status}, ${counted(rating, 'star')}`}
         onPress={() => onStanding(id)}
         style={[styles.standing, isLarge && styles.standingBelow]}
@@ -57,7 +57,7 @@ export const PlayerRow = memo(function PlayerRow({
           <Tag {...STATUS_TAGS[status]} />
         </View>
         <Stars rating={rating} />
-      </Tap>
+      </Touchable>
     </View>
   );
 });
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     height: 42,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.round,
+    borderRadius: radii.round,
     borderWidth: 2,
   },
   standing: { alignItems: 'center', gap: space.xs, paddingHorizontal: space.m },

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, Cluster, layout, Tap, Words } from '../../../components/common';
+import { Chip, WrapRow, layout, Touchable, AppText } from '../../../components/common';
 import { JERSEY_SCALE } from '../../../components/game';
 import { LINE_NAMES, PITCH_ROWS, POSITION_FACTS, positionOf, positionsIn } from '../../../rules';
-import { corner, paint, space } from '../../../theme';
+import { radii, palette, space } from '../../../theme';
 import type { Position } from '../../../types';
 import { toggled } from '../../../utils';
 
@@ -33,12 +33,12 @@ export const PositionPicker = memo(function PositionPicker({
   const [first] = positions;
   return (
     <View style={layout.tight}>
-      <Words kind="label">Preferred positions</Words>
-      <Words kind="detail">
+      <AppText kind="label">Preferred positions</AppText>
+      <AppText kind="detail">
         {first
           ? `First choice: ${POSITION_FACTS[first].en.toLowerCase()}`
           : 'Tap their first choice first.'}
-      </Words>
+      </AppText>
       <View style={styles.pitch}>
         {ROWS.map((row, at) => (
           <View key={at} style={[styles.row, at % 2 === 0 && styles.mown]}>
@@ -46,7 +46,7 @@ export const PositionPicker = memo(function PositionPicker({
               const chosen = positions.includes(position);
               const mark = position === first ? '1st ' : chosen ? '✓ ' : '';
               return (
-                <Tap
+                <Touchable
                   key={position}
                   role="checkbox"
                   label={`${POSITION_FACTS[position].en}${position === first ? ', first choice' : ''}`}
@@ -54,11 +54,11 @@ export const PositionPicker = memo(function PositionPicker({
                   onPress={() => onChange(toggled(positions, position))}
                   style={styles.place}
                 >
-                  <Words
+                  <AppText
                     kind="label"
                     centred
-                    mostScale={JERSEY_SCALE}
-                    colour={chosen ? paint.ink : paint.onDark}
+                    maxScale={JERSEY_SCALE}
+                    colour={chosen ? palette.ink : palette.onDark}
                     style={[
                       styles.plate,
                       chosen && styles.chosen,
@@ -66,14 +66,14 @@ export const PositionPicker = memo(function PositionPicker({
                     ]}
                   >
                     {mark + position}
-                  </Words>
-                </Tap>
+                  </AppText>
+                </Touchable>
               );
             })}
           </View>
         ))}
       </View>
-      <Cluster style={styles.shortcuts}>
+      <WrapRow style={styles.shortcuts}>
         {SHORTCUTS.map(([label, line]) => {
           const hasAll = line.every((position) => positions.includes(position));
           const next = hasAll
@@ -89,23 +89,23 @@ export const PositionPicker = memo(function PositionPicker({
             />
           );
         })}
-      </Cluster>
+      </WrapRow>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  pitch: { overflow: 'hidden', borderRadius: corner.card, backgroundColor: paint.grass },
+  pitch: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: palette.grass },
   row: { flexDirection: 'row', justifyContent: 'center' },
-  mown: { backgroundColor: paint.mownGrass },
+  mown: { backgroundColor: palette.mownGrass },
   place: { width: '33%', paddingHorizontal: space.xs },
   plate: {
     overflow: 'hidden',
     paddingVertical: space.s,
-    borderRadius: corner.tag,
-    backgroundColor: paint.emptyPlate,
+    borderRadius: radii.tag,
+    backgroundColor: palette.emptyPlate,
   },
-  chosen: { backgroundColor: paint.card },
-  first: { backgroundColor: paint.spotlight },
+  chosen: { backgroundColor: palette.card },
+  first: { backgroundColor: palette.spotlight },
   shortcuts: { rowGap: 0 },
 });

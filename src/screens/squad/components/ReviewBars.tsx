@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Cluster, layout, Surface, Words } from '../../../components/common';
+import { WrapRow, layout, Surface, AppText } from '../../../components/common';
 import { useClubColours } from '../../../contexts';
 import { progressIn } from '../../../rules';
-import { corner, paint, space } from '../../../theme';
+import { radii, palette, space } from '../../../theme';
 import type { Player, Review } from '../../../types';
 import { dotted, spellDay, spoken } from '../../../utils';
 
@@ -32,13 +32,13 @@ export const ReviewBars = memo(function ReviewBars({
   const { accent } = useClubColours();
   return (
     <Surface heading={review.title}>
-      <Words kind="detail">
+      <AppText kind="detail">
         {dotted(
           spellDay(review.createdAt),
           review.status === 'draft' && 'Draft',
           before && `Changes since ${before.title}`,
         )}
-      </Words>
+      </AppText>
       {progressIn(review, before, playerId, players).map(
         ({ skill, score, squadAverage, change }) => (
           <View
@@ -52,16 +52,16 @@ export const ReviewBars = memo(function ReviewBars({
             )}
             style={styles.skill}
           >
-            <Cluster style={styles.figures}>
-              <Words kind="label">{`${skill} ${score}`}</Words>
+            <WrapRow style={styles.figures}>
+              <AppText kind="label">{`${skill} ${score}`}</AppText>
               {Boolean(change) && (
-                <Words kind="label" colour={Number(change) > 0 ? paint.good : paint.bad}>
+                <AppText kind="label" colour={Number(change) > 0 ? palette.good : palette.bad}>
                   {`${Number(change) > 0 ? '▲' : '▼'} ${spellChange(change)}`}
-                </Words>
+                </AppText>
               )}
               <View style={layout.fill} />
-              <Words kind="detail">{`Squad ${squadAverage.toFixed(1)}`}</Words>
-            </Cluster>
+              <AppText kind="detail">{`Squad ${squadAverage.toFixed(1)}`}</AppText>
+            </WrapRow>
             <View style={[styles.bar, { width: `${score * 20}%`, backgroundColor: accent }]} />
             <View style={[styles.bar, styles.squad, { width: `${squadAverage * 20}%` }]} />
           </View>
@@ -74,6 +74,6 @@ export const ReviewBars = memo(function ReviewBars({
 const styles = StyleSheet.create({
   skill: { gap: space.hair },
   figures: { rowGap: 0 },
-  bar: { height: 8, borderRadius: corner.round },
-  squad: { height: 4, backgroundColor: paint.outline },
+  bar: { height: 8, borderRadius: radii.round },
+  squad: { height: 4, backgroundColor: palette.outline },
 });

@@ -1,16 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChoiceChips, Glyph, layout, Tap, Words, type GlyphName } from '../../../components/common';
+import {
+  ChoiceChips,
+  AppIcon,
+  layout,
+  Touchable,
+  AppText,
+  type IconName,
+} from '../../../components/common';
 import { STATUS_TAGS } from '../../../components/game';
-import { paint } from '../../../theme';
+import { palette } from '../../../theme';
 import { SCALE, STATUSES, type PlayerDetails } from '../../../types';
 import { counted } from '../../../utils';
 
-const starAt = (star: number, rating: number): GlyphName =>
+const starAt = (star: number, rating: number): IconName =>
   star <= rating ? 'star' : 'star-outline';
 
 export function Stars({ rating }: { rating: number }): ReactElement {
-  return <Glyph name={SCALE.map((star) => starAt(star, rating))} size={15} colour={paint.star} />;
+  return (
+    <AppIcon name={SCALE.map((star) => starAt(star, rating))} size={15} colour={palette.star} />
+  );
 }
 
 type Standing = Pick<PlayerDetails, 'status' | 'rating'>;
@@ -30,18 +39,18 @@ export function StandingFields({ status, rating, onChange }: StandingFieldsProps
         onChoose={(chosen) => onChange({ status: chosen })}
       />
       <View>
-        <Words kind="label">Rating</Words>
+        <AppText kind="label">Rating</AppText>
         <View role="radiogroup" aria-label="Rating" style={styles.stars}>
           {SCALE.map((star) => (
-            <Tap
+            <Touchable
               key={star}
               role="radio"
               label={counted(star, 'star')}
               chosen={star === rating}
               onPress={() => onChange({ rating: star })}
             >
-              <Glyph name={starAt(star, rating)} size={38} colour={paint.star} />
-            </Tap>
+              <AppIcon name={starAt(star, rating)} size={38} colour={palette.star} />
+            </Touchable>
           ))}
         </View>
       </View>

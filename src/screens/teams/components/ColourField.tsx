@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Glyph, layout, Tap, TextField, Words } from '../../../components/common';
+import { AppIcon, layout, Touchable, TextField, AppText } from '../../../components/common';
 import type { FieldState } from '../../../hooks';
-import { corner, paint, SWATCHES } from '../../../theme';
+import { radii, palette, SWATCHES } from '../../../theme';
 import { inkOn } from '../../../utils';
 
 interface ColourFieldProps extends FieldState {
@@ -14,12 +14,12 @@ interface ColourFieldProps extends FieldState {
 export function ColourField({ label, ...field }: ColourFieldProps): ReactElement {
   return (
     <View style={layout.tight}>
-      <Words kind="label">{label}</Words>
+      <AppText kind="label">{label}</AppText>
       <View role="radiogroup" aria-label={label} style={styles.swatches}>
         {Object.entries(SWATCHES).map(([name, hex]) => {
           const chosen = hex === field.value.toUpperCase();
           return (
-            <Tap
+            <Touchable
               key={name}
               role="radio"
               label={name}
@@ -28,9 +28,9 @@ export function ColourField({ label, ...field }: ColourFieldProps): ReactElement
               style={styles.target}
             >
               <View style={[styles.swatch, { backgroundColor: hex }]}>
-                {chosen && <Glyph name="check-bold" colour={inkOn(hex)} />}
+                {chosen && <AppIcon name="check-bold" colour={inkOn(hex)} />}
               </View>
-            </Tap>
+            </Touchable>
           );
         })}
       </View>
@@ -47,8 +47,8 @@ const styles = StyleSheet.create({
     height: 40,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.round,
+    borderRadius: radii.round,
     borderWidth: 1,
-    borderColor: paint.outline,
+    borderColor: palette.outline,
   },
 });

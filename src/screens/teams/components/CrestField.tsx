@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { ActionButton, Cluster, Notice } from '../../../components/common';
+import { ActionButton, WrapRow, Notice } from '../../../components/common';
 import { Crest } from '../../../components/game';
-import { useTask } from '../../../hooks';
+import { useAsyncTask } from '../../../hooks';
 import { openSettings, pickCrest } from '../../../services';
 import type { ClubColours } from '../../../types';
 
@@ -12,7 +12,7 @@ interface CrestFieldProps {
 }
 
 export function CrestField({ colours, crestUri, onChange }: CrestFieldProps): ReactElement {
-  const task = useTask();
+  const task = useAsyncTask();
   const [wasRefused, setRefused] = useState(false);
 
   const choose = (): void =>
@@ -24,7 +24,7 @@ export function CrestField({ colours, crestUri, onChange }: CrestFieldProps): Re
 
   return (
     <>
-      <Cluster>
+      <WrapRow>
         <Crest team={{ ...colours, crestUri }} size={56} />
         <ActionButton
           compact
@@ -36,7 +36,7 @@ export function CrestField({ colours, crestUri, onChange }: CrestFieldProps): Re
         {crestUri !== null && (
           <ActionButton compact kind="danger" label="Remove crest" onPress={() => onChange(null)} />
         )}
-      </Cluster>
+      </WrapRow>
       {task.fault && <Notice tone="bad" {...task.fault} />}
       {wasRefused && (
         <Notice

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionButton, layout, Surface, TextField, Words } from '../../../components/common';
+import { ActionButton, layout, Surface, TextField, AppText } from '../../../components/common';
 import type { FieldState } from '../../../hooks';
 import { MAX_OFFICERS, type Officer } from '../../../types';
 
@@ -17,7 +17,7 @@ export function OfficerFields({ officers, stateOf, onChange }: OfficerFieldsProp
     onChange([...officers, { role: USUAL_ROLES[officers.length] ?? '', name: '' }]);
   return (
     <Surface heading="Officers">
-      <Words kind="detail">Up to four, printed on the team sheet.</Words>
+      <AppText kind="detail">Up to four, printed on the team sheet.</AppText>
       {officers.map((officer, at) => (
         <View key={at} style={layout.stack}>
           {(['role', 'name'] as const).map((part) => (

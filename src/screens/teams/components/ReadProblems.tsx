@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { ActionButton, Cluster, Notice } from '../../../components/common';
-import { club, lacksCrest, useClub } from '../../../store';
+import { ActionButton, WrapRow, Notice } from '../../../components/common';
+import { appStore, lacksCrest, useAppStore } from '../../../store';
 import { askToDeleteTeam } from '../deleteTeam';
 
 /** What could not be read at launch. None of it has been changed. */
 export function ReadProblems(): ReactElement {
-  const unreadable = useClub((state) => state.unreadable);
-  const isComplete = useClub((state) => state.isComplete);
-  const isCrestMissing = useClub(lacksCrest);
-  const tryAgain = <ActionButton compact kind="outlined" label="Try again" onPress={club.load} />;
+  const unreadable = useAppStore((state) => state.unreadable);
+  const isComplete = useAppStore((state) => state.isComplete);
+  const isCrestMissing = useAppStore(lacksCrest);
+  const tryAgain = (
+    <ActionButton compact kind="outlined" label="Try again" onPress={appStore.load} />
+  );
   return (
     <>
       {!isComplete && (
@@ -17,7 +19,7 @@ export function ReadProblems(): ReactElement {
           headline="Couldn't read this phone's storage"
           detail="Nothing has been changed. Try again, or restore a backup."
         >
-          <Cluster>{tryAgain}</Cluster>
+          <WrapRow>{tryAgain}</WrapRow>
         </Notice>
       )}
       {unreadable.map(({ id, cause }) => (
@@ -27,7 +29,7 @@ export function ReadProblems(): ReactElement {
           headline="Couldn't read a team"
           detail={`${cause} It has been left as it is. Try again, or restore a backup.`}
         >
-          <Cluster>
+          <WrapRow>
             {tryAgain}
             <ActionButton
               compact
@@ -35,7 +37,7 @@ export function ReadProblems(): ReactElement {
               label="Delete it"
               onPress={() => askToDeleteTeam(id, 'the unreadable team')}
             />
-          </Cluster>
+          </WrapRow>
         </Notice>
       ))}
       {isCrestMissing && (
@@ -44,7 +46,7 @@ export function ReadProblems(): ReactElement {
           headline="Couldn't read a crest"
           detail="Try again, or edit the team to choose it again."
         >
-          <Cluster>{tryAgain}</Cluster>
+          <WrapRow>{tryAgain}</WrapRow>
         </Notice>
       )}
     </>

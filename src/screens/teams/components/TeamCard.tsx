@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Glyph, IconAction, layout, Tap, Words } from '../../../components/common';
+import { AppIcon, IconAction, layout, Touchable, AppText } from '../../../components/common';
 import { CODE_NAMES, Crest } from '../../../components/game';
-import { findTeam, useClub } from '../../../store';
-import { paint, space, useLargeText } from '../../../theme';
+import { findTeam, useAppStore } from '../../../store';
+import { palette, space, useLargeText } from '../../../theme';
 import { counted, dotted } from '../../../utils';
 import { askToDeleteTeam } from '../deleteTeam';
 
@@ -16,8 +16,8 @@ interface TeamCardProps {
 export function TeamCard({ teamId, onOpen }: TeamCardProps): ReactElement | null {
   const navigation = useNavigation();
   const isLarge = useLargeText();
-  const team = useClub((state) => findTeam(state, teamId)?.team);
-  const squadSize = useClub((state) => findTeam(state, teamId)?.players.length ?? 0);
+  const team = useAppStore((state) => findTeam(state, teamId)?.team);
+  const squadSize = useAppStore((state) => findTeam(state, teamId)?.players.length ?? 0);
   if (!team) return null;
   const detail = dotted(CODE_NAMES[team.code], counted(squadSize, 'player'));
   return (
@@ -28,22 +28,22 @@ export function TeamCard({ teamId, onOpen }: TeamCardProps): ReactElement | null
           { backgroundColor: team.primaryColour, borderColor: team.secondaryColour },
         ]}
       />
-      <Tap
+      <Touchable
         label={`${team.name}, ${detail}`}
         onPress={() => onOpen(teamId)}
         style={[!isLarge && layout.row, styles.opener]}
       >
         <Crest team={team} size={56} />
         <View style={!isLarge && layout.fill}>
-          <Words kind="title">{team.name}</Words>
-          <Words kind="detail">{detail}</Words>
+          <AppText kind="title">{team.name}</AppText>
+          <AppText kind="detail">{detail}</AppText>
         </View>
-        {!isLarge && <Glyph name="chevron-right" />}
-      </Tap>
+        {!isLarge && <AppIcon name="chevron-right" />}
+      </Touchable>
       <View style={styles.foot}>
-        <Words kind="detail" style={layout.fill}>
+        <AppText kind="detail" style={layout.fill}>
           {team.clubName}
-        </Words>
+        </AppText>
         <IconAction
           label={`Edit ${team.name}`}
           icon="pencil-outline"
@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.l,
     paddingRight: space.xs,
     borderTopWidth: 1,
-    borderColor: paint.line,
+    borderColor: palette.line,
   },
 });

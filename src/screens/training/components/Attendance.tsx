@@ -2,13 +2,13 @@ import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   Chip,
-  Cluster,
+  WrapRow,
   DayField,
   layout,
-  QuickList,
+  AppList,
   SearchField,
   TickRow,
-  Words,
+  AppText,
 } from '../../../components/common';
 import { STATUS_TAGS } from '../../../components/game';
 import { usePlayers } from '../../../hooks';
@@ -21,7 +21,7 @@ import {
   SIDE_NAMES,
   sideOf,
 } from '../../../rules';
-import { club } from '../../../store';
+import { appStore } from '../../../store';
 import type { Player } from '../../../types';
 import { dotted } from '../../../utils';
 import { useOpenSession } from '../OpenSession';
@@ -48,7 +48,7 @@ const PlayerTick = memo(function PlayerTick({
         !isAvailable(player) && STATUS_TAGS[status].words,
       )}
       ticked={isHere}
-      onPress={() => club.toggleAttendance(id, `${nameEn} ${isHere ? 'left' : 'arrived'}`)}
+      onPress={() => appStore.toggleAttendance(id, `${nameEn} ${isHere ? 'left' : 'arrived'}`)}
     />
   );
 });
@@ -65,7 +65,7 @@ const DrawnDay = memo(DayField);
 
 function SessionDay(): ReactElement {
   const { date } = useOpenSession().session;
-  return <DrawnDay beside label="Date" day={date} onPick={club.setSessionDate} />;
+  return <DrawnDay beside label="Date" day={date} onPick={appStore.setSessionDate} />;
 }
 
 export const Attendance = memo(function Attendance(): ReactElement {
@@ -74,27 +74,30 @@ export const Attendance = memo(function Attendance(): ReactElement {
   const shown = useMemo(() => searchSquad(players, query).sort(byName), [players, query]);
 
   return (
-    <QuickList
+    <AppList
       dense
       data={shown}
       renderItem={({ item }) => <AttendanceRow player={item} />}
-      ListEmptyComponent={<Words centred>Nobody matches that name.</Words>}
+      ListEmptyComponent={<AppText centred>Nobody matches that name.</AppText>}
       ListHeaderComponent={
         <View style={layout.stack}>
           <SessionDay />
-          <Cluster>
+          <WrapRow>
             <SearchField query={query} onChange={setQuery} />
             <Chip
               label="Tick all"
               onPress={() =>
-                club.setAttendance(
+                appStore.setAttendance(
                   players.map(({ id }) => id),
                   'Everyone ticked',
                 )
               }
             />
-            <Chip label="Tick none" onPress={() => club.setAttendance([], 'Everyone unticked')} />
-          </Cluster>
+            <Chip
+              label="Tick none"
+              onPress={() => appStore.setAttendance([], 'Everyone unticked')}
+            />
+          </WrapRow>
         </View>
       }
     />

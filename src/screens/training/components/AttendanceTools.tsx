@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActionButton, Words } from '../../../components/common';
+import { ActionButton, AppText } from '../../../components/common';
 import { isSplit, keepsGoal } from '../../../rules';
-import { club } from '../../../store';
+import { appStore } from '../../../store';
 import { counted, dotted, withIds } from '../../../utils';
 import { useOpenSession } from '../OpenSession';
 
@@ -12,15 +12,15 @@ export function AttendanceTools({ onDone }: { onDone(): void }): ReactElement {
   const keepers = withIds(players, present).filter(keepsGoal).length;
 
   function split(): void {
-    club.split();
+    appStore.split();
     onDone();
   }
 
   return (
     <>
-      <Words kind="label" role="status" centred>
+      <AppText kind="label" role="status" centred>
         {dotted(`${present.length} present`, counted(keepers, 'keeper'))}
-      </Words>
+      </AppText>
       {isSplit(session) ? (
         <ActionButton label="Back to the teams" onPress={onDone} />
       ) : (

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Glyph, layout, Words } from '../../../components/common';
+import { AppIcon, layout, AppText } from '../../../components/common';
 import { SIDE_NAMES, sideTotal } from '../../../rules';
-import { corner, paint, space, useLargeText } from '../../../theme';
+import { radii, palette, space, useLargeText } from '../../../theme';
 import { SIDE_KEYS, type SideKey } from '../../../types';
 import { counted, spellDay } from '../../../utils';
 import { useOpenSession } from '../OpenSession';
@@ -16,16 +16,16 @@ interface SideHeadProps {
 const SideHead = memo(function SideHead({ side, size, total }: SideHeadProps): ReactElement {
   const isLarge = useLargeText();
   return (
-    <View accessible style={[styles.head, { backgroundColor: paint[side] }]}>
+    <View accessible style={[styles.head, { backgroundColor: palette[side] }]}>
       <View style={layout.cluster}>
-        {!isLarge && <Glyph name="tshirt-v" size={20} colour={paint.onDark} />}
-        <Words kind="strong" role="heading" colour={paint.onDark}>
+        {!isLarge && <AppIcon name="tshirt-v" size={20} colour={palette.onDark} />}
+        <AppText kind="strong" role="heading" colour={palette.onDark}>
           {SIDE_NAMES[side]}
-        </Words>
+        </AppText>
       </View>
-      <Words kind="detail" colour={paint.onDark}>
+      <AppText kind="detail" colour={palette.onDark}>
         {`${counted(size, 'player')}${isLarge ? '\n' : ' · '}total ${total}`}
-      </Words>
+      </AppText>
     </View>
   );
 });
@@ -35,9 +35,9 @@ export function SideHeads(): ReactElement {
   const { session, players } = useOpenSession();
   return (
     <View style={styles.heads}>
-      <Words kind="label" centred style={styles.day}>
+      <AppText kind="label" centred style={styles.day}>
         {spellDay(session.date)}
-      </Words>
+      </AppText>
       {SIDE_KEYS.map((side) => (
         <SideHead
           key={side}
@@ -62,7 +62,7 @@ export const COLUMNS = {
 } as const;
 
 const styles = StyleSheet.create({
-  heads: { ...COLUMNS, paddingVertical: space.xs, backgroundColor: paint.page },
+  heads: { ...COLUMNS, paddingVertical: space.xs, backgroundColor: palette.page },
   day: { width: '100%' },
-  head: { ...HALF, paddingHorizontal: space.m, paddingVertical: 6, borderRadius: corner.card },
+  head: { ...HALF, paddingHorizontal: space.m, paddingVertical: 6, borderRadius: radii.card },
 });

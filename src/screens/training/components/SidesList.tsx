@@ -1,9 +1,9 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Afterwards, Tap, Words } from '../../../components/common';
+import { Afterwards, Touchable, AppText } from '../../../components/common';
 import { useScrolled } from '../../../hooks';
 import { LINE_NAMES, LINES, linesOfSide, otherSide, SIDE_NAMES, type Line } from '../../../rules';
-import { corner, paint, reach, space, useLargeText } from '../../../theme';
+import { radii, palette, metrics, space, useLargeText } from '../../../theme';
 import { SIDE_KEYS, type Player, type SessionDetails, type SideKey } from '../../../types';
 import { useOpenSession } from '../OpenSession';
 import { COLUMNS, HALF, SideHeads } from './SideHeads';
@@ -46,23 +46,23 @@ interface BibProps {
 const Bib = memo(function Bib({ player, side, line, isStandIn, onMove }: BibProps): ReactElement {
   const role = isStandIn ? 'stand-in keeper' : LINE_NAMES[line].toLowerCase();
   return (
-    <Tap
+    <Touchable
       label={`${player.nameEn}, ${SIDE_NAMES[side]}, ${role}. Move to ${SIDE_NAMES[otherSide(side)]}`}
       onPress={() => onMove(player)}
       style={[styles.bib, styles[side]]}
     >
-      <Words kind="plate" style={styles.name}>
+      <AppText kind="plate" style={styles.name}>
         {isStandIn ? `${player.nameEn} (stand-in)` : player.nameEn}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 });
 
 const LineName = memo(function LineName({ line }: { line: Line }): ReactElement {
   return (
-    <Words kind="tag" role="heading" colour={paint.quiet} style={styles.line}>
+    <AppText kind="tag" role="heading" colour={palette.quiet} style={styles.line}>
       {LINE_NAMES[line]}
-    </Words>
+    </AppText>
   );
 });
 
@@ -77,7 +77,7 @@ export function SidesList({ onMove, onStandIn }: SidesListProps): ReactElement {
   const isLarge = useLargeText();
   const [isScrolled, watching] = useScrolled();
   const room = useWindowDimensions().height - OTHER_HEIGHT;
-  const inView = Math.max(1, Math.ceil(room / (reach.target + space.xs)));
+  const inView = Math.max(1, Math.ceil(room / (metrics.target + space.xs)));
 
   function cell(pairing: Pairing, side: SideKey): ReactElement {
     const { line, place, [side]: player } = pairing;
@@ -95,19 +95,19 @@ export function SidesList({ onMove, onStandIn }: SidesListProps): ReactElement {
       );
     if (line !== 'keepers' || place > 0) return <View key={key} style={HALF} />;
     return (
-      <Tap
+      <Touchable
         key={key}
         label={`No keeper on ${SIDE_NAMES[side]}. Name a stand-in`}
         onPress={() => onStandIn(side)}
         style={[styles.bib, styles.noKeeper]}
       >
-        <Words kind="label" colour={paint.caution}>
+        <AppText kind="label" colour={palette.caution}>
           No keeper
-        </Words>
-        <Words kind="detail" colour={paint.ink}>
+        </AppText>
+        <AppText kind="detail" colour={palette.ink}>
           Name a stand-in
-        </Words>
-      </Tap>
+        </AppText>
+      </Touchable>
     );
   }
 
@@ -140,11 +140,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     paddingVertical: space.xs,
     borderLeftWidth: 6,
-    borderRadius: corner.tag,
-    backgroundColor: paint.card,
+    borderRadius: radii.tag,
+    backgroundColor: palette.card,
   },
   name: { fontSize: 16 },
-  teamA: { borderColor: paint.teamA },
-  teamB: { borderColor: paint.teamB },
-  noKeeper: { borderColor: paint.caution, backgroundColor: paint.cautionWash },
+  teamA: { borderColor: palette.teamA },
+  teamB: { borderColor: palette.teamB },
+  noKeeper: { borderColor: palette.caution, backgroundColor: palette.cautionWash },
 });

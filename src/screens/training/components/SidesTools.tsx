@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { ActionButton, Tool, Toolbar, Words } from '../../../components/common';
+import { ActionButton, Tool, Toolbar, AppText } from '../../../components/common';
 import { UndoTool } from '../../../components/game';
-import { useSay } from '../../../contexts';
+import { useNotify } from '../../../contexts';
 import { useSteady } from '../../../hooks';
 import { bestEvener, plateNames, verdict } from '../../../rules';
-import { club } from '../../../store';
+import { appStore } from '../../../store';
 import { useLargeText } from '../../../theme';
 import { listed } from '../../../utils';
 import { useOpenSession } from '../OpenSession';
@@ -17,7 +17,7 @@ interface SidesToolsProps {
 export function SidesTools({ onAttendance, onShare }: SidesToolsProps): ReactElement {
   const { session, players, canUndo } = useOpenSession();
   const isLarge = useLargeText();
-  const say = useSay();
+  const notify = useNotify();
   const crossing = useMemo(
     () => bestEvener(session, players).map(({ id }) => id),
     [session, players],
@@ -25,21 +25,21 @@ export function SidesTools({ onAttendance, onShare }: SidesToolsProps): ReactEle
   const remedy = `${crossing.length === 1 ? 'move' : 'swap'} ${listed(crossing.map((id) => plateNames(players).get(id)!))}`;
 
   const resplit = useSteady(
-    () => club.split() || say({ headline: 'No other draw is as fair as this one' }),
+    () => appStore.split() || notify({ headline: 'No other draw is as fair as this one' }),
   );
 
   return (
     <>
-      <Words kind={isLarge ? 'label' : 'strong'} role="status" centred>
+      <AppText kind={isLarge ? 'label' : 'strong'} role="status" centred>
         {verdict(session, players).replace(' v ', '\u00A0v\u00A0')}
-      </Words>
+      </AppText>
       {crossing.length > 0 && (
         <ActionButton
           compact
           kind="outlined"
           icon={isLarge ? undefined : 'scale-balance'}
           label={`Even up: ${remedy}`}
-          onPress={() => club.moveAcross(crossing, 'Even up')}
+          onPress={() => appStore.moveAcross(crossing, 'Even up')}
         />
       )}
       <Toolbar>

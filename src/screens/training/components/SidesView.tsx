@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { BottomSheet, MenuRow, Words } from '../../../components/common';
+import { BottomSheet, MenuRow, AppText } from '../../../components/common';
 import { useSteady } from '../../../hooks';
 import { byName, otherSide, SIDE_NAMES, sideOf } from '../../../rules';
-import { club } from '../../../store';
+import { appStore } from '../../../store';
 import type { Player, SideKey } from '../../../types';
 import { withIds } from '../../../utils';
 import { useOpenSession } from '../OpenSession';
@@ -13,11 +13,11 @@ export function SidesView(): ReactElement {
   const [needsKeeper, setNeedsKeeper] = useState<SideKey | null>(null);
 
   const move = useSteady(({ id, nameEn }: Player) =>
-    club.moveAcross([id], `${nameEn} to ${SIDE_NAMES[otherSide(sideOf(session, id))]}`),
+    appStore.moveAcross([id], `${nameEn} to ${SIDE_NAMES[otherSide(sideOf(session, id))]}`),
   );
 
   function nameStandIn({ id, nameEn }: Player): void {
-    club.nameStandIn(id, `${nameEn} in goal`);
+    appStore.nameStandIn(id, `${nameEn} in goal`);
     setNeedsKeeper(null);
   }
 
@@ -29,7 +29,7 @@ export function SidesView(): ReactElement {
           title={`In goal for ${SIDE_NAMES[needsKeeper]}`}
           onClose={() => setNeedsKeeper(null)}
         >
-          <Words kind="detail">For this session only.</Words>
+          <AppText kind="detail">For this session only.</AppText>
           {withIds(players, session[needsKeeper])
             .sort(byName)
             .map((player) => (

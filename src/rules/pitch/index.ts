@@ -1,0 +1,2 @@
+export * from './jerseys';
+export * from './lineup';

@@ -1,0 +1,2 @@
+export * from './sides';
+export * from './split';
