@@ -12,11 +12,25 @@ const UNTRANSPILED = [
   'standard-navigation',
 ];
 
+/** The preset's own transform, with the React Compiler on as it is for the app. */
+function compiledTransform(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return Object.fromEntries(
+    Object.entries(transform).map(([files, how]) => [
+      files,
+      how[0] === 'babel-jest'
+        ? [how[0], { caller: { ...how[1].caller, supportsReactCompiler: true } }]
+        : how,
+    ]),
+  );
+}
+
 module.exports = {
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: compiledTransform(platform),
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
