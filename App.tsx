@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashBoundary, ToastHost } from './src/components/common';
+import { CrashBoundary } from './src/components/common';
 import { ToastsProvider } from './src/contexts';
 import { useStartUp } from './src/hooks';
 import { AppStack } from './src/navigation/AppStack';
@@ -14,7 +14,6 @@ export function App(): ReactElement | null {
         <SafeAreaProvider>
           <ToastsProvider>
             <AppStack />
-            <ToastHost />
           </ToastsProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -205,6 +205,7 @@ journey('scrolling reaches everyone in a squad of 40', async ({ manager, page })
 
 journey('a swap glows briefly, unless motion is reduced', async ({ manager, page }) => {
   const arrivals = page.getByTestId('arrivals');
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await manager.startOnPitch(picked);
   await manager.tap(NIAMH, /^Full back, /);
   await expect(arrivals.locator('div')).toHaveCount(2);

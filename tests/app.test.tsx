@@ -5,9 +5,10 @@ import { Alert, AppState, Dimensions, Linking, Platform } from 'react-native';
 import { App } from '../App';
 import { autoFill, emptyLineup } from '../src/rules';
 import { appStore } from '../src/store';
-import { INITIAL_STATE } from '../src/store/state';
+import { initialState } from '../src/store/state';
 import type { TeamDocument } from '../src/types';
-import { aDocument, aMatch, aTeam, CREST, daysFromNow, exactSquad, TEAM_ID } from './builders';
+import { aDocument, aMatch, aTeam, CREST, daysFromNow, exactSquad } from './builders';
+import { aSession } from './sessionBuilders';
 import { disk } from './fakes/fileSystem';
 import { phone, storage } from './fakes/phone';
 import { afterRestart } from './launch';
@@ -53,7 +54,7 @@ const named = aDocument({
 
 afterEach(async () => {
   storage.fails = () => false;
-  appStore.store.setState(INITIAL_STATE);
+  appStore.store.setState(initialState(daysFromNow(0)));
   await appStore.flush();
 });
 
@@ -138,15 +139,7 @@ test('the pitch image waits for its crest, then shares a named PNG', async () =>
 
 test("the training card's content does not change when only ratings change", async () => {
   const ids = players.map(({ id }) => id);
-  const session = {
-    id: 's1',
-    teamId: TEAM_ID,
-    date: daysFromNow(0),
-    present: ids,
-    teamA: ids.slice(0, 9),
-    teamB: ids.slice(9),
-    standInKeepers: [],
-  };
+  const session = aSession([ids.slice(0, 9), ids.slice(9)]);
   await start([{ ...named, sessions: [session] }]);
   await press(/^U14 Girls, /, 'Training', 'Share');
   const card = () =>

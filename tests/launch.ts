@@ -8,10 +8,10 @@ import { storedEntries } from './storedEntries';
 let launches = 0;
 
 /** Starts the store on some storage, as the app does at launch. */
-export async function launch(storage: FakeStorage) {
+export async function launch(storage: FakeStorage, now = () => new Date()) {
   const random = seeded(++launches);
   const appStore = createAppStore(storage, {
-    now: () => new Date(),
+    now,
     random,
     newId: () => randomId(random),
   });

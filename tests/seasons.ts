@@ -2,6 +2,7 @@ import { autoFill, defaultSkills, emptyLineup, markFinal } from '../src/rules';
 import { SCALE, type Player, type TeamDocument } from '../src/types';
 import { shuffled } from '../src/utils';
 import { aMatch, aReview, aTeam, daysFromNow, pick, randomId, randomSquad } from './builders';
+import { aSession } from './sessionBuilders';
 
 export const ONE_SEASON = { players: 35, matches: 30, sessions: 100, reviews: 3 };
 export const TEN_SEASONS = { players: 100, matches: 300, sessions: 1000, reviews: 30 };
@@ -38,15 +39,11 @@ export function seasons(name: string, size: typeof ONE_SEASON, random: () => num
     ),
     sessions: times(size.sessions, (at) => {
       const present = some(30).map(({ id }) => id);
-      const teamA = present.slice(0, present.length >> 1);
-      return {
+      const half = present.length >> 1;
+      return aSession([present.slice(0, half), present.slice(half)], {
         ...own(),
         date: daysFromNow(-3 * (size.sessions - at)),
-        present,
-        teamA,
-        teamB: present.slice(teamA.length),
-        standInKeepers: [],
-      };
+      });
     }),
     reviews: times(size.reviews, (at) => {
       const scored = some(40);

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from '../../src/components/common/doubleTap';
 import type { TeamDocument } from '../../src/types';
 import { storedEntries } from '../../tests/storedEntries';
 
@@ -7,6 +8,8 @@ type Name = string | RegExp;
 
 /** The app as a manager meets it: things are found by role and label. */
 export class Manager {
+  private lastPress = { x: -Infinity, y: -Infinity, time: 0 };
+
   constructor(readonly page: Page) {}
 
   find(role: Parameters<Page['getByRole']>[0], name: Name): Locator {
@@ -25,20 +28,68 @@ export class Manager {
     return this.page.getByText(words, { exact: true }).filter({ visible: true });
   }
 
+  private async centreOf(control: Locator): Promise<{ x: number; y: number }> {
+    await control.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = (await control.boundingBox())!;
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  /** A tap that is meant. Where the last one fell, it waits until the two are no double tap. */
+  async press(control: Locator): Promise<void> {
+    const { x, y } = await this.centreOf(control);
+    const last = this.lastPress;
+    if (Math.hypot(x - last.x, y - last.y) <= DOUBLE_TAP_REACH)
+      await this.page.waitForTimeout(Math.max(0, last.time + DOUBLE_TAP_MS - Date.now()));
+    await control.click();
+    this.lastPress = { x, y, time: Date.now() };
+  }
+
+  /**
+   * Touches, 150 ms apart, the places where these controls are now. Each touch carries its own
+   * time, so a busy machine does not stretch the gaps.
+   */
+  async tapQuickly(...controls: Locator[]): Promise<void> {
+    const points = [];
+    for (const control of controls) points.push(await this.centreOf(control));
+    await this.page.waitForTimeout(DOUBLE_TAP_MS);
+    const browser = await this.page.context().newCDPSession(this.page);
+    const start = Date.now();
+    for (const [at, point] of points.entries()) {
+      const timestamp = (start + at * 150) / 1000;
+      await browser.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [point],
+        timestamp,
+      });
+      await browser.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp: timestamp + 0.04,
+      });
+      await this.page.waitForTimeout(150);
+    }
+    await browser.detach();
+    this.lastPress = { ...points.at(-1)!, time: Date.now() };
+  }
+
+  doubleTap(control: Locator): Promise<void> {
+    return this.tapQuickly(control, control);
+  }
+
   async tap(...names: Name[]): Promise<void> {
-    for (const name of names) await this.button(name).click();
+    for (const name of names) await this.press(this.button(name));
   }
 
   async choose(name: Name): Promise<void> {
-    await this.find('radio', name).click();
+    await this.press(this.find('radio', name));
   }
 
   async tick(name: Name): Promise<void> {
-    await this.find('checkbox', name).click();
+    await this.press(this.find('checkbox', name));
   }
 
   async tab(name: string): Promise<void> {
-    await this.find('tab', name).click();
+    await this.press(this.find('tab', name));
   }
 
   async answer(name: string): Promise<void> {
@@ -78,7 +129,7 @@ export class Manager {
     await this.openTeam(undefined, tab);
   }
 
-  /** The labels of the fifteen slots, keeper first. */
+  /** The labels of the places in use, keeper first. */
   fifteen(): Promise<string[]> {
     return this.labels(this.button(/^(Goalkeeper|Midfield|.* (back|forward)), /));
   }

@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { clubPalette, HOUSE_COLOURS, type ClubPalette } from '../theme';
 import type { ClubColours } from '../types';
 
@@ -14,10 +14,7 @@ export function ClubColoursProvider({
   children,
 }: ClubColoursProviderProps): ReactElement {
   const { primaryColour, secondaryColour } = colours;
-  const palette = useMemo(
-    () => clubPalette({ primaryColour, secondaryColour }),
-    [primaryColour, secondaryColour],
-  );
+  const palette = clubPalette({ primaryColour, secondaryColour });
   return <PaletteContext value={palette}>{children}</PaletteContext>;
 }
 

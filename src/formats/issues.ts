@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 /** "players 3, rating: Use a whole number from 1 to 5 (found 9)". */
-function describeIssue(issue: v.BaseIssue<unknown>): string {
+export function describeIssue(issue: v.BaseIssue<unknown>): string {
   const where = (issue.path ?? [])
     .map(({ key }) => (typeof key === 'number' ? ` ${key + 1}` : `, ${String(key)}`))
     .join('')

@@ -1,7 +1,7 @@
 import { seeded } from '../../tests/builders';
 import { FakeStorage } from '../../tests/fakes/storage';
 import { launch } from '../../tests/launch';
-import { anyAction } from '../../tests/randomActions';
+import { anyAction } from '../../tests/actions';
 import { storedBytes, writeStoredTeam } from './storedTeam';
 
 jest.useFakeTimers();

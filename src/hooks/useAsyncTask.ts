@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
-import type { Fault } from '../store';
-import { causeOf, Refusal } from '../utils';
+import { causeOf, Refusal, type Fault } from '../utils';
 
 export interface AsyncTask {
   /** The `failure` of the work that is running, which tells a screen's buttons apart. */

@@ -1,24 +1,25 @@
-import { useNotify } from '../../contexts';
-import { appStore } from '../../store';
-import type { Player, PlayerDetails } from '../../types';
-import { counted } from '../../utils';
+import { useNotify } from '../contexts';
+import { nameOf } from '../rules';
+import { appStore } from '../store';
+import type { Player, PlayerChanges } from '../types';
+import { listed } from '../utils';
+import { usePlayers } from './useTeam';
 
-/** Edits a player, and says so, with Undo, if that takes them out of a coming team. */
-export function useEditPlayer(): (player: Player, details: Partial<PlayerDetails>) => boolean {
+/** Edits a player, and says so, with Undo, if that takes her out of a coming team. */
+export function useEditPlayer(): (player: Player, changes: PlayerChanges) => boolean {
   const notify = useNotify();
-  return (player, details) => {
-    const change = appStore.editPlayer(player.id, details);
-    const [first, ...others] = change?.dropped ?? [];
-    if (change && first) {
-      const from =
-        others.length === 0
-          ? `the team to play ${first.opponent}`
-          : counted(others.length + 1, 'coming team');
+  const players = usePlayers();
+  return (player, changes) => {
+    const name = nameOf(player, players);
+    const edit = appStore.editPlayer(player.id, changes, `${name} edited`);
+    const opponents = edit?.dropped.map(({ opponent }) => opponent) ?? [];
+    if (opponents.length > 0) {
+      const teams = opponents.length === 1 ? 'team' : 'teams';
       notify({
-        headline: `${player.nameEn} was taken off ${from}`,
-        action: { label: 'Undo', onPress: change.undo },
+        headline: `${name} was taken off the ${teams} to play ${listed(opponents)}`,
+        offersUndo: true,
       });
     }
-    return change !== null;
+    return edit !== null;
   };
 }

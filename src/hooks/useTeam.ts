@@ -1,44 +1,34 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
-import { appStore, openTeamOf, type AppStoreState } from '../store';
-import type { RecordKind, RecordOf, TeamDocument } from '../types';
+import { panelOf } from '../rules';
+import { openTeamOf, type AppStoreState } from '../store';
+import { HOUSE_COLOURS } from '../theme';
+import type { Player, RecordKind, RecordOf, TeamDocument } from '../types';
 import { byId } from '../utils';
+import { useAppStore } from './useAppStore';
 
-/** Screens linger for a moment after their team is deleted or replaced, and go on showing it. */
-let lastOpen: TeamDocument | undefined;
+/** What a screen shows in the moment that it lingers after its team is deleted or replaced. */
+const NO_TEAM: TeamDocument = {
+  team: {
+    id: '',
+    name: '',
+    code: 'football',
+    clubName: '',
+    crestUri: null,
+    ...HOUSE_COLOURS,
+    officers: [],
+    defaultNameLang: 'en',
+    numbering: 'position',
+    createdAt: '',
+  },
+  players: [],
+  matches: [],
+  sessions: [],
+  reviews: [],
+};
 
-function shownTeam(state: AppStoreState): TeamDocument {
-  lastOpen = openTeamOf(state) ?? lastOpen;
-  if (!lastOpen) throw new Error('No team is open.');
-  return lastOpen;
-}
-
-/**
- * Reads from the open team. The selector must give the same value until that value changes.
- * A screen that is covered does not redraw, and catches up when it comes back.
- */
-export function useTeam<Selected>(
+/** `useAppStore`, for the open team. */
+export const useTeam = <Selected>(
   select: (document: TeamDocument, state: AppStoreState) => Selected,
-): Selected {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (redraw: () => void) => {
-      const stopFocus = navigation?.addListener('focus', redraw);
-      const stopStore = appStore.store.subscribe(
-        () => navigation?.isFocused() !== false && redraw(),
-      );
-      return () => {
-        stopFocus?.();
-        stopStore();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => {
-    const state = appStore.store.getState();
-    return select(shownTeam(state), state);
-  });
-}
+): Selected => useAppStore((state) => select(openTeamOf(state) ?? NO_TEAM, state));
 
 /** Reads one thing from a record, so that only what shows that thing redraws when it changes. */
 export function useFromRecord<Kind extends RecordKind, Selected>(
@@ -57,4 +47,10 @@ export const useRecord = <Kind extends RecordKind>(
   id: string,
 ): RecordOf<Kind> | undefined => useFromRecord(kind, id, (record) => record);
 
-export const usePlayers = (): TeamDocument['players'] => useTeam(({ players }) => players);
+/** Everyone that a record may name, those who have left included. */
+export const usePlayers = (): Player[] => useTeam(({ players }) => players);
+
+/** Those who have not left. */
+export const usePanel = (): Player[] => useTeam(({ players }) => panelOf(players));
+
+export const useShowsRatings = (): boolean => useTeam(({ team }) => !team.hidesRatings);

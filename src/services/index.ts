@@ -1,3 +1,4 @@
+export * from './accessibility';
 export * from './confirmDelete';
 export * from './crest';
 export * from './DayPicker';

@@ -1,99 +1,62 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { KeyValueStorage } from '../services';
-import type { TeamDocument } from '../types';
-import { causeOf } from '../utils';
+import { dayOf } from '../utils';
 import { createEditor, type StoreDeps } from './editor';
-import { matchActions, type MatchActions } from './matchActions';
-import { readStorage } from './storage/readStorage';
+import { fixtureActions, type FixtureActions } from './fixtureActions';
+import { importActions, type ImportActions } from './importActions';
+import { pitchActions, type PitchActions } from './pitchActions';
 import { reviewActions, type ReviewActions } from './reviewActions';
-import { createSaveQueue } from './storage/saveQueue';
-import { openTeamStorage, type TeamStorage } from './storage/teamStorage';
 import { squadActions, type SquadActions } from './squadActions';
-import { INITIAL_STATE, type AppStoreState } from './state';
+import { initialState, type AppStoreState } from './state';
+import { persistence, type Persistence } from './storage/persistence';
 import { teamActions, type TeamActions } from './teamActions';
 import { trainingActions, type TrainingActions } from './trainingActions';
 
 export interface AppStore
-  extends TeamActions, SquadActions, MatchActions, TrainingActions, ReviewActions {
+  extends
+    Persistence,
+    TeamActions,
+    SquadActions,
+    ImportActions,
+    FixtureActions,
+    PitchActions,
+    TrainingActions,
+    ReviewActions {
   store: StoreApi<AppStoreState>;
-  /** Reads storage afresh, unless that would drop changes that are not yet saved. */
-  load(): Promise<void>;
-  flush(): Promise<void>;
-  /** Replaces all data, or throws and changes nothing. */
-  restore(teams: TeamDocument[]): Promise<void>;
   /** Each gives the label of the step that it took, or null. */
   undo(): string | null;
   redo(): string | null;
-  forgetHistory(): void;
+  /** Hands the history to a screen. It starts empty, unless that screen already had it. */
+  enterUndoScope(scope: string): void;
+  /** Reads the day from the clock. */
+  refreshToday(): void;
 }
 
 export function createAppStore(storage: KeyValueStorage, deps: StoreDeps): AppStore {
-  const store = createStore<AppStoreState>(() => INITIAL_STATE);
+  const store = createStore<AppStoreState>(() => initialState(dayOf(deps.now())));
   const editor = createEditor(store, deps);
-  let teamStorage: TeamStorage | null = null;
-
-  const queue = createSaveQueue(
-    async () => teamStorage?.save(store.getState()),
-    (failure) => {
-      // A fault is reported once, not at every retry.
-      if (Boolean(failure) === Boolean(store.getState().saveFault)) return;
-      const detail = `${causeOf(failure?.error)}\nYour changes are kept while the app is open, and it will keep trying.`;
-      store.setState({ saveFault: failure && { headline: "Couldn't save", detail } });
-    },
-  );
-
-  store.subscribe((state, before) => {
-    if (
-      before.isLoaded &&
-      (state.teams !== before.teams || state.unreadable !== before.unreadable)
-    ) {
-      queue.schedule();
-    }
-  });
-
-  async function read(): Promise<void> {
-    const held = store.getState();
-    const reading = await readStorage(storage);
-    if (store.getState().teams !== held.teams) return;
-    teamStorage = openTeamStorage(storage, reading, deps.newId);
-    store.setState({
-      ...INITIAL_STATE,
-      isLoaded: true,
-      teams: reading.teams.map(({ document }) => document),
-      unreadable: reading.unreadable,
-      unreadCrests: reading.teams.flatMap(({ crestKey, document: { team } }) =>
-        crestKey && !team.crestUri ? [team.id] : [],
-      ),
-      isComplete: reading.isComplete,
-    });
-  }
-
-  async function load(): Promise<void> {
-    await queue.flush();
-    if (!store.getState().saveFault) await queue.inTurn(read);
-  }
 
   return {
     store,
-    load,
+    ...persistence(store, storage, deps),
     ...teamActions(editor),
     ...squadActions(editor),
-    ...matchActions(editor),
+    ...importActions(editor),
+    ...fixtureActions(editor),
+    ...pitchActions(editor),
     ...trainingActions(editor),
     ...reviewActions(editor),
-    flush: queue.flush,
     undo: () => editor.travel('past'),
     redo: () => editor.travel('future'),
-    forgetHistory: () => store.setState({ past: [], future: [] }),
 
-    async restore(teams) {
-      if (!store.getState().isComplete) await load();
-      await queue.inTurn(async () => {
-        if (!teamStorage || !store.getState().isComplete)
-          throw new Error("The phone's storage is not answering.");
-        await teamStorage.replace(teams);
-        store.setState({ ...INITIAL_STATE, isLoaded: true, teams });
-      });
+    enterUndoScope(undoScope) {
+      if (undoScope !== store.getState().undoScope)
+        store.setState({ undoScope, past: [], future: [] });
+    },
+
+    refreshToday() {
+      const today = dayOf(deps.now());
+      if (today !== editor.today()) store.setState({ today });
     },
   };
 }

@@ -1,9 +1,8 @@
 import type { StoreApi } from 'zustand';
-import { FULL_AT_BYTES, MOST_BYTES, storedBytes } from '../formats';
-import { startsOutfield } from '../rules';
+import { faultInEdit, FULL_AT_BYTES, MOST_BYTES, storedBytes } from '../formats';
 import type { RecordKind, RecordOf, TeamDocument } from '../types';
-import { revised } from '../utils';
-import { findTeam, openTeamOf, type AppStoreState, type Step, type ThreeUpDrafts } from './state';
+import { revised, type Fault } from '../utils';
+import { findTeam, openTeamOf, type AppStoreState, type Step } from './state';
 
 const HISTORY_DEPTH = 50;
 
@@ -14,20 +13,30 @@ export interface StoreDeps {
   newId(): string;
 }
 
+type Change = (document: TeamDocument) => TeamDocument;
+
+/** An edit with neither a label nor `outlastsUndo` ends the history. */
 export interface EditOptions {
-  /** Makes the edit one undo step. An edit without a label ends the history. */
+  /** Makes the edit one undo step. */
   label?: string;
+  /**
+   * For a setting, or a fact such as a printed sheet. The change is also made to every step of the
+   * history, so it must depend on nothing but the document that it is given.
+   */
+  outlastsUndo?: boolean;
   /** True if it adds a record, which a full team refuses. */
   adds?: boolean;
   /** The open team unless given. */
   teamId?: string;
-  threeUpDrafts?: ThreeUpDrafts;
 }
 
-/** The one path by which a team's data changes. Each method says whether it changed anything. */
+/** The one path by which a team's records change. Each method says whether it changed anything. */
 export interface Editor extends StoreDeps {
   store: StoreApi<AppStoreState>;
-  edit(change: (document: TeamDocument) => TeamDocument, options?: EditOptions): boolean;
+  /** The day on screen. */
+  today(): string;
+  openTeam(): TeamDocument | undefined;
+  edit(change: Change, options?: EditOptions): boolean;
   editRecord<Kind extends RecordKind>(
     kind: Kind,
     id: string,
@@ -38,70 +47,73 @@ export interface Editor extends StoreDeps {
   addRecord<Kind extends RecordKind>(
     kind: Kind,
     make: (document: TeamDocument) => Omit<RecordOf<Kind>, 'id' | 'teamId'>,
+    options?: Pick<EditOptions, 'label'>,
   ): string | null;
-  removeRecord(kind: RecordKind, id: string): boolean;
+  removeRecord(kind: RecordKind, id: string, options?: Pick<EditOptions, 'label'>): boolean;
   /** Goes one step through the history, and gives that step's label or null. */
   travel(direction: 'past' | 'future'): string | null;
 }
 
-/** When one of a stored three leaves the outfield, the other two stay ticked as a draft. */
-function draftsAfter(
-  before: TeamDocument,
-  after: TeamDocument,
-  drafts: ThreeUpDrafts,
-): ThreeUpDrafts {
-  if (before.matches === after.matches) return drafts;
-  return after.matches.reduce((all, match, at) => {
-    const was = before.matches[at];
-    if (was === match || was?.id !== match.id) return all;
-    const ticked = was.threeUp.length > 0 ? was.threeUp : draftFor(all, match.id);
-    const kept = match.threeUp.length > 0 ? [] : ticked.filter((id) => startsOutfield(match, id));
-    return ticked.length === 0 ? all : { ...all, [match.id]: kept.length < 3 ? kept : [] };
-  }, drafts);
+type History = Partial<Pick<AppStoreState, 'past' | 'future'>>;
+
+function noRoom(before: TeamDocument, after: TeamDocument, adds = false): Fault | null {
+  const held = storedBytes(before);
+  if (!(adds && held >= FULL_AT_BYTES) && storedBytes(after, before) <= Math.max(held, MOST_BYTES))
+    return null;
+  return {
+    headline: `${before.team.name} is full`,
+    detail:
+      'Make a backup, then delete old training sessions, matches or reviews. Nothing has been lost.',
+  };
 }
 
-const NO_TICKS: string[] = [];
-
-export const draftFor = (drafts: ThreeUpDrafts, matchId: string): string[] =>
-  Object.hasOwn(drafts, matchId) ? drafts[matchId]! : NO_TICKS;
+/** Whatever is stored must restore, so a change is held to the rules of a backup file. */
+function unrestorable(before: TeamDocument, after: TeamDocument): Fault | null {
+  const detail = faultInEdit(before, after);
+  return detail === null ? null : { headline: "Couldn't make that change", detail };
+}
 
 export function createEditor(store: StoreApi<AppStoreState>, deps: StoreDeps): Editor {
-  function commit(document: TeamDocument, rest: Partial<AppStoreState>): void {
-    store.setState(({ teams }) => ({
-      teams: revised(teams, (one) => (one.team.id === document.team.id ? document : one)),
-      ...rest,
-    }));
+  let steps = 0;
+
+  function commit(before: TeamDocument, after: TeamDocument, history: History): boolean {
+    const refusal = unrestorable(before, after);
+    store.setState(({ teams }) =>
+      refusal
+        ? { refusal }
+        : { teams: revised(teams, (one) => (one === before ? after : one)), ...history },
+    );
+    return !refusal;
   }
 
-  const edit: Editor['edit'] = (change, { label, adds, teamId, threeUpDrafts } = {}) => {
-    const state = store.getState();
-    const before = findTeam(state, teamId ?? state.openTeamId);
-    if (!before) return false;
-    const after = change(before);
-    if (after === before && !threeUpDrafts) return false;
-    const held = storedBytes(before);
-    if (
-      (adds && held >= FULL_AT_BYTES) ||
-      storedBytes(after, before) > Math.max(held, MOST_BYTES)
-    ) {
-      const detail =
-        'Make a backup, then delete old training sessions, matches or reviews. Nothing has been lost.';
-      store.setState({ refusal: { headline: `${before.team.name} is full`, detail } });
-      return false;
+  function historyAfter(before: TeamDocument, change: Change, options: EditOptions): History {
+    const { past, future, openTeamId } = store.getState();
+    if (before.team.id !== openTeamId) return {};
+    if (options.outlastsUndo) {
+      const changed = (step: Step): Step => ({ ...step, document: change(step.document) });
+      return { past: past.map(changed), future: future.map(changed) };
     }
-    const step = label && { label, document: before, threeUpDrafts: state.threeUpDrafts };
-    commit(after, {
-      past: step ? [...state.past.slice(1 - HISTORY_DEPTH), step] : [],
-      future: [],
-      threeUpDrafts: threeUpDrafts ?? draftsAfter(before, after, state.threeUpDrafts),
-    });
-    return true;
+    const { label } = options;
+    const step = label !== undefined && { id: ++steps, label, document: before };
+    return { past: step ? [...past.slice(1 - HISTORY_DEPTH), step] : [], future: [] };
+  }
+
+  const edit: Editor['edit'] = (change, options = {}) => {
+    const state = store.getState();
+    const before = findTeam(state, options.teamId ?? state.openTeamId);
+    const after = before && change(before);
+    if (!after || after === before) return false;
+    const refusal = noRoom(before, after, options.adds);
+    if (refusal) store.setState({ refusal });
+    return !refusal && commit(before, after, historyAfter(before, change, options));
   };
 
   return {
     ...deps,
     store,
     edit,
+    today: () => store.getState().today,
+    openTeam: () => openTeamOf(store.getState()),
 
     editRecord: (kind, id, change, options) =>
       edit((document) => {
@@ -115,23 +127,23 @@ export function createEditor(store: StoreApi<AppStoreState>, deps: StoreDeps): E
         return { ...document, [kind]: next };
       }, options),
 
-    addRecord(kind, make) {
+    addRecord(kind, make, options) {
       const id = deps.newId();
       const added = edit(
         (document) => ({
           ...document,
-          [kind]: [...document[kind], { id, teamId: document.team.id, ...make(document) }],
+          [kind]: [...document[kind], { ...make(document), id, teamId: document.team.id }],
         }),
-        { adds: true },
+        { ...options, adds: true },
       );
       return added ? id : null;
     },
 
-    removeRecord: (kind, id) =>
-      edit((document) => ({
-        ...document,
-        [kind]: document[kind].filter((record) => record.id !== id),
-      })),
+    removeRecord: (kind, id, options) =>
+      edit((document) => {
+        const kept = document[kind].filter((record) => record.id !== id);
+        return kept.length < document[kind].length ? { ...document, [kind]: kept } : document;
+      }, options),
 
     travel(direction) {
       const state = store.getState();
@@ -139,13 +151,11 @@ export function createEditor(store: StoreApi<AppStoreState>, deps: StoreDeps): E
       const document = openTeamOf(state);
       if (!step || !document) return null;
       const opposite = direction === 'past' ? 'future' : 'past';
-      const wayBack: Step = { label: step.label, document, threeUpDrafts: state.threeUpDrafts };
-      commit(step.document, {
-        threeUpDrafts: step.threeUpDrafts,
+      const history = {
         [direction]: state[direction].slice(0, -1),
-        [opposite]: [...state[opposite], wayBack],
-      });
-      return step.label;
+        [opposite]: [...state[opposite], { ...step, document }],
+      };
+      return commit(document, step.document, history) ? step.label : null;
     },
   };
 }

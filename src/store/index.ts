@@ -1,8 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
-import { useStore } from 'zustand';
 import { phoneStorage } from '../services';
 import { createAppStore } from './appStore';
-import type { AppStoreState } from './state';
 
 export const appStore = createAppStore(phoneStorage, {
   now: () => new Date(),
@@ -11,10 +9,14 @@ export const appStore = createAppStore(phoneStorage, {
   newId: () => nanoid(8),
 });
 
-export const useAppStore = <Selected>(select: (state: AppStoreState) => Selected): Selected =>
-  useStore(appStore.store, select);
-
-export { threeUpTicks, type FitOffer } from './matchActions';
-export { findTeam, lacksCrest, openTeamOf, type AppStoreState, type Fault } from './state';
-export { hasRoomForTeam } from './teamActions';
-export { blankSession, NEW_SESSION, shownSession } from './trainingActions';
+export type * from './fixtureActions';
+export * from './pitchActions';
+export * from './pitchState';
+export type * from './playerChanges';
+export type * from './reviewActions';
+export type * from './squadActions';
+export { findTeam, openTeamOf, type AppStoreState } from './state';
+export * from './storage';
+export * from './teamActions';
+export * from './trainingActions';
+export * from './trainingState';

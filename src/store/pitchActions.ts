@@ -6,14 +6,15 @@ import {
   emptyLineup,
   movePlayer,
   tickThreeUp,
-  withdrawUnavailable,
+  threeUpTicks,
+  withLineup,
+  withThreeUpTicks,
   type Place,
 } from '../rules';
-import type { Fixture, Lineup, Match, Slot, TeamDocument } from '../types';
-import { dayOf, withId } from '../utils';
-import { draftFor, type Editor, type EditOptions } from './editor';
-import { withLineup } from './lineupChange';
-import { openTeamOf, type AppStoreState } from './state';
+import type { Lineup, Match, Slot, TeamDocument } from '../types';
+import { withId } from '../utils';
+import { type Editor, type EditOptions } from './editor';
+import { openTeamOf } from './state';
 
 export interface FitOffer {
   fewerGuesses: number;
@@ -22,10 +23,7 @@ export interface FitOffer {
   take(): boolean;
 }
 
-export interface MatchActions {
-  createMatch(fixture: Fixture, startFrom?: Lineup): string | null;
-  editMatch(matchId: string, fixture: Fixture): boolean;
-  deleteMatch(matchId: string): void;
+export interface PitchActions {
   movePlayer(matchId: string, playerId: string, to: Place, label: string): boolean;
   acceptGuess(matchId: string, slot: Slot, label: string): boolean;
   autoFill(matchId: string): { changed: boolean; offer: FitOffer | null };
@@ -35,10 +33,7 @@ export interface MatchActions {
   tickThreeUp(matchId: string, playerId: string, label: string): string | null;
 }
 
-export const threeUpTicks = (state: AppStoreState, match: Match): string[] =>
-  match.threeUp.length > 0 ? match.threeUp : draftFor(state.threeUpDrafts, match.id);
-
-export function matchActions(editor: Editor): MatchActions {
+export function pitchActions(editor: Editor): PitchActions {
   const editLineup = (
     matchId: string,
     rule: (match: Match, document: TeamDocument) => Lineup,
@@ -55,25 +50,6 @@ export function matchActions(editor: Editor): MatchActions {
     withId(openTeamOf(editor.store.getState())?.matches ?? [], matchId);
 
   return {
-    createMatch: (fixture, startFrom) =>
-      editor.addRecord('matches', ({ players }) => ({
-        ...fixture,
-        ...(startFrom ? carryOver(startFrom, players) : emptyLineup()),
-        updatedAt: editor.now().toISOString(),
-      })),
-
-    editMatch: (matchId, fixture) =>
-      editor.editRecord('matches', matchId, (match, { players }) => {
-        const now = editor.now();
-        const moved = { ...match, ...fixture, updatedAt: now.toISOString() };
-        // An earlier match that is moved ahead must not name anyone who is now unavailable.
-        return fixture.date >= dayOf(now)
-          ? withLineup(moved, withdrawUnavailable(moved, players), now)
-          : moved;
-      }),
-
-    deleteMatch: (matchId) => void editor.removeRecord('matches', matchId),
-
     movePlayer: (matchId, playerId, to, label) =>
       editLineup(matchId, (match) => movePlayer(match, playerId, to), { label }),
 
@@ -96,7 +72,7 @@ export function matchActions(editor: Editor): MatchActions {
       return { changed, offer: { fewerGuesses: better.fewerGuesses, filled, take } };
     },
 
-    clearPitch: (matchId) => editLineup(matchId, emptyLineup, { label: 'Clear pitch' }),
+    clearPitch: (matchId) => editLineup(matchId, () => emptyLineup(), { label: 'Clear pitch' }),
 
     copyTeam: (matchId, from) =>
       editLineup(matchId, (_, { players }) => carryOver(from, players), {
@@ -104,15 +80,11 @@ export function matchActions(editor: Editor): MatchActions {
       }),
 
     tickThreeUp(matchId, playerId, label) {
-      const state = editor.store.getState();
       const match = current(matchId);
       if (!match) return null;
-      const result = tickThreeUp(match, threeUpTicks(state, match), playerId);
+      const result = tickThreeUp(match, threeUpTicks(match), playerId);
       if ('refused' in result) return result.refused;
-      const [threeUp, draft] =
-        result.ticked.length === 3 ? [result.ticked, []] : [[], result.ticked];
-      const threeUpDrafts = { ...state.threeUpDrafts, [matchId]: draft };
-      editLineup(matchId, () => ({ ...match, threeUp }), { label, threeUpDrafts });
+      editLineup(matchId, () => withThreeUpTicks(match, result.ticked), { label });
       return null;
     },
   };

@@ -1,55 +1,50 @@
 import type { TeamDocument } from '../types';
-import type { UnreadableTeam } from './storage/readStorage';
-
-/** One or two three-up ticks by match id. A match itself stores three or none. */
-export type ThreeUpDrafts = Record<string, string[]>;
+import type { Fault } from '../utils';
+import { INITIAL_PITCH_STATE, type PitchState } from './pitchState';
+import { INITIAL_STORAGE_STATE, type StorageState } from './storage/storageState';
+import { INITIAL_TRAINING_STATE, type TrainingState } from './trainingState';
 
 /** A state of the open team to go back or forward to, and the gesture that lies between. */
 export interface Step {
+  id: number;
   label: string;
   document: TeamDocument;
-  threeUpDrafts: ThreeUpDrafts;
 }
 
-export interface Fault {
-  headline: string;
-  detail: string;
-}
-
-export interface AppStoreState {
-  isLoaded: boolean;
-  teams: TeamDocument[];
-  unreadable: UnreadableTeam[];
-  /** Teams whose crest is stored but could not be read. */
-  unreadCrests: string[];
-  /** False if storage would not list its keys at launch. */
-  isComplete: boolean;
+/** All that belongs to one visit to a team, and ends when a team is opened or replaced. */
+export interface VisitState extends TrainingState {
   openTeamId: string | null;
-  /** The session on the Training tab. Null is the latest coming one, and 'new' a blank one. */
-  openSessionId: string | null;
+  pitch: PitchState;
+  /** The screen whose history this is. */
+  undoScope: string | null;
   past: Step[];
   future: Step[];
-  threeUpDrafts: ThreeUpDrafts;
-  /** Set for as long as changes are waiting on a write that has failed. */
-  saveFault: Fault | null;
+}
+
+export interface AppStoreState extends StorageState, VisitState {
+  /** The day that screens show and actions work on, so that the two never disagree. */
+  today: string;
+  teams: TeamDocument[];
   /** The latest change that was refused. */
   refusal: Fault | null;
 }
 
-export const INITIAL_STATE: AppStoreState = {
-  isLoaded: false,
-  teams: [],
-  unreadable: [],
-  unreadCrests: [],
-  isComplete: true,
+export const NO_VISIT: VisitState = {
+  ...INITIAL_TRAINING_STATE,
   openTeamId: null,
-  openSessionId: null,
+  pitch: INITIAL_PITCH_STATE,
+  undoScope: null,
   past: [],
   future: [],
-  threeUpDrafts: {},
-  saveFault: null,
-  refusal: null,
 };
+
+export const initialState = (today: string): AppStoreState => ({
+  ...INITIAL_STORAGE_STATE,
+  ...NO_VISIT,
+  today,
+  teams: [],
+  refusal: null,
+});
 
 export const findTeam = (
   state: AppStoreState,
@@ -58,7 +53,3 @@ export const findTeam = (
 
 export const openTeamOf = (state: AppStoreState): TeamDocument | undefined =>
   findTeam(state, state.openTeamId);
-
-/** True while a stored crest could not be read and no other has been chosen. */
-export const lacksCrest = (state: AppStoreState): boolean =>
-  state.unreadCrests.some((teamId) => findTeam(state, teamId)?.team.crestUri === null);

@@ -1,7 +1,7 @@
 import { MAX_TEAMS, type TeamDetails, type TeamDocument } from '../types';
 import type { Editor } from './editor';
 import { sampleTeam } from './sampleTeam';
-import type { AppStoreState } from './state';
+import { NO_VISIT, type AppStoreState } from './state';
 
 export interface TeamActions {
   /** Creates and opens a team. False if the phone has no room for another. */
@@ -20,8 +20,7 @@ export const hasRoomForTeam = ({ teams, unreadable, isComplete }: AppStoreState)
 export function teamActions(editor: Editor): TeamActions {
   const { store } = editor;
 
-  const openTeam = (openTeamId: string): void =>
-    store.setState({ openTeamId, openSessionId: null, past: [], future: [] });
+  const openTeam = (openTeamId: string): void => store.setState({ ...NO_VISIT, openTeamId });
 
   function add(document: TeamDocument): boolean {
     if (!hasRoomForTeam(store.getState())) return false;
@@ -47,6 +46,7 @@ export function teamActions(editor: Editor): TeamActions {
     editTeam: (teamId, details) =>
       editor.edit((document) => ({ ...document, team: { ...document.team, ...details } }), {
         teamId,
+        outlastsUndo: true,
       }),
 
     deleteTeam: (teamId) =>

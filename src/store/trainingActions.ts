@@ -9,7 +9,7 @@ import {
   withSides,
 } from '../rules';
 import type { Player, SessionDetails, TeamDocument, TrainingSession } from '../types';
-import { dayOf, toggled, withIds } from '../utils';
+import { toggled, withIds } from '../utils';
 import type { Editor } from './editor';
 import { openTeamOf, type AppStoreState } from './state';
 
@@ -54,7 +54,7 @@ export function trainingActions(editor: Editor): TrainingActions {
     label: string,
     change: (session: TrainingSession, players: Player[]) => TrainingSession,
   ): void {
-    const today = dayOf(editor.now());
+    const today = editor.today();
     const document = openTeamOf(store.getState());
     const id =
       (document && shownSession(store.getState(), document, today)?.id) ??

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { idSchema, MAX_NAME, optionalText, requiredText, wholeNumber } from './fields';
+import { daySchema, idSchema, MAX_NAME, optionalText, requiredText, wholeNumber } from './fields';
 import { POSITIONS } from './position';
 
 export const STATUSES = ['available', 'injured', 'out'] as const;
@@ -25,8 +25,13 @@ export const playerSchema = v.object({
   id: idSchema,
   teamId: idSchema,
   ...playerDetailsSchema.entries,
+  /** The day that she was added. Players from format version 1 have none. */
+  joinedOn: v.optional(daySchema),
+  /** Set while she has left the panel. She stays in the records of the past. */
+  leftOn: v.optional(daySchema),
 });
 
 export type Player = v.InferOutput<typeof playerSchema>;
 export type PlayerDetails = v.InferOutput<typeof playerDetailsSchema>;
+export type PlayerChanges = Partial<Omit<Player, 'id' | 'teamId'>>;
 export type Status = Player['status'];

@@ -1,16 +1,8 @@
 import * as v from 'valibot';
-import { idSchema, isId, MAX_NAME, momentSchema, requiredText } from './fields';
+import { idSchema, isKeyed, MAX_NAME, momentSchema, requiredText } from './fields';
 import { SCALE } from './player';
 
 export const MAX_SKILLS = 12;
-
-/** valibot's `record` drops the keys `constructor` and `prototype`, and a skill may be either. */
-const isKeyed = (input: unknown, isValue: (value: unknown) => boolean): boolean =>
-  typeof input === 'object' &&
-  input !== null &&
-  !Array.isArray(input) &&
-  Object.keys(input).every(isId) &&
-  Object.values(input).every(isValue);
 
 const isScore = (value: unknown): boolean => (SCALE as readonly unknown[]).includes(value);
 

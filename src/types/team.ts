@@ -1,5 +1,13 @@
 import * as v from 'valibot';
-import { idSchema, MAX_NAME, momentSchema, optionalText, requiredText } from './fields';
+import {
+  daySchema,
+  idSchema,
+  MAX_NAME,
+  momentSchema,
+  optionalText,
+  requiredText,
+  wholeNumber,
+} from './fields';
 
 export const MAX_TEAMS = 2;
 export const MAX_OFFICERS = 4;
@@ -24,6 +32,8 @@ export const crestSchema = v.pipe(
   v.transform((text) => PNG_URI_PREFIX + text),
 );
 
+export const numberingSchema = v.picklist(['position', 'squad'], 'must be position or squad');
+
 export const officerSchema = v.object({ role: optionalText(30), name: optionalText(MAX_NAME) });
 
 export const teamSchema = v.object({
@@ -36,7 +46,14 @@ export const teamSchema = v.object({
   secondaryColour: colourSchema,
   officers: v.pipe(v.array(officerSchema), v.maxLength(MAX_OFFICERS, 'holds four at most')),
   defaultNameLang: v.picklist(NAME_LANGUAGES, 'must be en, ga or both'),
-  numbering: v.optional(v.picklist(['position', 'squad'], 'must be position or squad'), 'position'),
+  numbering: v.optional(numberingSchema, 'position'),
+  /** The way that the team last filled a pitch. Auto-fill unless set. */
+  fillMode: v.optional(v.picklist(['auto', 'fair'], 'must be auto or fair')),
+  /** How many sides it last trained in. Two unless set. */
+  sideCount: v.optional(wholeNumber(2, 4)),
+  hidesRatings: v.optional(v.boolean('must be true or false')),
+  /** The first day of each season after the first, earliest first. */
+  seasonStarts: v.optional(v.array(daySchema, 'must be a list')),
   createdAt: momentSchema,
 });
 

@@ -10,6 +10,13 @@ export const DATA_VERSION = 1;
 
 export const RECORD_KINDS = ['players', 'matches', 'sessions', 'reviews'] as const;
 
+export const RECORD_SCHEMAS = {
+  players: playerSchema,
+  matches: matchSchema,
+  sessions: sessionSchema,
+  reviews: reviewSchema,
+};
+
 export const recordsSchema = v.object({
   players: v.array(playerSchema, 'must be a list'),
   matches: v.array(matchSchema, 'must be a list'),

@@ -1,3 +1,9 @@
+/** What went wrong, as the user is told it. */
+export interface Fault {
+  headline: string;
+  detail: string;
+}
+
 /** An error for the user: a fixed headline as the message, and a line that names the cause. */
 export class Refusal extends Error {
   readonly detail: string;

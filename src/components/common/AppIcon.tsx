@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { capStyle, palette } from '../../theme';
 
@@ -14,7 +14,7 @@ interface AppIconProps {
 }
 
 /** An icon. It is decoration: whatever holds it carries the label. */
-export const AppIcon = memo(function AppIcon({
+export function AppIcon({
   name,
   size = 24,
   colour = palette.quiet,
@@ -30,6 +30,6 @@ export const AppIcon = memo(function AppIcon({
       {String.fromCodePoint(...codes)}
     </Text>
   );
-});
+}
 
 const styles = StyleSheet.create({ glyph: { fontFamily: MaterialCommunityIcons.getFontFamily() } });

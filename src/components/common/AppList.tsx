@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { metrics, space } from '../../theme';
 
 interface AppListProps<Item> extends FlatListProps<Item> {
@@ -7,18 +7,11 @@ interface AppListProps<Item> extends FlatListProps<Item> {
   dense?: boolean;
 }
 
-/** The band, the tabs or tools, and a list's own heading. */
-const BARS = 200;
-const LOWEST_CARD = 88;
-
-/** A list that draws one screenful first and the rest in small batches, so taps are not held up. */
+/** A long list. It keeps the rows in view drawn, and a screenful to either side. */
 export function AppList<Item>({ dense, ...props }: AppListProps<Item>): ReactElement {
-  const room = useWindowDimensions().height - BARS;
   return (
     <FlatList
-      initialNumToRender={Math.max(1, Math.ceil(room / (dense ? metrics.control : LOWEST_CARD)))}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={dense ? styles.rows : styles.cards}

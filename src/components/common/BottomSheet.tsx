@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetPresence } from '../../contexts';
 import { radii, palette, metrics, space } from '../../theme';
+import { EaseIn } from './EaseIn';
 import { IconAction } from './IconAction';
 import { layout } from './layout';
 import { Touchable } from './Touchable';
@@ -11,11 +13,14 @@ import { AppText } from './AppText';
 interface BottomSheetProps {
   title: string;
   onClose(): void;
+  /** The main action, which stays in view under a long list. */
+  pinned?: ReactNode;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered. System dialogs are never opened from one: iOS can hang. */
-export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
+export function BottomSheet({ title, onClose, pinned, children }: BottomSheetProps): ReactElement {
+  useSheetPresence();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -25,21 +30,30 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.veil, { paddingTop: top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[styles.veil, { paddingTop: top }]}
+      >
+        <ToastHost inSheet />
         <Touchable label={`Dismiss ${title}`} onPress={onClose} style={styles.outside} />
-        <View style={styles.sheet}>
+        <EaseIn motion="slide" style={[styles.sheet, { paddingBottom: bottom }]}>
           <View style={[layout.row, styles.head]}>
             <AppText kind="title" role="heading" style={layout.fill}>
               {title}
             </AppText>
             <IconAction label="Close" icon="close" onPress={onClose} />
           </View>
-          <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.l }]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            tabIndex={0}
+          >
             {children}
           </ScrollView>
-        </View>
-        <ToastHost />
-      </View>
+          {Boolean(pinned) && <View style={styles.pinned}>{pinned}</View>}
+        </EaseIn>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -57,5 +71,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   head: { padding: space.s, paddingLeft: space.l, borderBottomWidth: 1, borderColor: palette.line },
-  content: { paddingHorizontal: space.l, paddingTop: space.s },
+  content: { paddingHorizontal: space.l, paddingTop: space.s, paddingBottom: space.l },
+  pinned: { padding: space.s, gap: space.xs, borderTopWidth: 1, borderColor: palette.line },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, palette, space, TONES, type Tone } from '../../theme';
 import { AppIcon, type IconName } from './AppIcon';
 import { layout } from './layout';
+import { useAnnounce } from './useAnnounce';
 import { AppText } from './AppText';
 
 interface NoticeProps {
@@ -28,6 +29,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { ink, wash } = TONES[tone];
+  useAnnounce(`${headline}. ${detail ?? ''}`);
   return (
     <View
       role={tone === 'bad' ? 'alert' : undefined}

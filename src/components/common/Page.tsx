@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, metrics, space } from '../../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ToastHost } from './ToastHost';
 
 export interface PageProps extends Omit<ScreenHeaderProps, 'back'> {
   /** Null on Home, which has nowhere to go back to. */
@@ -29,8 +30,13 @@ export function Page({
   const insets = useSafeAreaInsets();
   const goBack = { label: 'Back', icon: 'arrow-left', onPress: () => navigation.goBack() } as const;
   return (
-    // Android is edge to edge, so it needs the padding as much as iOS does.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    // Android is edge to edge, so it needs the padding as much as iOS does. The keyboard may cover
+    // the strip that clears the home bar, which would otherwise sit above it as a blank band.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={inHub ? 0 : -insets.bottom}
+      style={styles.page}
+    >
       <ScreenHeader {...header} back={back === null ? undefined : (back ?? goBack)} />
       <View style={styles.column}>
         {scrolls ? (
@@ -45,6 +51,7 @@ export function Page({
           children
         )}
       </View>
+      <ToastHost />
       {Boolean(pinned) && (
         <ScrollView
           style={styles.pinned}

@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 
 export interface ScreenHeaderProps {
   title: string;
-  /** A second line. The band then keeps to two lines, so that the pitch below it keeps its room. */
+  /** A second line. The header then keeps to two lines, so that the pitch below it keeps its room. */
   subtitle?: string;
   back?: IconActionProps;
   actions?: IconActionProps[];
@@ -29,27 +29,34 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { primary, onPrimary, secondary } = useClubColours();
   const { top } = useSafeAreaInsets();
-  const kind = useLargeText() || subtitle ? 'strong' : 'title';
-  const lines = subtitle ? 1 : undefined;
+  const isLarge = useLargeText();
+  // Equal sides put the title in the middle. Large text needs the room, and starts at the left.
+  const sides = !isLarge && { width: Math.max(back ? 1 : 0, actions.length) * metrics.target };
   return (
     <View
       style={[styles.header, { paddingTop: top, backgroundColor: primary, borderColor: secondary }]}
     >
       <StatusBarWhileShown ink={onPrimary} />
-      <View style={[styles.side, back && { minWidth: metrics.target }]}>
+      <View style={[styles.side, sides]}>
         {back && <IconAction {...back} colour={onPrimary} />}
       </View>
       <View style={styles.titles}>
-        <AppText kind={kind} role="heading" colour={onPrimary} centred numberOfLines={lines}>
+        <AppText
+          kind={isLarge || subtitle ? 'strong' : 'title'}
+          role="heading"
+          colour={onPrimary}
+          centred={!isLarge}
+          numberOfLines={subtitle ? 1 : undefined}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText kind="tag" colour={onPrimary} centred numberOfLines={lines}>
+          <AppText kind="tag" colour={onPrimary} centred={!isLarge} numberOfLines={1}>
             {subtitle}
           </AppText>
         )}
       </View>
-      <View style={[styles.side, styles.end, { minWidth: actions.length * metrics.target }]}>
+      <View style={[styles.side, styles.end, sides]}>
         {actions.map((action) => (
           <IconAction key={action.label} {...action} colour={onPrimary} />
         ))}
@@ -65,7 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderBottomWidth: 4,
   },
-  side: { flex: 1, flexDirection: 'row' },
+  side: { flexDirection: 'row' },
   end: { justifyContent: 'flex-end' },
-  titles: { flexShrink: 1, minHeight: 52, justifyContent: 'center', padding: space.xs },
+  titles: { flex: 1, minHeight: 52, justifyContent: 'center', padding: space.xs },
 });

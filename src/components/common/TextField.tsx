@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useClubColours } from '../../contexts';
 import { DayPicker } from '../../services';
@@ -6,6 +6,7 @@ import { radii, typography, palette, metrics, space } from '../../theme';
 import { AppIcon } from './AppIcon';
 import { IconAction } from './IconAction';
 import { layout } from './layout';
+import { useAnnounce } from './useAnnounce';
 import { AppText } from './AppText';
 
 interface TextFieldProps extends TextInputProps {
@@ -13,35 +14,26 @@ interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Worth knowing, but no reason not to save. */
   caution?: string;
-  /** The field takes the keyboard whenever this changes to a number above 0. */
-  summons?: number;
+  ref?: Ref<TextInput>;
 }
 
-export function TextField({
-  label,
-  error,
-  caution,
-  summons,
-  ...input
-}: TextFieldProps): ReactElement {
+export function TextField({ label, error, caution, ...input }: TextFieldProps): ReactElement {
   const { accent } = useClubColours();
   const [hasFocus, setFocus] = useState(false);
-  const ref = useRef<TextInput>(null);
-  useEffect(() => {
-    if (summons) ref.current?.focus();
-  }, [summons]);
   const remark = error ?? caution;
+  useAnnounce(remark);
   return (
     <View style={layout.tight}>
       <AppText kind="label">{label}</AppText>
       <TextInput
-        ref={ref}
         aria-label={label}
         aria-invalid={error !== undefined}
         autoCapitalize="words"
         autoCorrect={false}
         autoComplete="off"
         placeholderTextColor={palette.quiet}
+        // iOS brings a multiline field clear of the keyboard only if the field does not scroll itself.
+        scrollEnabled={input.multiline ? false : undefined}
         onFocus={() => setFocus(true)}
         onBlur={() => setFocus(false)}
         {...input}

@@ -1,81 +1,94 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useNotify, useShownToast } from '../../contexts';
-import { radii, elevation, palette, metrics, space } from '../../theme';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useMessages, useNotify, type Toast } from '../../contexts';
+import { appStore } from '../../store';
+import { metrics, palette, radii, space } from '../../theme';
+import { AppText } from './AppText';
+import { EaseIn } from './EaseIn';
 import { IconAction } from './IconAction';
 import { layout } from './layout';
 import { Touchable } from './Touchable';
-import { AppText } from './AppText';
 
-/** Clears the tab bar together with the add button or a pinned bar. */
-const ABOVE_CONTROLS = 144;
+interface MessageProps extends Pick<Toast, 'headline' | 'detail'> {
+  ground: string;
+  children?: ReactNode;
+}
 
-/** Draws the toast. A native modal covers the app's host, so each sheet has its own. */
-export function ToastHost(): ReactElement | null {
-  const toast = useShownToast();
-  const notify = useNotify();
-  const { bottom } = useSafeAreaInsets();
-  if (!toast) return null;
-  const { headline, detail, action, stays } = toast;
+function Message({ headline, detail, ground, children }: MessageProps): ReactElement {
   return (
-    <View style={[styles.host, { bottom: bottom + ABOVE_CONTROLS }]}>
-      <View role="alert" style={[styles.toast, !action && !stays && styles.untouchable]}>
-        <View style={[layout.fill, styles.text]}>
-          <AppText kind="strong" colour={palette.onDark}>
-            {headline}
+    <EaseIn motion="fade" role="alert" style={[styles.message, { backgroundColor: ground }]}>
+      <View style={[layout.fill, styles.text]}>
+        <AppText kind="label" colour={palette.onDark}>
+          {headline}
+        </AppText>
+        {detail !== undefined && (
+          <AppText kind="detail" colour={palette.onDark}>
+            {detail}
           </AppText>
-          {detail !== undefined && (
-            <AppText kind="detail" colour={palette.onDark}>
-              {detail}
-            </AppText>
-          )}
-        </View>
-        {action && (
-          <Touchable
-            label={action.label}
-            style={styles.action}
-            onPress={() => {
-              notify(null);
-              action.onPress();
-            }}
-          >
-            <AppText kind="strong" colour={palette.spotlight}>
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-        {stays && (
-          <IconAction
-            label="Dismiss"
-            icon="close"
-            colour={palette.onDark}
-            onPress={() => notify(null)}
-          />
         )}
       </View>
-    </View>
+      {children}
+    </EaseIn>
+  );
+}
+
+function PassingToast({ headline, detail, offersUndo, stays }: Toast): ReactElement {
+  const notify = useNotify();
+  return (
+    <Message headline={headline} detail={detail} ground={palette.ink}>
+      {offersUndo && (
+        <Touchable label="Undo" style={styles.action} onPress={appStore.undo}>
+          <AppText kind="strong" colour={palette.spotlight}>
+            Undo
+          </AppText>
+        </Touchable>
+      )}
+      {stays && (
+        <IconAction
+          label="Dismiss"
+          icon="close"
+          colour={palette.onDark}
+          onPress={() => notify(null)}
+        />
+      )}
+    </Message>
+  );
+}
+
+/**
+ * Draws the toast and any failed save. They take room in the layout and float over nothing, so they
+ * cannot hide a control or take its tap. Each page and sheet has a host, and the one on top draws.
+ */
+export function ToastHost({ inSheet = false }: { inSheet?: boolean }): ReactElement | null {
+  const { toast, saveFault, isSheetOpen } = useMessages();
+  const isFocused = useIsFocused();
+  if (!isFocused || inSheet !== isSheetOpen || !(toast || saveFault)) return null;
+  return (
+    <ScrollView
+      style={styles.host}
+      contentContainerStyle={styles.messages}
+      keyboardShouldPersistTaps="always"
+      bounces={false}
+      tabIndex={0}
+    >
+      {saveFault && <Message {...saveFault} ground={palette.bad} />}
+      {toast && <PassingToast {...toast} />}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    left: space.m,
-    right: space.m,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  toast: {
+  // With very large text the messages scroll, so that they leave room for the page.
+  host: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
+  messages: {
     width: '100%',
     maxWidth: metrics.widestPage,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.card,
-    backgroundColor: palette.ink,
-    ...elevation.floating,
+    alignSelf: 'center',
+    padding: 6,
+    gap: space.xs,
   },
-  untouchable: { pointerEvents: 'none' },
-  text: { paddingVertical: space.m, paddingHorizontal: space.l },
+  message: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.card },
+  text: { paddingVertical: 10, paddingHorizontal: space.m },
   action: { paddingHorizontal: space.l },
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClubColours } from '../../contexts';
 import { radii, palette, space, useLargeText } from '../../theme';
@@ -13,7 +13,7 @@ interface ToolProps extends Pick<TouchableProps, 'label' | 'onPress' | 'disabled
 }
 
 /** An icon over a word, in a `Toolbar`. */
-export const Tool = memo(function Tool({ icon, main, ...tap }: ToolProps): ReactElement {
+export function Tool({ icon, main, ...tap }: ToolProps): ReactElement {
   const { fill, onFill } = useClubColours();
   const isLarge = useLargeText();
   const ink = main ? onFill : palette.ink;
@@ -33,7 +33,7 @@ export const Tool = memo(function Tool({ icon, main, ...tap }: ToolProps): React
       </AppText>
     </Touchable>
   );
-});
+}
 
 interface ToolbarProps {
   isHidden?: boolean;

@@ -1,6 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { metrics } from '../../theme';
+import { counts } from './doubleTap';
 
 export interface TouchableProps {
   /** What a screen reader says. */
@@ -9,25 +17,46 @@ export interface TouchableProps {
   role?: 'button' | 'checkbox' | 'radio' | 'tab';
   /** Pressed, checked or current, as suits the role. */
   chosen?: boolean;
+  /** For a stepper whose label holds its value: quick taps all count, though each relabels it. */
+  repeats?: boolean;
   disabled?: boolean;
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** Everything that can be tapped is one of these, so it has a label, a state and a full target. */
+/**
+ * Everything that can be tapped is one of these, so it has a label, a state and a full target, and
+ * ignores the stray half of a double tap.
+ */
 export function Touchable({
   label,
   role = 'button',
   chosen,
+  repeats,
+  onPress,
   disabled,
   busy,
   style,
   ...rest
 }: TouchableProps): ReactElement {
+  const ref = useRef<View>(null);
+
+  function press(event?: GestureResponderEvent): void {
+    const { pageX: x, pageY: y, timestamp } = event?.nativeEvent ?? {};
+    const control = ref.current;
+    // A keyboard or a screen reader presses at no place, and always means it.
+    if (!event || !x || !y || !control) return onPress();
+    const time = timestamp ?? event.timeStamp;
+    const bounds = control.getBoundingClientRect();
+    if (counts({ time, x, y, control, meaning: repeats ? '' : label, bounds })) onPress();
+  }
+
   return (
     <Pressable
       {...rest}
+      ref={ref}
+      onPress={press}
       role={role}
       aria-label={label}
       aria-busy={busy}

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTeam } from '../../hooks';
+import { useTeam, useUndoScope } from '../../hooks';
 import { useLargeText } from '../../theme';
 import { Page, type PageProps } from '../common';
 
 /** A tab of the Team Hub. It is headed by the team's name, or with large text by its own. */
 export function HubPage({ title, ...page }: Omit<PageProps, 'back' | 'inHub'>): ReactElement {
   const navigation = useNavigation();
+  useUndoScope(title);
   const name = useTeam(({ team }) => team.name);
   const toTeams = (): void => navigation.navigate('TeamSwitcher', undefined, { pop: true });
   return (

@@ -1,62 +1,99 @@
-import { startersOf, startsOutfield } from '../rules';
+import * as v from 'valibot';
 import {
   RECORD_KINDS,
-  type Match,
-  type Review,
+  RECORD_SCHEMAS,
+  teamSchema,
+  type RecordKind,
+  type RecordOf,
   type TeamDocument,
-  type TrainingSession,
-} from '../types';
-import { hasRepeats } from '../utils';
+} from '../../types';
+import { byId, hasRepeats } from '../../utils';
+import { describeIssue } from '../issues';
+import { matchFault } from './match';
+import { reviewFault } from './review';
+import { sessionFault } from './session';
 
-type IsKnown = (id: string) => boolean;
+interface RecordCheck<Subject> {
+  name(record: Subject): string;
+  fault(record: Subject, isKnown: (playerId: string) => boolean): string | null;
+}
 
-function matchFault(match: Match, isKnown: IsKnown): string | null {
-  const named = [...startersOf(match), ...match.subs, ...match.leftOut];
-  if (!named.every(isKnown)) return 'names a player who is not in the squad';
-  if (hasRepeats(named)) return 'names a player twice';
-  if (hasRepeats(match.threeUp) || !match.threeUp.every((id) => startsOutfield(match, id))) {
-    return 'has a three-up that is not three outfield starters';
+const CHECKS: { [Kind in RecordKind]: RecordCheck<RecordOf<Kind>> } = {
+  players: {
+    name: ({ nameEn }) => nameEn,
+    fault: ({ positions }) => (hasRepeats(positions) ? 'has a position listed twice' : null),
+  },
+  matches: { name: ({ opponent }) => `The match against ${opponent}`, fault: matchFault },
+  sessions: { name: ({ date }) => `The session on ${date}`, fault: sessionFault },
+  reviews: { name: ({ title }) => `The review "${title}"`, fault: reviewFault },
+};
+
+/** How a record of the right shape contradicts itself or the squad, or null. */
+export function recordInconsistency<Kind extends RecordKind>(
+  kind: Kind,
+  record: RecordOf<Kind>,
+  players: TeamDocument['players'],
+): string | null {
+  const squad = byId(players);
+  const fault = CHECKS[kind].fault(record, (id) => squad.has(id));
+  return fault && `${CHECKS[kind].name(record)} ${fault}.`;
+}
+
+function firstOf<Item>(
+  items: readonly Item[],
+  faultIn: (item: Item) => string | null,
+): string | null {
+  for (const item of items) {
+    const fault = faultIn(item);
+    if (fault) return fault;
   }
   return null;
 }
 
-function sessionFault(session: TrainingSession, isKnown: IsKnown): string | null {
-  const present = new Set(session.present);
-  const playing = [...session.teamA, ...session.teamB];
-  if (!session.present.every(isKnown)) return 'names a player who is not in the squad';
-  if (present.size < session.present.length || hasRepeats(playing)) return 'names a player twice';
-  if (
-    playing.length > 0 &&
-    (playing.length < present.size || !playing.every((id) => present.has(id)))
-  ) {
-    return 'has sides that do not match who was present';
-  }
-  return session.standInKeepers.every((id) => playing.includes(id))
-    ? null
-    : 'has a stand-in keeper who is on neither side';
-}
-
-const scoresUnlistedSkill = ({ scores, skills }: Review): boolean =>
-  Object.values(scores).some((row) => Object.keys(row).some((skill) => !skills.includes(skill)));
+const repeatedId = (kind: RecordKind, document: TeamDocument): string | null =>
+  hasRepeats(document[kind].map(({ id }) => id)) ? `Two ${kind} have the same id.` : null;
 
 /** The first way in which a team's records contradict each other, or null. */
-export function inconsistencyIn(document: TeamDocument): string | null {
-  const doubled = RECORD_KINDS.find((kind) => hasRepeats(document[kind].map(({ id }) => id)));
-  if (doubled) return `Two ${doubled} have the same id.`;
+export const inconsistencyIn = (document: TeamDocument): string | null =>
+  firstOf(
+    RECORD_KINDS,
+    (kind) =>
+      repeatedId(kind, document) ??
+      firstOf<RecordOf<RecordKind>>(document[kind], (record) =>
+        recordInconsistency(kind, record, document.players),
+      ),
+  );
 
-  const player = document.players.find(({ positions }) => hasRepeats(positions));
-  if (player) return `${player.nameEn} has a position listed twice.`;
+function shapeFault(schema: v.GenericSchema, record: unknown): string | null {
+  const { issues } = v.safeParse(schema, record, { abortEarly: true });
+  return issues ? describeIssue(issues[0]) : null;
+}
 
-  const squad = new Set(document.players.map(({ id }) => id));
-  const isKnown: IsKnown = (id) => squad.has(id);
-  for (const match of document.matches) {
-    const fault = matchFault(match, isKnown);
-    if (fault) return `The match against ${match.opponent} ${fault}.`;
-  }
-  for (const session of document.sessions) {
-    const fault = sessionFault(session, isKnown);
-    if (fault) return `The session on ${session.date} ${fault}.`;
-  }
-  const review = document.reviews.find(scoresUnlistedSkill);
-  return review ? `The review "${review.title}" scores a skill that it does not list.` : null;
+function changedRecords<Item>(records: readonly Item[], earlier: readonly Item[]): Item[] {
+  if (records === earlier) return [];
+  if (records.length >= earlier.length) return records.filter((one, at) => one !== earlier[at]);
+  const kept = new Set(earlier);
+  return records.filter((one) => !kept.has(one));
+}
+
+/**
+ * Why Restore would refuse an edited team, or null. Every tap asks, so only what the edit changed
+ * is checked, unless the squad has lost a player whom any record might name.
+ */
+export function faultInEdit(before: TeamDocument, after: TeamDocument): string | null {
+  return (
+    (after.team === before.team ? null : shapeFault(teamSchema, after.team)) ??
+    firstOf(
+      RECORD_KINDS,
+      (kind) =>
+        (after[kind].length > before[kind].length ? repeatedId(kind, after) : null) ??
+        firstOf(
+          changedRecords<RecordOf<RecordKind>>(after[kind], before[kind]),
+          (record) =>
+            shapeFault(RECORD_SCHEMAS[kind], record) ??
+            recordInconsistency(kind, record, after.players),
+        ),
+    ) ??
+    (after.players.length < before.players.length ? inconsistencyIn(after) : null)
+  );
 }

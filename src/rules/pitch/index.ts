@@ -1,2 +1,4 @@
 export * from './jerseys';
 export * from './lineup';
+export * from './shapes';
+export * from './squadChanges';

@@ -1,6 +1,7 @@
 import { BENCH_SIZE, SLOTS, type Lineup, type Match, type Player, type Slot } from '../../types';
 import { byId, toggled, without } from '../../utils';
 import { byNumber, isAvailable } from '../squad';
+import { usualPlaces } from './shapes';
 
 /** Where a player is, or can be put. A bench index past the last sub is the end of the bench. */
 export type Place =
@@ -8,8 +9,8 @@ export type Place =
 
 export const END_OF_BENCH: Place = { kind: 'bench', index: BENCH_SIZE };
 
-export function emptyLineup(): Lineup {
-  const slots = Object.fromEntries(SLOTS.map((slot) => [slot, null])) as Lineup['slots'];
+export function emptyLineup(size?: number): Lineup {
+  const slots = Object.fromEntries(usualPlaces(size).map((slot) => [slot, null]));
   return { slots, guessed: [], subs: [], threeUp: [], leftOut: [] };
 }
 
@@ -45,8 +46,20 @@ export function restOfSquad(
   };
 }
 
+export const threeUpTicks = (lineup: Lineup): string[] => lineup.threeUpDraft ?? lineup.threeUp;
+
+/** `threeUp` holds three or none, so one or two ticks are kept apart from it. */
+export const withThreeUpTicks = (lineup: Lineup, ticked: string[]): Lineup => ({
+  ...lineup,
+  threeUp: ticked.length === 3 ? ticked : [],
+  threeUpDraft: ticked.length === 1 || ticked.length === 2 ? ticked : undefined,
+});
+
 const withValidThreeUp = (lineup: Lineup): Lineup =>
-  lineup.threeUp.every((id) => startsOutfield(lineup, id)) ? lineup : { ...lineup, threeUp: [] };
+  withThreeUpTicks(
+    lineup,
+    threeUpTicks(lineup).filter((id) => startsOutfield(lineup, id)),
+  );
 
 /** Sets who is in a place, or with null empties it. Whoever was there is simply overwritten. */
 function put(lineup: Lineup, place: Place, id: string | null): Lineup {
@@ -69,7 +82,7 @@ function put(lineup: Lineup, place: Place, id: string | null): Lineup {
 }
 
 function occupantOf(lineup: Lineup, place: Place): string | null {
-  if (place.kind === 'slot') return lineup.slots[place.slot];
+  if (place.kind === 'slot') return lineup.slots[place.slot] ?? null;
   return place.kind === 'bench' ? (lineup.subs[place.index] ?? null) : null;
 }
 

@@ -1,3 +1,4 @@
 export * from './progress';
 export * from './report';
 export * from './scores';
+export * from './squadChanges';

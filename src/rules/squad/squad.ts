@@ -1,5 +1,5 @@
 import { MIDPOINT, POSITIONS, type Player, type PlayerDetails, type Position } from '../../types';
-import { compareText, fold, groupedBy, nameKey, memoizeWeak } from '../../utils';
+import { compareText, fold, nameKey, memoizeWeak } from '../../utils';
 import { preferredPositions } from '../positions';
 
 export const BLANK_PLAYER: PlayerDetails = {
@@ -15,7 +15,15 @@ export const BLANK_PLAYER: PlayerDetails = {
 
 type Order = (one: Player, other: Player) => number;
 
-export const isAvailable = (player: Player): boolean => player.status === 'available';
+export const hasLeft = (player: Player): boolean => player.leftOn !== undefined;
+
+export const isAvailable = (player: Player): boolean =>
+  player.status === 'available' && !hasLeft(player);
+
+/** The squad without those who have left. */
+export const panelOf = memoizeWeak((players: readonly Player[]): Player[] =>
+  players.filter((player) => !hasLeft(player)),
+);
 
 export const byName: Order = (one, other) => compareText(one.nameEn, other.nameEn);
 
@@ -60,34 +68,3 @@ export const coverFor = (players: readonly Player[], position: Position): Player
   players
     .filter((player) => isAvailable(player) && preferredPositions(player).includes(position))
     .sort(byRating);
-
-function initialAndSurname({ nameEn }: Player): string {
-  const [first = '', ...rest] = nameEn.split(' ');
-  return rest.length > 0 ? `${[...first][0] ?? ''}. ${rest.join(' ')}` : first;
-}
-
-/** Kept for each player, so that a change to one does not go through everyone's letters again. */
-const spellings = memoizeWeak((player: Player) => {
-  const short = initialAndSurname(player);
-  return { short, shortKey: fold(short), fullKey: fold(player.nameEn) };
-});
-
-/**
- * Short names by player id: "N. Corrigan", or the full name where two would match. Namesakes get
- * their squad numbers, or failing that a count, in front, where no ellipsis cuts it off.
- */
-export const plateNames = memoizeWeak((players: readonly Player[]): Map<string, string> => {
-  const plates = new Map<string, string>();
-  for (const alike of groupedBy(players, (player) => spellings(player).shortKey).values()) {
-    for (const namesakes of groupedBy(alike, (player) => spellings(player).fullKey).values()) {
-      const areNumbered =
-        new Set(namesakes.flatMap(({ number }) => number ?? [])).size === namesakes.length;
-      namesakes.forEach((player, at) => {
-        const mark =
-          namesakes.length === 1 ? '' : areNumbered ? `#${player.number} ` : `(${at + 1}) `;
-        plates.set(player.id, alike.length === 1 ? spellings(player).short : mark + player.nameEn);
-      });
-    }
-  }
-  return plates;
-});

@@ -1,2 +1,3 @@
 export * from './sides';
 export * from './split';
+export * from './squadChanges';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Page } from '../../components/common';
-import { useFromRecord } from '../../hooks';
+import { useFromRecord, useUndoScope } from '../../hooks';
 import { useLargeText } from '../../theme';
 import type { ScreenProps } from '../../types';
 import { MatchOptionsSheet } from './components/MatchOptionsSheet';
@@ -13,6 +13,7 @@ import { OpenPitchProvider } from './OpenPitch';
 
 export function PitchScreen({ navigation, route }: ScreenProps<'Pitch'>): ReactElement {
   const { matchId } = route.params;
+  useUndoScope(`match ${matchId}`);
   const title = useFromRecord('matches', matchId, fixtureTitle) ?? '';
   const subtitle = useFromRecord('matches', matchId, fixtureDetail);
   const isLarge = useLargeText();

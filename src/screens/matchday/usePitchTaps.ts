@@ -98,7 +98,7 @@ export function usePitchTaps(match: Match, players: Player[]): PitchTaps {
     if (!player) return;
     const vacated = status === 'available' ? undefined : slotOf(match, player.id);
     const label = `${player.nameEn} marked ${status}`;
-    if (!appStore.markOnPitch(match.id, player.id, status, label)) return;
+    if (!appStore.editPlayers(new Map([[player.id, { status }]]), label, match.id)) return;
     finish(label);
     // The gap is selected at once, so the replacement is one more tap.
     if (vacated) select({ slot: vacated });

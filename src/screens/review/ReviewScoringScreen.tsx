@@ -9,7 +9,7 @@ import {
   Page,
   Tag,
 } from '../../components/common';
-import { usePlayers } from '../../hooks';
+import { usePlayers, useUndoScope } from '../../hooks';
 import { isChanged, rosterOf, type Reviewed } from '../../rules';
 import { appStore, openTeamOf } from '../../store';
 import { palette, space, useLargeText } from '../../theme';
@@ -57,6 +57,7 @@ export function ReviewScoringScreen({
   route,
 }: ScreenProps<'ReviewScoring'>): ReactElement | null {
   const { reviewId } = route.params;
+  useUndoScope(`review ${reviewId}`);
   const isLarge = useLargeText();
   const players = usePlayers();
   const title = useReview(reviewId, (review) => review.title);

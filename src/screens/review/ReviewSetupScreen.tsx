@@ -43,7 +43,7 @@ const draftSchema = v.object({
   ),
 });
 
-const tidied = ({ title, skills }: Draft): unknown => ({
+const tidied = ({ title, skills }: Draft): object => ({
   title: tidy(title),
   skills: skills.map(({ name }) => tidy(name)),
 });

@@ -9,7 +9,7 @@ import {
   TextField,
   TickRow,
 } from '../../components/common';
-import { useForm, usePlayers, useSteady } from '../../hooks';
+import { useForm, usePlayers, useSteady, useEditPlayer } from '../../hooks';
 import { BLANK_PLAYER, namesake, preferredPositions } from '../../rules';
 import { appStore } from '../../store';
 import {
@@ -22,7 +22,6 @@ import { tidy, withId, without } from '../../utils';
 import { PositionPicker } from './components/PositionPicker';
 import { StandingFields } from './components/Stars';
 import { askToDeletePlayer } from './deletePlayer';
-import { useEditPlayer } from './useEditPlayer';
 
 type Draft = Omit<PlayerDetails, 'nameGa' | 'number' | 'isKeeper'> & {
   nameGa: string;
@@ -58,14 +57,15 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
   const setPositions = useSteady((positions: Position[]) => form.set({ positions }));
 
   const store = (): boolean =>
-    form.submit((details) =>
-      player ? editPlayer(player, details) : appStore.addPlayers([details]),
+    form.submit((details, changed) =>
+      player ? editPlayer(player, changed) : appStore.addPlayers([details]),
     );
 
   function addAnother(): void {
     if (!store()) return;
     setAdded([...added, tidy(draft.nameEn)]);
     form.reset();
+    form.focus('nameEn');
   }
 
   const others = players.filter((one) => one !== player);
@@ -97,7 +97,6 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
           autoFocus={!player}
           {...name}
           // Each player added calls the keyboard back here, ready for the next.
-          summons={name.summons + added.length * 1000}
           caution={
             sameName &&
             `${sameName.nameEn} is already in the squad. Save if this is another player.`

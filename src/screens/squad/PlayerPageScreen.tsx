@@ -11,7 +11,7 @@ import {
   AppText,
 } from '../../components/common';
 import { Jersey } from '../../components/game';
-import { usePlayers, useTeam } from '../../hooks';
+import { usePlayers, useTeam, useEditPlayer } from '../../hooks';
 import {
   keepsGoal,
   POSITION_FACTS,
@@ -24,7 +24,6 @@ import type { ScreenProps } from '../../types';
 import { counted, withId } from '../../utils';
 import { ReviewBars } from './components/ReviewBars';
 import { StandingFields } from './components/Stars';
-import { useEditPlayer } from './useEditPlayer';
 
 export function PlayerPageScreen({
   navigation,

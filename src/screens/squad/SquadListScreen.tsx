@@ -15,13 +15,12 @@ import {
   SearchField,
 } from '../../components/common';
 import { HubPage, STATUS_TAGS } from '../../components/game';
-import { usePlayers } from '../../hooks';
+import { usePlayers, useEditPlayer } from '../../hooks';
 import { searchSquad, SQUAD_ORDERS, type SquadOrder } from '../../rules';
 import { STATUSES, type Player, type Status } from '../../types';
 import { upperFirst, withId } from '../../utils';
 import { PlayerRow } from './components/PlayerRow';
 import { StandingFields } from './components/Stars';
-import { useEditPlayer } from './useEditPlayer';
 
 const ORDERS = Object.keys(SQUAD_ORDERS) as SquadOrder[];
 

@@ -10,8 +10,8 @@ import {
 } from '../../components/common';
 import { CODE_NAMES } from '../../components/game';
 import { ClubColoursProvider } from '../../contexts';
-import { useForm } from '../../hooks';
-import { appStore, findTeam, useAppStore } from '../../store';
+import { useForm, useAppStore } from '../../hooks';
+import { appStore, findTeam } from '../../store';
 import { HOUSE_COLOURS } from '../../theme';
 import { CODES, teamDetailsSchema, type ScreenProps, type TeamDetails } from '../../types';
 import { tidy } from '../../utils';

@@ -1,5 +1,5 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { useHistory, usePlayers, useTeam } from '../../hooks';
+import { useCanUndo, usePlayers, useTeam } from '../../hooks';
 import { blankSession, shownSession } from '../../store';
 import type { Player, SessionDetails } from '../../types';
 
@@ -21,7 +21,7 @@ interface OpenSessionProviderProps {
 export function OpenSessionProvider({ today, children }: OpenSessionProviderProps): ReactElement {
   const players = usePlayers();
   const stored = useTeam((document, state) => shownSession(state, document, today));
-  const { canUndo } = useHistory();
+  const canUndo = useCanUndo();
   const session = stored ?? blankSession(players, today);
   return <SessionContext value={{ session, players, canUndo }}>{children}</SessionContext>;
 }

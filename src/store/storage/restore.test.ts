@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { aDocument, aTeam, CREST, exactSquad, seeded } from '../../../tests/builders';
 import { FakeStorage } from '../../../tests/fakes/storage';
 import { afterRestart, launch, launchWith } from '../../../tests/launch';
-import { anyAction } from '../../../tests/randomActions';
+import { anyAction } from '../../../tests/actions';
 import { storedEntries } from '../../../tests/storedEntries';
 import { readBackup, writeBackup } from '../../formats';
 

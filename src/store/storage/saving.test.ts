@@ -9,7 +9,7 @@ import {
 } from '../../../tests/builders';
 import { FakeStorage } from '../../../tests/fakes/storage';
 import { afterRestart, launch, launchWith } from '../../../tests/launch';
-import { anyAction } from '../../../tests/randomActions';
+import { anyAction } from '../../../tests/actions';
 import { seasons, TEN_SEASONS } from '../../../tests/seasons';
 import { storedEntries } from '../../../tests/storedEntries';
 import { FULL_AT_BYTES, MOST_BYTES, readBackup, storedBytes, writeBackup } from '../../formats';

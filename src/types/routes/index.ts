@@ -1,23 +1,20 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { MatchDayRoutes } from './matchday';
+import type { ReviewRoutes } from './review';
+import type { SquadRoutes } from './squad';
+import type { TrainingRoutes } from './training';
+
+export type { MatchDayRoutes, ReviewRoutes, SquadRoutes, TrainingRoutes };
 
 export type StackRoutes = {
   TeamSwitcher: undefined;
   TeamSetup: { teamId?: string };
   TeamHub: undefined;
-  PlayerPage: { playerId: string };
-  PlayerEdit: { playerId?: string };
-  Cover: undefined;
-  Import: undefined;
-  MatchSetup: { matchId?: string };
-  Pitch: { matchId: string };
-  PitchImage: { matchId: string };
-  TeamSheet: { matchId: string };
-  SessionList: undefined;
-  SidesImage: { sessionId: string };
-  ReviewSetup: { reviewId: string };
-  ReviewScoring: { reviewId: string };
-  ReviewReport: { reviewId: string };
-};
+} & SquadRoutes &
+  MatchDayRoutes &
+  TrainingRoutes &
+  ReviewRoutes;
 
 export type HubRoutes = {
   Squad: undefined;
@@ -28,6 +25,11 @@ export type HubRoutes = {
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+/** A screen for each of an area's routes. */
+export type ScreensFor<Routes> = {
+  [Name in keyof Routes & keyof StackRoutes]: ComponentType<ScreenProps<Name>>;
+};
 
 declare global {
   namespace ReactNavigation {

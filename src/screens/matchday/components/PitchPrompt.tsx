@@ -9,9 +9,10 @@ import {
   slotName,
   slotOf,
   startersOf,
+  threeUpTicks,
   usualPlace,
 } from '../../../rules';
-import { appStore, threeUpTicks } from '../../../store';
+import { appStore } from '../../../store';
 import { palette, metrics, space } from '../../../theme';
 import { SLOTS, type Match, type Player } from '../../../types';
 import { counted } from '../../../utils';
@@ -37,7 +38,7 @@ function aboutPlayer(match: Match, player: Player): Prompt {
 /** One line on what is selected or was just done, and the one next step worth offering. */
 export function PitchPrompt({ onThreeUp }: { onThreeUp(): void }): ReactElement {
   const { match, players, named, taps } = useOpenPitch();
-  const ticks = useTeam((_, state) => threeUpTicks(state, match).length);
+  const ticks = threeUpTicks(match).length;
   const starters = startersOf(match).length;
   const last = useTeam(({ matches }) =>
     starters === 0 ? lastTeamNamed(matches, match.date) : undefined,

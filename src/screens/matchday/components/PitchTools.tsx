@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { AfterOpening, Tool, Toolbar, type IconName } from '../../../components/common';
 import { STATUS_TAGS } from '../../../components/game';
-import { useHistory } from '../../../hooks';
+import { useCanRedo, useCanUndo } from '../../../hooks';
 import { placeOf } from '../../../rules';
 import { BENCH_SIZE, STATUSES, type Status } from '../../../types';
 import { without } from '../../../utils';
@@ -35,7 +35,8 @@ const StatusTool = memo(function StatusTool({ status, onMark }: StatusToolProps)
  */
 export function PitchTools({ onThreeUp, onMore }: PitchToolsProps): ReactElement {
   const { match, taps } = useOpenPitch();
-  const { canUndo, canRedo } = useHistory();
+  const canUndo = useCanUndo();
+  const canRedo = useCanRedo();
   const { player } = taps;
   const place = player && placeOf(match, player.id).kind;
   const isStuck = player !== undefined && !canMove(match, player);

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { BottomSheet, TickRow, AppText } from '../../../components/common';
 import { useNotify } from '../../../contexts';
-import { useTeam } from '../../../hooks';
-import { slotName } from '../../../rules';
-import { appStore, threeUpTicks } from '../../../store';
+import { slotName, threeUpTicks } from '../../../rules';
+import { appStore } from '../../../store';
 import type { Player } from '../../../types';
 import { useOpenPitch } from '../OpenPitch';
 
 export function ThreeUpSheet({ onClose }: { onClose(): void }): ReactElement {
   const { match, named, taps } = useOpenPitch();
   const notify = useNotify();
-  const ticks = useTeam((_, state) => threeUpTicks(state, match));
+  const ticks = threeUpTicks(match);
   const forwardsFirst = named.starters
     .flatMap(({ slot, player }) => (player ? [{ slot, player }] : []))
     .reverse();

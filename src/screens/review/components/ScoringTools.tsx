@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Tool, Toolbar } from '../../../components/common';
 import { UndoTool } from '../../../components/game';
-import { useHistory } from '../../../hooks';
 
 interface ScoringToolsProps {
   reviewId: string;
@@ -12,11 +11,10 @@ interface ScoringToolsProps {
 
 export function ScoringTools({ reviewId, steps }: ScoringToolsProps): ReactElement {
   const navigation = useNavigation();
-  const { canUndo } = useHistory();
   const hasNext = steps !== null && steps.at < steps.count - 1;
   return (
     <Toolbar>
-      <UndoTool canUndo={canUndo} />
+      <UndoTool />
       <Tool
         main={!hasNext}
         label="Report"

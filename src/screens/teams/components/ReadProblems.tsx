@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActionButton, WrapRow, Notice } from '../../../components/common';
-import { appStore, lacksCrest, useAppStore } from '../../../store';
+import { useAppStore } from '../../../hooks';
+import { appStore, lacksCrest } from '../../../store';
 import { askToDeleteTeam } from '../deleteTeam';
 
 /** What could not be read at launch. None of it has been changed. */

@@ -15,7 +15,7 @@ interface SidesToolsProps {
 }
 
 export function SidesTools({ onAttendance, onShare }: SidesToolsProps): ReactElement {
-  const { session, players, canUndo } = useOpenSession();
+  const { session, players } = useOpenSession();
   const isLarge = useLargeText();
   const notify = useNotify();
   const crossing = useMemo(
@@ -43,7 +43,7 @@ export function SidesTools({ onAttendance, onShare }: SidesToolsProps): ReactEle
         />
       )}
       <Toolbar>
-        <UndoTool canUndo={canUndo} />
+        <UndoTool />
         <Tool label="Who's here" icon="account-check-outline" onPress={onAttendance} />
         <Tool
           main

@@ -1,0 +1,3 @@
+export { refuseLargePanel } from './limits';
+export type { Column, ColumnMapping } from './mapping';
+export * from './preview';

@@ -1,0 +1,1 @@
+export { lacksCrest } from './persistence';

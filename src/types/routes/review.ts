@@ -1,0 +1,5 @@
+export type ReviewRoutes = {
+  ReviewSetup: { reviewId: string };
+  ReviewScoring: { reviewId: string };
+  ReviewReport: { reviewId: string };
+};

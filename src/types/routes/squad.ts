@@ -1,0 +1,6 @@
+export type SquadRoutes = {
+  PlayerPage: { playerId: string };
+  PlayerEdit: { playerId?: string };
+  Cover: undefined;
+  Import: undefined;
+};

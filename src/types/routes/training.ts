@@ -1,0 +1,4 @@
+export type TrainingRoutes = {
+  SessionList: undefined;
+  SidesImage: { sessionId: string };
+};
