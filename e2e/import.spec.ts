@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { aDocument } from '../tests/builders';
+import { aDocument, aMatch } from '../tests/builders';
 import { expect, journey } from './support/journey';
 
 const panel = (name: string) => readFileSync(`tests/panels/${name}`);
