@@ -7,6 +7,7 @@ import {
   exactSquad,
   TEAM_ID,
 } from '../../tests/builders';
+import { aSession } from '../../tests/sessionBuilders';
 import { autoFill, emptyLineup } from '../rules';
 import { readBackup, readBackupFile, writeBackup } from '.';
 
@@ -15,17 +16,7 @@ const document = aDocument({
   team: aTeam({ crestUri: CREST }),
   players,
   matches: [aMatch(autoFill(emptyLineup(), players))],
-  sessions: [
-    {
-      id: 's1',
-      teamId: TEAM_ID,
-      date: '2026-06-14',
-      present: ['p0', 'p1'],
-      teamA: ['p0'],
-      teamB: ['p1'],
-      standInKeepers: [],
-    },
-  ],
+  sessions: [aSession([['p0'], ['p1']])],
   reviews: [aReview({ scores: { p0: { Kicking: 5 }, gone: { Kicking: 1 } } })],
 });
 const text = writeBackup([document], new Date('2026-06-14T12:00:00Z'));
@@ -54,7 +45,7 @@ test("has the spec's shape", () => {
     'sessions',
     'reviews',
   ]);
-  expect(JSON.parse(text)).toMatchObject({ format: 'squad-backup', version: 1 });
+  expect(JSON.parse(text)).toMatchObject({ format: 'squad-backup', version: 2 });
 });
 
 test('reads a file with a byte order mark, a bare base64 crest and none of the added fields', () => {
@@ -69,7 +60,7 @@ test('reads a file with a byte order mark, a bare base64 crest and none of the a
 
 test.each<[string, unknown, RegExp]>([
   ['format', 'other', /not made by/],
-  ['version', 2, /newer version/],
+  ['version', 3, /newer version/],
   ['version', undefined, /version is missing/],
   ['teams', ['a', 'b', TEAM_ID].map((id) => aTeam({ id })), /3 teams/],
   ['teams.1', aTeam(), /same id/],
@@ -82,7 +73,7 @@ test.each<[string, unknown, RegExp]>([
   ['matches.0.slots.FB', 'nobody', /Kilmorna names a player who is not in the squad/],
   ['matches.0.subs.0', 'p1', /twice/],
   ['matches.0.threeUp', ['p0', 'p1', 'p2'], /three-up/],
-  ['sessions.0.teamB', ['p5'], /sides/],
+  ['sessions.0.present', ['p0', 'p5'], /sides/],
   ['reviews.0.scores.p0.Kicking', 6, /scores/],
   ['reviews.0.scores.p0.Pace', 4, /does not list/],
 ])('refuses a wrong %s', (path, value, cause) => {

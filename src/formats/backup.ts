@@ -11,15 +11,16 @@ import {
 import { Refusal, repeats } from '../utils';
 import { inconsistencyIn } from './consistency';
 import { parseOr } from './issues';
+import { isFromNewerApp, upgrade } from './migrations';
 import { MOST_BYTES, storedBytes } from './storedTeam';
 
 const FORMAT = 'squad-backup';
 const MOST_BACKUP_BYTES = 10 * 1024 * 1024;
 
-const labelSchema = v.object({ format: v.literal(FORMAT), version: v.optional(v.unknown()) });
+const labelSchema = v.object({ format: v.literal(FORMAT) });
 
 const backupSchema = v.object({
-  version: v.literal(DATA_VERSION, `must be ${DATA_VERSION}`),
+  version: v.literal(DATA_VERSION, `must be from 1 to ${DATA_VERSION}`),
   exportedAt: momentSchema,
   teams: v.array(teamSchema, 'must be a list'),
   ...recordsSchema.entries,
@@ -54,14 +55,12 @@ export function readBackup(text: string): Backup {
         : 'This file was not made by Back up in this app.',
     ),
   );
-  const { version } = parseOr(labelSchema, json, () =>
-    notABackup('This file was not made by Back up in this app.'),
-  );
-  if (typeof version === 'number' && version > DATA_VERSION) {
+  parseOr(labelSchema, json, () => notABackup('This file was not made by Back up in this app.'));
+  if (isFromNewerApp(json)) {
     throw notABackup('It was made by a newer version of the app. Update the app, then try again.');
   }
 
-  const file = parseOr(backupSchema, json, notABackup);
+  const file = parseOr(backupSchema, upgrade(json), notABackup);
   const teamIds = file.teams.map(({ id }) => id);
   if (teamIds.length > MAX_TEAMS) {
     throw notABackup(`It holds ${teamIds.length} teams, and a phone holds two.`);

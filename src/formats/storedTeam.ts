@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { DATA_VERSION, RECORD_KINDS, recordsSchema, teamSchema, type TeamDocument } from '../types';
 import { memoizeWeak, sumOf } from '../utils';
 import { parseOr } from './issues';
+import { isFromNewerApp, upgrade } from './migrations';
 
 /** From here a team takes no new players, matches, sessions or reviews. */
 export const FULL_AT_BYTES = 1_700_000;
@@ -13,6 +14,7 @@ export const MOST_BYTES = 1_900_000;
 const ENVELOPE_BYTES = 200;
 
 const storedTeamSchema = v.object({
+  version: v.literal(DATA_VERSION, 'is not a version'),
   team: v.omit(teamSchema, ['crestUri']),
   crestKey: v.nullable(v.string()),
   ...recordsSchema.entries,
@@ -67,10 +69,13 @@ export function writeStoredTeam(document: TeamDocument, crestKey: string | null)
 export function readStoredTeam(text: string): { document: TeamDocument; crestKey: string | null } {
   const damaged = (cause: string): Error => new Error(`Its data is damaged. ${cause}`);
   const json = parseOr(v.pipe(v.string(), v.parseJson()), text, () => damaged('It is cut short.'));
-  const { version } = parseOr(v.object({ version: v.number() }), json, damaged);
-  if (version !== DATA_VERSION) throw new Error('It was saved by a newer version of the app.');
-  const { team, crestKey, ...records } = parseOr(storedTeamSchema, json, damaged);
-  const document = { team: { ...team, crestUri: null }, ...records };
+  if (isFromNewerApp(json)) throw new Error('It was saved by a newer version of the app.');
+  const { team, crestKey, players, matches, sessions, reviews } = parseOr(
+    storedTeamSchema,
+    upgrade(json),
+    damaged,
+  );
+  const document = { team: { ...team, crestUri: null }, players, matches, sessions, reviews };
   sizes.set(document, utf8.encode(text).length + ENVELOPE_BYTES);
   return { document, crestKey };
 }

@@ -6,13 +6,14 @@ export const MAX_NAME = 60;
 export const isId = (value: unknown): value is string =>
   typeof value === 'string' && value.length > 0 && value.length <= 64 && value !== '__proto__';
 
+export type JsonObject = Record<string, unknown>;
+
+export const isJsonObject = (input: unknown): input is JsonObject =>
+  typeof input === 'object' && input !== null && !Array.isArray(input);
+
 /** valibot's `record` drops the keys `constructor` and `prototype`, and a skill may be either. */
 export const isKeyed = (input: unknown, isValue: (value: unknown) => boolean): boolean =>
-  typeof input === 'object' &&
-  input !== null &&
-  !Array.isArray(input) &&
-  Object.keys(input).every(isId) &&
-  Object.values(input).every(isValue);
+  isJsonObject(input) && Object.keys(input).every(isId) && Object.values(input).every(isValue);
 
 export const idSchema = v.custom<string>(isId, 'is not an id');
 

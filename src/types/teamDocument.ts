@@ -6,7 +6,7 @@ import { sessionSchema } from './session';
 import type { Team } from './team';
 
 /** The version of both the stored documents and the backup file. */
-export const DATA_VERSION = 1;
+export const DATA_VERSION = 2;
 
 export const RECORD_KINDS = ['players', 'matches', 'sessions', 'reviews'] as const;
 

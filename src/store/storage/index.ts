@@ -1,1 +1,2 @@
+export { isBackupDue } from './lastBackup';
 export { lacksCrest } from './persistence';

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { upgrade } from '../../formats/migrations';
 import { DATA_VERSION, idListSchema, wholeNumber } from '../../types';
 
 /**
@@ -33,7 +34,7 @@ const indexSchema = v.object({
 
 export type Index = v.InferOutput<typeof indexSchema>;
 
-export const readIndex = (text: string): Index => v.parse(indexSchema, JSON.parse(text));
+export const readIndex = (text: string): Index => v.parse(indexSchema, upgrade(JSON.parse(text)));
 
 export const writeIndex = (edition: number, teamIds: string[]): string =>
   JSON.stringify({ version: DATA_VERSION, edition, teamIds } satisfies Index);

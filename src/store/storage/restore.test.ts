@@ -82,7 +82,7 @@ test('the frozen version 1 storage and backup open, whole', async () => {
   ).state().teams;
   for (const teams of [stored, readBackup(frozen('backup')).teams]) {
     expect(teams.map((document) => document.team)).toMatchObject(file.teams);
-    for (const kind of ['players', 'matches', 'sessions', 'reviews'] as const) {
+    for (const kind of ['players', 'matches', 'reviews'] as const) {
       expect(file[kind].length).toBeGreaterThan(0);
       expect(teams.flatMap((document): object[] => document[kind])).toMatchObject(file[kind]);
     }

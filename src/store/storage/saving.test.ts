@@ -75,7 +75,7 @@ test.each<[string, (storage: FakeStorage) => unknown, RegExp]>([
   ],
   [
     'is from a newer version',
-    (storage) => storage.values.set(KEY, '{"version":2}'),
+    (storage) => storage.values.set(KEY, '{"version":3}'),
     /newer version/,
   ],
 ])('a team that %s is left alone, and counts toward the two', async (_, damage, cause) => {

@@ -1,4 +1,5 @@
 import type { Fault } from '../../utils';
+import type { LastBackup } from './lastBackup';
 import type { UnreadableTeam } from './readStorage';
 
 export interface StorageState {
@@ -8,6 +9,8 @@ export interface StorageState {
   unreadCrests: string[];
   /** False if storage would not list its keys at launch. */
   isComplete: boolean;
+  /** Null if this phone has no record of one. */
+  lastBackup: LastBackup | null;
   /** Set for as long as changes are waiting on a write that has failed. */
   saveFault: Fault | null;
 }
@@ -17,5 +20,6 @@ export const INITIAL_STORAGE_STATE: StorageState = {
   unreadable: [],
   unreadCrests: [],
   isComplete: true,
+  lastBackup: null,
   saveFault: null,
 };
