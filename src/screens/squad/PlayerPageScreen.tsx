@@ -1,28 +1,13 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  ActionButton,
-  AfterOpening,
-  layout,
-  Notice,
-  Page,
-  AppList,
-  Surface,
-  AppText,
-} from '../../components/common';
+import { ActionButton, layout, Page, Surface, AppText } from '../../components/common';
 import { Jersey } from '../../components/game';
-import { usePlayers, useTeam, useEditPlayer } from '../../hooks';
-import {
-  keepsGoal,
-  POSITION_FACTS,
-  preferredPositions,
-  ratingFrom,
-  reviewsOfPlayer,
-} from '../../rules';
+import { usePlayers, useEditPlayer } from '../../hooks';
+import { keepsGoal, POSITION_FACTS, preferredPositions } from '../../rules';
 import { useLargeText } from '../../theme';
 import type { ScreenProps } from '../../types';
-import { counted, withId } from '../../utils';
-import { ReviewBars } from './components/ReviewBars';
+import { withId } from '../../utils';
+import { PlayerProgress } from './components/PlayerProgress';
 import { StandingFields } from './components/Stars';
 
 export function PlayerPageScreen({
@@ -31,15 +16,11 @@ export function PlayerPageScreen({
 }: ScreenProps<'PlayerPage'>): ReactElement | null {
   const { playerId } = route.params;
   const players = usePlayers();
-  const allReviews = useTeam(({ reviews }) => reviews);
-  const reviews = useMemo(() => reviewsOfPlayer(allReviews, playerId), [allReviews, playerId]);
   const editPlayer = useEditPlayer();
   const isLarge = useLargeText();
   const player = withId(players, playerId);
   if (!player) return null;
 
-  const [latest] = reviews;
-  const suggested = latest && ratingFrom(latest, playerId);
   const positions = preferredPositions(player).map((position) => POSITION_FACTS[position].en);
 
   const profile = (
@@ -66,27 +47,12 @@ export function PlayerPageScreen({
         rating={player.rating}
         onChange={(change) => editPlayer(player, change)}
       />
-      {latest && suggested && suggested !== player.rating && (
-        <Notice
-          icon="star-outline"
-          headline={`${latest.title} points to ${counted(suggested, 'star')}`}
-          detail="Auto-fill and the training split go by the stars."
-        >
-          <ActionButton
-            compact
-            kind="outlined"
-            label={`Set to ${counted(suggested, 'star')}`}
-            onPress={() => editPlayer(player, { rating: suggested })}
-          />
-        </Notice>
-      )}
     </Surface>
   );
 
   return (
     <Page
       title="Player"
-      scrolls={false}
       pinned={
         <ActionButton
           label="Edit player"
@@ -95,29 +61,8 @@ export function PlayerPageScreen({
         />
       }
     >
-      <AppList
-        data={reviews}
-        initialNumToRender={1}
-        maxToRenderPerBatch={1}
-        renderItem={({ item, index }) => {
-          const bars = (
-            <ReviewBars
-              review={item}
-              before={reviews[index + 1]}
-              playerId={playerId}
-              players={players}
-            />
-          );
-          return index === 0 ? <AfterOpening>{bars}</AfterOpening> : bars;
-        }}
-        ListHeaderComponent={profile}
-        ListEmptyComponent={
-          <Notice
-            headline="No scores yet"
-            detail="Score the squad on the Review tab, and their progress shows here."
-          />
-        }
-      />
+      {profile}
+      <PlayerProgress playerId={playerId} />
     </Page>
   );
 }
