@@ -1,17 +1,9 @@
-import { Alert } from 'react-native';
-import type { Dialogs } from './dialogs.types';
+import { ask } from './ask';
+import type { Question } from './ask.types';
 
 export const dialogs = {
-  confirm: ({ title, message, yes, no = 'Cancel' }) =>
-    new Promise<boolean>((resolve) =>
-      Alert.alert(
-        title,
-        message,
-        [
-          { text: no, style: 'cancel', onPress: () => resolve(false) },
-          { text: yes, style: 'destructive', onPress: () => resolve(true) },
-        ],
-        { cancelable: true, onDismiss: () => resolve(false) },
-      ),
-    ),
-} satisfies Dialogs;
+  ask,
+  /** Asks before something that cannot be undone. */
+  confirm: async (question: Omit<Question, 'alternative'>): Promise<boolean> =>
+    (await ask(question)) === 'yes',
+};
