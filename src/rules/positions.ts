@@ -1,4 +1,5 @@
-import { POSITIONS, type Player, type Position, type Slot } from '../types';
+import { POSITIONS, SLOTS, type Player, type Position, type Slot, type Slots } from '../types';
+import { memoizeWeak } from '../utils';
 
 export const LINES = ['keepers', 'backs', 'midfield', 'forwards', 'unplaced'] as const;
 export type Line = (typeof LINES)[number];
@@ -68,6 +69,39 @@ export const preferredPositions = (player: Preferences): Position[] =>
 
 export const prefers = (player: Preferences, slot: Slot): boolean =>
   slot === 'GK' ? keepsGoal(player) : player.positions.includes(positionOf(slot));
+
+export const lineOfSlot = (slot: Slot): Line => POSITION_FACTS[positionOf(slot)].line;
+
+/** For each position, the places in use that it counts for. */
+const placesByPosition = memoizeWeak((slots: Slots): Record<Position, Slot[]> => {
+  const inUse = SLOTS.filter((slot) => slot in slots);
+  const placesFor = (position: Position): Slot[] => {
+    const isOwn = (slot: Slot): boolean => positionOf(slot) === position;
+    const own = inUse.filter(isOwn);
+    if (own.length > 0) return own;
+    const inRow = PITCH_ROWS.find((row) => row.some(isOwn))!.filter((slot) => slot in slots);
+    return inRow.length > 0
+      ? inRow
+      : inUse.filter((slot) => lineOfSlot(slot) === POSITION_FACTS[position].line);
+  };
+  return Object.fromEntries(POSITIONS.map((position) => [position, placesFor(position)])) as Record<
+    Position,
+    Slot[]
+  >;
+});
+
+/**
+ * The places where a player is no guess. A position that this side leaves out counts for every
+ * place in use in its row or, if that row is empty, in its line.
+ */
+export function placesThatFit(player: Preferences, slots: Slots): Slot[] {
+  const places = placesByPosition(slots);
+  return preferredPositions(player).flatMap((position) => places[position]);
+}
+
+export const fitsPlace = (player: Preferences, slot: Slot, slots: Slots): boolean =>
+  prefers(player, slot) ||
+  player.positions.some((position) => placesByPosition(slots)[position].includes(slot));
 
 /** At training a player belongs to one line: goal if they keep at all, else their first choice. */
 export function lineOf(player: Preferences): Line {

@@ -1,59 +1,48 @@
 import * as fc from 'fast-check';
-import { aPlayer, exactSquad, pick, randomSquad, seeded } from '../../../tests/builders';
-import { SLOTS, type Lineup, type Player, type Slot } from '../../types';
-import { shuffled, sumOf } from '../../utils';
-import {
-  autoFill,
-  bestFit,
-  betterFit,
-  candidatesFor,
-  emptyLineup,
-  movePlayer,
-  prefers,
-  startersOf,
-  usualPlace,
-} from '..';
-
-/** A squad with some absences, and a lineup with some slots already filled by hand. */
-function situation(seed: number, size: number, placed: number) {
-  const random = seeded(seed);
-  const players = randomSquad(size, random).map((player): Player =>
-    random() < 0.15 ? { ...player, status: pick(['injured', 'out'] as const, random) } : player,
-  );
-  const slots = shuffled(SLOTS, random);
-  const lineup = players
-    .filter(({ status }) => status === 'available')
-    .slice(0, placed)
-    .reduce(
-      (sofar, { id }, at) => movePlayer(sofar, id, { kind: 'slot', slot: slots[at]! }),
-      emptyLineup(),
-    );
-  return { players, lineup };
-}
+import { aPlayer, exactSquad } from '../../../tests/builders';
+import { anySize, fitsByTheBook, situation } from '../../../tests/fillCases';
+import { autoFill, bestFit, emptyLineup, movePlayer, placesIn, startersOf, usualPlace } from '..';
 
 describe.each([autoFill, bestFit])('%p', (fill) => {
   test('names no one twice, uses only available players, keeps starters and marks exactly its guesses', () => {
     fc.assert(
-      fc.property(fc.nat(), fc.nat(45), fc.nat(15), (seed, size, placed) => {
-        const { players, lineup } = situation(seed, size, placed);
+      fc.property(fc.nat(), anySize, fc.nat(45), fc.nat(15), (seed, size, squadSize, placed) => {
+        const { players, lineup, available } = situation(seed, size, squadSize, placed);
         const filled = fill(lineup, players);
         const named = [...startersOf(filled), ...filled.subs];
-        const available = players.filter(({ status }) => status === 'available');
         expect(new Set(named).size).toBe(named.length);
         expect(available.map(({ id }) => id)).toEqual(expect.arrayContaining(named));
-        expect(startersOf(filled)).toHaveLength(Math.min(15, available.length));
+        expect(placesIn(filled.slots)).toEqual(placesIn(lineup.slots));
+        expect(startersOf(filled)).toHaveLength(Math.min(size, available.length));
         expect(named).toHaveLength(Math.min(30, available.length));
-        for (const slot of SLOTS) {
+        for (const slot of placesIn(lineup.slots)) {
           const player = players.find(({ id }) => id === filled.slots[slot]);
           if (lineup.slots[slot]) expect(filled.slots[slot]).toBe(lineup.slots[slot]);
-          const isGuess =
-            !lineup.slots[slot] &&
-            !!player &&
-            !player.positions.includes(slot.replace(/\d/, '') as never);
-          expect(filled.guessed.includes(slot)).toBe(isGuess);
+          const isPicked = !lineup.slots[slot] && !!player;
+          expect(filled.autoPlaced?.includes(slot) ?? false).toBe(isPicked);
+          expect(filled.guessed.includes(slot)).toBe(
+            isPicked && !fitsByTheBook(player, slot, lineup),
+          );
         }
       }),
     );
+  });
+
+  test('names no more than the match asks for, however often it is run', () => {
+    const players = exactSquad(32);
+    const full = fill({ ...emptyLineup(), panelSize: 24 }, players);
+    const refilled = fill(movePlayer(full, 'p1', { kind: 'unselected' }), players);
+    expect([full.subs.length, refilled.subs.length, startersOf(refilled).length]).toEqual([
+      9, 9, 15,
+    ]);
+  });
+
+  test('a full back is no guess at corner back when the side has no full back', () => {
+    const backs = [0, 1].map((at) => aPlayer(at, { positions: ['FB'] }));
+    expect(fill(emptyLineup(13), backs)).toMatchObject({
+      guessed: [],
+      slots: { RCB: expect.any(String), LCB: expect.any(String) },
+    });
   });
 
   test('passes over a player left out by hand, and draws on the bench without reordering it', () => {
@@ -107,72 +96,6 @@ test('the bench takes the 15 highest rated, keeper first and then by number', ()
       .slice(3)
       .reverse()
       .map(({ id }) => id),
-  ]);
-});
-
-/** The most players in their own positions, and then the highest sum of their ratings. */
-function bruteForce(slots: Slot[], pool: Player[]): number {
-  const [slot, ...rest] = slots;
-  if (!slot) return 0;
-  const seated = pool
-    .filter((player) => prefers(player, slot))
-    .map(
-      (player) =>
-        1000 +
-        player.rating +
-        bruteForce(
-          rest,
-          pool.filter((other) => other !== player),
-        ),
-    );
-  return Math.max(bruteForce(rest, pool), ...seated);
-}
-
-test('best fit agrees with brute force', () => {
-  fc.assert(
-    fc.property(
-      fc.nat(),
-      fc.integer({ min: 8, max: 30 }),
-      fc.integer({ min: 7, max: 14 }),
-      (seed, size, placed) => {
-        const { players, lineup } = situation(seed, size, placed);
-        const open = SLOTS.filter((slot) => !lineup.slots[slot]);
-        const pool = players.filter(
-          ({ id, status }) => status === 'available' && !startersOf(lineup).includes(id),
-        );
-        const worth = (filled: Lineup) =>
-          sumOf(open, (slot) => {
-            const player = pool.find(({ id }) => id === filled.slots[slot]);
-            return player && !filled.guessed.includes(slot) ? 1000 + player.rating : 0;
-          });
-        expect(worth(bestFit(lineup, players))).toBe(bruteForce(open, pool));
-      },
-    ),
-    { numRuns: 300 },
-  );
-});
-
-test('best fit is offered only when it beats auto-fill', () => {
-  const offerFor = (players: Player[]) =>
-    betterFit(emptyLineup(), autoFill(emptyLineup(), players), players);
-  expect(offerFor(exactSquad(18))).toBeNull();
-  const offer = offerFor([
-    aPlayer(0, { positions: ['FB', 'CB'], rating: 5 }),
-    aPlayer(1, { positions: ['FB'] }),
-  ]);
-  expect(offer).toMatchObject({ fewerGuesses: 1, lineup: { slots: { FB: 'p1', CB: 'p0' } } });
-});
-
-test('candidates come by position, then line, then rating', () => {
-  const players = [
-    aPlayer(0, { rating: 5 }),
-    aPlayer(1, { positions: ['CB'], rating: 2 }),
-    aPlayer(2, { positions: ['FB'], rating: 1 }),
-  ];
-  expect(candidatesFor('FB', emptyLineup(), players).map(({ id }) => id)).toEqual([
-    'p2',
-    'p1',
-    'p0',
   ]);
 });
 

@@ -1,1 +1,5 @@
 export * from './autoFill';
+export * from './bestFit';
+export * from './fairTurns';
+export * from './fillHole';
+export * from './usualPlace';
