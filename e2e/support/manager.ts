@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
-import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from '../../src/components/common/doubleTap';
+import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from '../../src/utils/doubleTap';
 import type { TeamDocument } from '../../src/types';
 import { storedEntries } from '../../tests/storedEntries';
 
@@ -93,7 +93,7 @@ export class Manager {
   }
 
   async answer(name: string): Promise<void> {
-    await this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
+    await this.press(this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }));
   }
 
   /** Starts on a phone that already holds these teams. */

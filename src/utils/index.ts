@@ -1,5 +1,6 @@
 export * from './contrast';
 export * from './days';
+export * from './doubleTap';
 export * from './lists';
 export * from './Refusal';
 export * from './memoizeWeak';

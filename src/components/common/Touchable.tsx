@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { metrics } from '../../theme';
-import { counts } from './doubleTap';
+import { pressCounts } from '../../utils';
 
 export interface TouchableProps {
   /** What a screen reader says. */
@@ -49,7 +49,7 @@ export function Touchable({
     if (!event || !x || !y || !control) return onPress();
     const time = timestamp ?? event.timeStamp;
     const bounds = control.getBoundingClientRect();
-    if (counts({ time, x, y, control, meaning: repeats ? '' : label, bounds })) onPress();
+    if (pressCounts({ time, x, y, control, meaning: repeats ? '' : label, bounds })) onPress();
   }
 
   return (

@@ -35,7 +35,7 @@ export function landsOnReplacement(first: Press, second: Press): boolean {
 let lastCounted: Press | null = null;
 
 /** Whether a press should act. One thumb serves every control, so they share this memory. */
-export function counts(press: Press): boolean {
+export function pressCounts(press: Press): boolean {
   if (lastCounted && landsOnReplacement(lastCounted, press)) return false;
   lastCounted = press;
   return true;
