@@ -1,7 +1,19 @@
+import type { Slot } from '../types';
+
 /** What the open pitch shows beyond its match. None of it is stored. */
 export interface PitchState {
-  /** What the last gesture did. */
+  /** The selected player. */
+  playerId: string | null;
+  /** The selected empty place. */
+  slot: Slot | null;
+  /** What the last gesture did, and what else came of it. */
   note: string | null;
+  detail: string | null;
 }
 
-export const INITIAL_PITCH_STATE: PitchState = { note: null };
+export const INITIAL_PITCH_STATE: PitchState = {
+  playerId: null,
+  slot: null,
+  note: null,
+  detail: null,
+};

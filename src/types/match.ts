@@ -18,6 +18,7 @@ export const FULL_SIDE = SLOTS.length;
 /** Starters and subs together. */
 export const MOST_NAMED = 30;
 export const BENCH_SIZE = 15;
+export const HIGHEST_JERSEY = 99;
 
 export const fixtureSchema = v.object({
   opponent: requiredText(MAX_NAME, 'Enter the opponent'),
@@ -43,8 +44,8 @@ const slotsSchema = v.pipe(
 );
 
 const jerseysSchema = v.custom<Record<string, number>>(
-  (input) => isKeyed(input, (number) => v.is(wholeNumber(1, 99), number)),
-  'must be numbers from 1 to 99',
+  (input) => isKeyed(input, (number) => v.is(wholeNumber(1, HIGHEST_JERSEY), number)),
+  `must be numbers from 1 to ${HIGHEST_JERSEY}`,
 );
 
 /** What has happened since the throw-in. The lineup's own `slots` stay the starting team. */
@@ -52,6 +53,8 @@ const playSchema = v.object({
   field: slotsSchema,
   /** Who came on, and for whom. Null is a gap filled. */
   substitutions: v.array(v.tuple([idSchema, v.nullable(idSchema)])),
+  /** Who stays up now. The lineup's own three-up stays that of the starting team. */
+  up: v.optional(v.pipe(idListSchema, v.maxLength(3, 'holds three at most'))),
 });
 
 /** An optional field is left out while it is unused, so that an upgraded team grows no larger. */
@@ -67,8 +70,12 @@ export const lineupSchema = v.object({
   leftOut: v.optional(idListSchema, () => []),
   /** One or two three-up ticks. */
   threeUpDraft: v.optional(v.pipe(idListSchema, v.maxLength(2, 'holds two at most'))),
+  /** Places that one of the three has left. Whoever fills one takes the arrow. */
+  threeUpGaps: v.optional(slotListSchema),
   /** Places whose players the app chose, which Best fit may change. */
   autoPlaced: v.optional(slotListSchema),
+  /** Subs whom the manager put on the bench, and whom Best fit leaves there. */
+  benchedByHand: v.optional(idListSchema),
   /** Who can't make this match. */
   away: v.optional(idListSchema),
   captain: v.optional(idSchema),
@@ -76,7 +83,7 @@ export const lineupSchema = v.object({
   panelSize: v.optional(wholeNumber(SMALLEST_SIDE, MOST_NAMED)),
   /** By player id: the numbers that stay put, whether set by hand or fixed for everyone. */
   jerseys: v.optional(jerseysSchema),
-  /** True once the sheet is out or the ball is in. A newcomer then takes a free number and keeps it. */
+  /** True once the sheet is out. Then, as after the throw-in, a newcomer takes a free number. */
   jerseysFixed: v.optional(v.boolean('must be true or false')),
   /** The numbering that this match kept when the team changed its own. */
   numbering: v.optional(numberingSchema),
@@ -88,6 +95,8 @@ export const matchSchema = v.object({
   teamId: idSchema,
   ...fixtureSchema.entries,
   ...lineupSchema.entries,
+  /** The team of an earlier match that was given a day to come, in case that was a slip. */
+  beforeMove: v.optional(v.object({ date: daySchema, movedOn: daySchema, lineup: lineupSchema })),
   updatedAt: momentSchema,
 });
 
@@ -95,3 +104,4 @@ export type Match = v.InferOutput<typeof matchSchema>;
 export type Fixture = v.InferOutput<typeof fixtureSchema>;
 export type Lineup = v.InferOutput<typeof lineupSchema>;
 export type Slots = Lineup['slots'];
+export type Play = v.InferOutput<typeof playSchema>;

@@ -11,6 +11,7 @@ export interface JerseyWithNameProps {
   kind: JerseyKind;
   jerseyHeight: number;
   staysUp?: boolean;
+  isCaptain?: boolean;
   /** A mark at the other shoulder from the three-up arrow. */
   badge?: 'guess' | 'injured' | 'out' | 'suits';
   /** For a shared image: fixed text, and a long name wraps instead of being cut. */

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { PITCH_ROWS } from '../../rules';
@@ -72,13 +72,14 @@ function markEnd(
   };
 }
 
-const Markings = memo(function Markings(pitch: MarkingsProps): ReactElement {
+/** The stripes, lines and posts, filling a view of this size that has the grass as its ground. */
+export function PitchMarkings(pitch: MarkingsProps): ReactElement {
   const { width, height } = pitch;
   const [top, bottom] = [markEnd(pitch, true), markEnd(pitch, false)];
-  const header = height / STRIPES;
+  const stripe = height / STRIPES;
   const stripes = Array.from(
     { length: STRIPES / 2 },
-    (_, at) => `M0 ${2 * at * header}h${width}v${header}H0Z`,
+    (_, at) => `M0 ${2 * at * stripe}h${width}v${stripe}H0Z`,
   );
   const boundary = `M${SIDE} ${END}H${width - SIDE}V${height - END}H${SIDE}Z`;
   const halfway = `M${width / 2 - 18} ${height / 2}h36`;
@@ -94,7 +95,7 @@ const Markings = memo(function Markings(pitch: MarkingsProps): ReactElement {
       <Path d={top.posts + bottom.posts} fill="none" stroke={palette.onDark} strokeWidth={2} />
     </Svg>
   );
-});
+}
 
 interface PitchDrawingProps {
   pitch: PitchLayout;
@@ -108,7 +109,7 @@ export function PitchDrawing({ pitch, code, children }: PitchDrawingProps): Reac
   const { width, height } = pitch;
   return (
     <View style={[styles.pitch, { width, height }]}>
-      <Markings width={width} height={height} code={code} />
+      <PitchMarkings width={width} height={height} code={code} />
       {children}
     </View>
   );

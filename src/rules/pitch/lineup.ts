@@ -1,150 +1,99 @@
-import { BENCH_SIZE, SLOTS, type Lineup, type Match, type Player, type Slot } from '../../types';
-import { byId, toggled, without } from '../../utils';
-import { byNumber, isAvailable } from '../squad';
-import { usualPlaces } from './shapes';
+import { MOST_NAMED, SLOTS, type Lineup, type Player, type Slot, type Slots } from '../../types';
+import { byNumber, isAvailable, panelOf } from '../squad';
+import { sizeOf, usualPlaces } from './shapes';
 
 /** Where a player is, or can be put. A bench index past the last sub is the end of the bench. */
 export type Place =
   { kind: 'slot'; slot: Slot } | { kind: 'bench'; index: number } | { kind: 'unselected' };
 
-export const END_OF_BENCH: Place = { kind: 'bench', index: BENCH_SIZE };
+export const END_OF_BENCH: Place = { kind: 'bench', index: MOST_NAMED };
 
-export function emptyLineup(size?: number): Lineup {
-  const slots = Object.fromEntries(usualPlaces(size).map((slot) => [slot, null]));
-  return { slots, guessed: [], subs: [], threeUp: [], leftOut: [] };
+export const emptySlotsFor = (places: readonly Slot[]): Slots =>
+  Object.fromEntries(places.map((slot) => [slot, null]));
+
+export const emptyLineup = (size?: number): Lineup => ({
+  slots: emptySlotsFor(usualPlaces(size)),
+  guessed: [],
+  subs: [],
+  threeUp: [],
+  leftOut: [],
+});
+
+/** An optional list is stored only while it holds something. */
+export const unlessEmpty = <Item>(items: Item[] | undefined): Item[] | undefined =>
+  items?.length ? items : undefined;
+
+export const playersIn = (slots: Slots): string[] => SLOTS.flatMap((slot) => slots[slot] ?? []);
+
+export const slotIn = (slots: Slots, id: string): Slot | undefined =>
+  SLOTS.find((slot) => slots[slot] === id);
+
+export const isOutfieldIn = (slots: Slots, id: string): boolean =>
+  (slotIn(slots, id) ?? 'GK') !== 'GK';
+
+export const startersOf = (lineup: Lineup): string[] => playersIn(lineup.slots);
+
+/** Where a player starts. */
+export const slotOf = (lineup: Lineup, id: string): Slot | undefined => slotIn(lineup.slots, id);
+
+/** Who is on the pitch now: the starting team, until the throw-in. */
+export const fieldOf = (lineup: Lineup): Slots => lineup.play?.field ?? lineup.slots;
+
+/** Who is named and not on the pitch now. */
+export function benchOf(lineup: Lineup): string[] {
+  if (!lineup.play) return lineup.subs;
+  const playing = playersIn(lineup.play.field);
+  return [...lineup.subs, ...startersOf(lineup)].filter((id) => !playing.includes(id));
 }
 
-export const startersOf = (lineup: Lineup): string[] =>
-  SLOTS.flatMap((slot) => lineup.slots[slot] ?? []);
-
-export const slotOf = (lineup: Lineup, id: string): Slot | undefined =>
-  SLOTS.find((slot) => lineup.slots[slot] === id);
-
+/** Where a player is now. */
 export function placeOf(lineup: Lineup, id: string): Place {
-  const slot = slotOf(lineup, id);
+  const slot = slotIn(fieldOf(lineup), id);
   if (slot) return { kind: 'slot', slot };
-  const index = lineup.subs.indexOf(id);
+  const index = benchOf(lineup).indexOf(id);
   return index < 0 ? { kind: 'unselected' } : { kind: 'bench', index };
 }
 
+export function occupantOf(lineup: Lineup, place: Place): string | null {
+  if (place.kind === 'slot') return fieldOf(lineup)[place.slot] ?? null;
+  return place.kind === 'bench' ? (benchOf(lineup)[place.index] ?? null) : null;
+}
+
 export const isNamed = (lineup: Lineup, id: string): boolean =>
-  placeOf(lineup, id).kind !== 'unselected';
+  slotOf(lineup, id) !== undefined || lineup.subs.includes(id);
 
-export const startsOutfield = (lineup: Lineup, id: string): boolean =>
-  (slotOf(lineup, id) ?? 'GK') !== 'GK';
+export const isAway = (lineup: Lineup, id: string): boolean => lineup.away?.includes(id) ?? false;
 
-/** Everyone who is neither in a slot nor on the bench. */
+/** True for one who started or came on in a match that was thrown in. That is a record. */
+export const hasPlayed = (lineup: Lineup, id: string): boolean =>
+  lineup.play !== undefined &&
+  (slotOf(lineup, id) !== undefined || lineup.play.substitutions.some(([on]) => on === id));
+
+/** Available, and able to make this match. */
+export const canPlay = (lineup: Lineup, player: Player): boolean =>
+  isAvailable(player) && !isAway(lineup, player.id);
+
+/** Whether the manager may move her. One who is in an earlier team may be, whatever befell her since. */
+export const canMove = (lineup: Lineup, player: Player): boolean =>
+  canPlay(lineup, player) ||
+  (lineup.play ? slotIn(lineup.play.field, player.id) !== undefined : isNamed(lineup, player.id));
+
+/** The most subs that a side of this size can have. */
+export const benchLimit = (lineup: Lineup): number => MOST_NAMED - sizeOf(lineup);
+
+export const isBenchFull = (lineup: Lineup): boolean => lineup.subs.length >= benchLimit(lineup);
+
+/** Everyone in the panel who is neither in a slot nor on the bench. */
 export function restOfSquad(
   lineup: Lineup,
   players: readonly Player[],
 ): { unselected: Player[]; unavailable: Player[] } {
   const named = new Set([...startersOf(lineup), ...lineup.subs]);
-  const rest = players.filter(({ id }) => !named.has(id)).sort(byNumber);
+  const rest = panelOf(players)
+    .filter(({ id }) => !named.has(id))
+    .sort(byNumber);
   return {
-    unselected: rest.filter(isAvailable),
-    unavailable: rest.filter((player) => !isAvailable(player)),
+    unselected: rest.filter((player) => canPlay(lineup, player)),
+    unavailable: rest.filter((player) => !canPlay(lineup, player)),
   };
-}
-
-export const threeUpTicks = (lineup: Lineup): string[] => lineup.threeUpDraft ?? lineup.threeUp;
-
-/** `threeUp` holds three or none, so one or two ticks are kept apart from it. */
-export const withThreeUpTicks = (lineup: Lineup, ticked: string[]): Lineup => ({
-  ...lineup,
-  threeUp: ticked.length === 3 ? ticked : [],
-  threeUpDraft: ticked.length === 1 || ticked.length === 2 ? ticked : undefined,
-});
-
-const withValidThreeUp = (lineup: Lineup): Lineup =>
-  withThreeUpTicks(
-    lineup,
-    threeUpTicks(lineup).filter((id) => startsOutfield(lineup, id)),
-  );
-
-/** Sets who is in a place, or with null empties it. Whoever was there is simply overwritten. */
-function put(lineup: Lineup, place: Place, id: string | null): Lineup {
-  const entering = id === null ? [] : [id];
-  switch (place.kind) {
-    case 'slot':
-      return {
-        ...lineup,
-        slots: { ...lineup.slots, [place.slot]: id },
-        guessed: without(lineup.guessed, place.slot),
-      };
-    case 'bench': {
-      const subs = [...lineup.subs];
-      subs.splice(place.index, 1, ...entering);
-      return { ...lineup, subs };
-    }
-    case 'unselected':
-      return { ...lineup, leftOut: [...lineup.leftOut, ...entering] };
-  }
-}
-
-function occupantOf(lineup: Lineup, place: Place): string | null {
-  if (place.kind === 'slot') return lineup.slots[place.slot] ?? null;
-  return place.kind === 'bench' ? (lineup.subs[place.index] ?? null) : null;
-}
-
-/** Moves a player. Anyone already in that place goes to where the player came from. */
-export function movePlayer(lineup: Lineup, id: string, to: Place): Lineup {
-  const from = placeOf(lineup, id);
-  const displaced = occupantOf(lineup, to);
-  const staysPut = displaced === id || (from.kind === 'unselected' && to.kind === 'unselected');
-  const noRoom =
-    to.kind === 'bench' && !displaced && from.kind !== 'bench' && lineup.subs.length >= BENCH_SIZE;
-  if (staysPut || noRoom) return lineup;
-  const freed = { ...lineup, leftOut: without(lineup.leftOut, id) };
-  return withValidThreeUp(put(put(freed, to, id), from, displaced));
-}
-
-/** Takes a player out of the slots, the bench and three-up, and leaves the gap. */
-export const withdrawPlayer = (lineup: Lineup, id: string): Lineup =>
-  isNamed(lineup, id) ? withValidThreeUp(put(lineup, placeOf(lineup, id), null)) : lineup;
-
-/** Leaves no trace of a deleted player. */
-export function forgetPlayer(lineup: Lineup, id: string): Lineup {
-  const rest = withdrawPlayer(lineup, id);
-  return rest.leftOut.includes(id) ? { ...rest, leftOut: without(rest.leftOut, id) } : rest;
-}
-
-export function withdrawUnavailable(lineup: Lineup, players: readonly Player[]): Lineup {
-  const squad = byId(players);
-  return [...startersOf(lineup), ...lineup.subs]
-    .filter((id) => squad.get(id)?.status !== 'available')
-    .reduce(withdrawPlayer, lineup);
-}
-
-export const acceptGuess = (lineup: Lineup, slot: Slot): Lineup =>
-  lineup.guessed.includes(slot) ? { ...lineup, guessed: without(lineup.guessed, slot) } : lineup;
-
-/** An earlier team for a new match, with gaps where players are no longer available. */
-export const carryOver = (earlier: Lineup, players: readonly Player[]): Lineup => {
-  const { slots, guessed, subs, threeUp } = earlier;
-  return withdrawUnavailable({ slots, guessed, subs, threeUp, leftOut: [] }, players);
-};
-
-/** The latest match up to a day that has a team named. */
-export const lastTeamNamed = (matches: readonly Match[], day: string): Match | undefined =>
-  matches.reduce<Match | undefined>(
-    (latest, match) =>
-      match.date <= day &&
-      match.date >= (latest?.date ?? '') &&
-      SLOTS.some((slot) => match.slots[slot])
-        ? match
-        : latest,
-    undefined,
-  );
-
-/** The three-up ticks after a tap on a player, or why the tap is refused. */
-export function tickThreeUp(
-  lineup: Lineup,
-  ticked: readonly string[],
-  id: string,
-): { ticked: string[] } | { refused: string } {
-  if (!startsOutfield(lineup, id)) return { refused: 'Only outfield starters can stay up' };
-  const next = toggled(ticked, id);
-  return next.length > 3
-    ? { refused: 'Only three can stay up. Untick one first.' }
-    : { ticked: next };
 }

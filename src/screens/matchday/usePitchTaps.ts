@@ -10,7 +10,7 @@ import {
   slotOf,
   type Place,
 } from '../../rules';
-import { appStore, type FitOffer } from '../../store';
+import { appStore } from '../../store';
 import type { Match, Player, Slot, Status } from '../../types';
 import { withId } from '../../utils';
 
@@ -22,7 +22,6 @@ export interface PitchTaps {
   slot: Slot | null;
   /** What the last gesture did. */
   note: string | null;
-  offer: FitOffer | null;
   tapPlayer(playerId: string): void;
   tapSlot(slot: Slot): void;
   toBench(): void;
@@ -43,7 +42,6 @@ export const canMove = (match: Match, player: Player): boolean =>
 export function usePitchTaps(match: Match, players: Player[]): PitchTaps {
   const [selection, select] = useState<Selection>(null);
   const [note, setNote] = useState<{ words: string } | null>(null);
-  const [offer, setOffer] = useState<FitOffer | null>(null);
   const player =
     selection && 'playerId' in selection ? withId(players, selection.playerId) : undefined;
   const slot =
@@ -60,7 +58,7 @@ export function usePitchTaps(match: Match, players: Player[]): PitchTaps {
 
   function move(mover: Player, to: Place, done: string): void {
     const label = `${mover.nameEn} ${done}`;
-    finish(appStore.movePlayer(match.id, mover.id, to, label) ? label : null);
+    finish(appStore.movePlayers(match.id, [[mover.id, to]], label) ? label : null);
   }
 
   const intoSlot = (mover: Player, to: Slot): void =>
@@ -69,7 +67,7 @@ export function usePitchTaps(match: Match, players: Player[]): PitchTaps {
   function tapAgain({ id, nameEn }: Player): void {
     const standing = slotOf(match, id);
     const label = `${nameEn} accepted`;
-    finish(standing && appStore.acceptGuess(match.id, standing, label) ? label : null);
+    finish(standing && appStore.acceptGuesses(match.id, [standing], label) ? label : null);
   }
 
   const tapPlayer = useSteady((playerId: string) => {
@@ -105,9 +103,7 @@ export function usePitchTaps(match: Match, players: Player[]): PitchTaps {
   });
 
   const autoFill = useSteady(() => {
-    const result = appStore.autoFill(match.id);
-    if (result.changed) setOffer(result.offer);
-    finish(result.changed ? 'Auto-filled' : 'Nothing more to fill');
+    finish(appStore.fill(match.id, 'auto') ? 'Auto-filled' : 'Nothing more to fill');
   });
 
   const retrace = (verb: string, label: string | null): void =>
@@ -117,7 +113,6 @@ export function usePitchTaps(match: Match, players: Player[]): PitchTaps {
     player,
     slot,
     note: note?.words ?? null,
-    offer: offer?.filled === match ? offer : null,
     tapPlayer,
     tapSlot,
     toBench: useSteady(() => player && move(player, END_OF_BENCH, 'to the bench')),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton, WrapRow, AppText } from '../../../components/common';
 import { useTeam } from '../../../hooks';
 import {
+  bestFitOffer,
   isAvailable,
   lastTeamNamed,
   numberProblems,
@@ -54,7 +55,7 @@ export function PitchPrompt({ onThreeUp }: { onThreeUp(): void }): ReactElement 
     const hint =
       starters === 0 ? 'Tap Auto-fill, or tap a position.' : 'Tap a player, then where they go.';
     const prompt = { lead: taps.note ?? hint, cautions };
-    const { offer } = taps;
+    const offer = bestFitOffer(match, players);
     if (offer) {
       const gain =
         offer.fewerGuesses > 0
@@ -64,7 +65,7 @@ export function PitchPrompt({ onThreeUp }: { onThreeUp(): void }): ReactElement 
         ...prompt,
         action: {
           label: `Best fit: ${gain}`,
-          onPress: () => taps.finish(offer.take() ? 'Best fit applied' : null),
+          onPress: () => taps.finish(appStore.takeBestFit(match.id) ? 'Best fit applied' : null),
         },
       };
     }
