@@ -1,25 +1,21 @@
 import { useNotify } from '../contexts';
 import { nameOf } from '../rules';
-import { appStore } from '../store';
+import { appStore, openTeamOf, type SquadEdit } from '../store';
 import type { Player, PlayerChanges } from '../types';
 import { listed } from '../utils';
-import { usePlayers } from './useTeam';
+
+/** "taken off the teams to play Kilmorna and Naomh Feichín". */
+export const takenOff = ({ dropped }: SquadEdit): string =>
+  `taken off the ${dropped.length === 1 ? 'team' : 'teams'} to play ${listed(dropped.map(({ opponent }) => opponent))}`;
 
 /** Edits a player, and says so, with Undo, if that takes her out of a coming team. */
 export function useEditPlayer(): (player: Player, changes: PlayerChanges) => boolean {
   const notify = useNotify();
-  const players = usePlayers();
   return (player, changes) => {
-    const name = nameOf(player, players);
+    const name = nameOf(player, openTeamOf(appStore.store.getState())?.players ?? []);
     const edit = appStore.editPlayer(player.id, changes, `${name} edited`);
-    const opponents = edit?.dropped.map(({ opponent }) => opponent) ?? [];
-    if (opponents.length > 0) {
-      const teams = opponents.length === 1 ? 'team' : 'teams';
-      notify({
-        headline: `${name} was taken off the ${teams} to play ${listed(opponents)}`,
-        offersUndo: true,
-      });
-    }
+    if (edit && edit.dropped.length > 0)
+      notify({ headline: `${name} was ${takenOff(edit)}`, offersUndo: true });
     return edit !== null;
   };
 }

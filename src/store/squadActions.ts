@@ -1,5 +1,5 @@
 import { startersOf } from '../rules';
-import type { Match, PlayerChanges } from '../types';
+import type { Match, PlayerChanges, TeamDocument } from '../types';
 import type { Editor } from './editor';
 import {
   withoutPlayer,
@@ -20,7 +20,14 @@ export interface SquadActions {
   /** One undo step, or null if it was refused. The open match loses a player whatever its date. */
   editPlayers(changes: SquadChanges, label: string, openMatchId?: string): SquadEdit | null;
   editPlayer(playerId: string, changes: PlayerChanges, label?: string): SquadEdit | null;
-  deletePlayer(playerId: string): void;
+  /** They stay in the records of the past, and drop out of everything to come. One undo step. */
+  markLeft(playerIds: readonly string[]): SquadEdit | null;
+  bringBack(playerIds: readonly string[]): boolean;
+  deletePlayer(...playerIds: string[]): void;
+  /** Starts the counts again from a day after the last such start, with its leavers, as one step. */
+  startSeason(day: string, leaverIds: readonly string[]): boolean;
+  /** Joins the latest season to the one before. Those who left stay left. */
+  takeBackSeason(): boolean;
 }
 
 /** Everyone who is to play or be a sub. After the throw-in, those on the field. */
@@ -29,7 +36,18 @@ const inPlay = (match: Match): number =>
     ? Object.values(match.play.field).filter(Boolean).length
     : startersOf(match).length + match.subs.length;
 
+const sameChanges = (playerIds: readonly string[], changes: PlayerChanges): SquadChanges =>
+  new Map(playerIds.map((id) => [id, changes]));
+
+const withSeasonStarts = (document: TeamDocument, starts: string[]): TeamDocument => ({
+  ...document,
+  team: { ...document.team, seasonStarts: starts.length > 0 ? starts : undefined },
+});
+
 export function squadActions(editor: Editor): SquadActions {
+  const leaving = (playerIds: readonly string[]): SquadChanges =>
+    sameChanges(playerIds, { leftOn: editor.today() });
+
   const editPlayers: SquadActions['editPlayers'] = (changes, label, openMatchId) => {
     const before = editor.openTeam();
     if (!before) return null;
@@ -49,7 +67,30 @@ export function squadActions(editor: Editor): SquadActions {
     addPlayers: (players) =>
       editor.edit((document) => withPlayersAdded(document, players, editor), { adds: true }),
 
-    deletePlayer: (playerId) =>
-      void editor.edit((document) => withoutPlayer(document, playerId, editor.now())),
+    markLeft: (playerIds) => editPlayers(leaving(playerIds), 'Left the panel'),
+    bringBack: (playerIds) =>
+      editPlayers(sameChanges(playerIds, { leftOn: undefined }), 'Brought back') !== null,
+    deletePlayer: (...playerIds) =>
+      void editor.edit((document) =>
+        playerIds.reduce((left, id) => withoutPlayer(left, id, editor.now()), document),
+      ),
+    startSeason: (day, leaverIds) =>
+      editor.edit(
+        (document) => {
+          const starts = document.team.seasonStarts ?? [];
+          if (starts.some((start) => start >= day)) return document;
+          const changed = withPlayersChanged(document, leaving(leaverIds), editor);
+          return withSeasonStarts(changed, [...starts, day]);
+        },
+        { label: 'New season' },
+      ),
+    takeBackSeason: () =>
+      editor.edit(
+        (document) => {
+          const starts = document.team.seasonStarts;
+          return starts ? withSeasonStarts(document, starts.slice(0, -1)) : document;
+        },
+        { label: 'New season taken back' },
+      ),
   };
 }

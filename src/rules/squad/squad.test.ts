@@ -52,7 +52,11 @@ test('cover counts only available players', () => {
     aPlayer(0, { isKeeper: true }),
     aPlayer(1, { positions: ['GK'], status: 'injured' }),
   ];
-  expect(coverFor(players, 'GK')).toEqual([players[0]]);
+  expect(coverFor(players, 'GK')).toEqual({
+    available: [players[0]],
+    missing: [players[1]],
+    spare: 0,
+  });
 });
 
 test('no two players share a name plate', () => {

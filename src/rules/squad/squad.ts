@@ -1,6 +1,7 @@
-import { MIDPOINT, POSITIONS, type Player, type PlayerDetails, type Position } from '../../types';
-import { compareText, fold, nameKey, memoizeWeak } from '../../utils';
+import { MIDPOINT, POSITIONS, type Player, type PlayerDetails } from '../../types';
+import { nameKey, memoizeWeak } from '../../utils';
 import { preferredPositions } from '../positions';
+import { plainWords } from './search';
 
 export const BLANK_PLAYER: PlayerDetails = {
   nameEn: '',
@@ -25,7 +26,14 @@ export const panelOf = memoizeWeak((players: readonly Player[]): Player[] =>
   players.filter((player) => !hasLeft(player)),
 );
 
-export const byName: Order = (one, other) => compareText(one.nameEn, other.nameEn);
+/** Made once for each player, since a collator can be slow on Android and a sort asks often. */
+const sortKey = memoizeWeak(({ nameEn }: Player) => plainWords(nameEn).join(' '));
+
+export const byName: Order = (one, other) => {
+  const first = sortKey(one);
+  const second = sortKey(other);
+  return first < second ? -1 : Number(first > second);
+};
 
 export const byNumber: Order = (one, other) =>
   (one.number ?? 100) - (other.number ?? 100) || byName(one, other);
@@ -47,24 +55,11 @@ export const SQUAD_ORDERS = {
 
 export type SquadOrder = keyof typeof SQUAD_ORDERS;
 
-const searchable = (text: string): string => fold(text).replace(/'/g, '');
-const namesOf = memoizeWeak((player: Player) =>
-  searchable(`${player.nameEn} ${player.nameGa ?? ''}`),
-);
-
-/** The players whose English or Irish name holds every word typed. */
-export function searchSquad(players: readonly Player[], query: string): Player[] {
-  const words = searchable(query).split(' ').filter(Boolean);
-  return players.filter((player) => words.every((word) => namesOf(player).includes(word)));
-}
+/** Those on the panel for whom no position has been set. */
+export const withoutPosition = (players: readonly Player[]): Player[] =>
+  panelOf(players).filter((player) => preferredPositions(player).length === 0);
 
 export const namesake = (players: readonly Player[], name: string): Player | undefined => {
   const key = nameKey(name);
   return players.find((player) => nameKey(player.nameEn) === key);
 };
-
-/** Who is available for a position, best first. */
-export const coverFor = (players: readonly Player[], position: Position): Player[] =>
-  players
-    .filter((player) => isAvailable(player) && preferredPositions(player).includes(position))
-    .sort(byRating);

@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton, ChoiceChips, Surface, AppText } from '../../components/common';
-import { HubPage, LANGUAGE_CHOICES, RestoreAction } from '../../components/game';
-import { BackUpAction } from '../../components/game/BackUpAction';
-import { LastBackupLine } from '../../components/game/LastBackupLine';
+import {
+  BackUpAction,
+  HubPage,
+  LANGUAGE_CHOICES,
+  LastBackupLine,
+  RestoreAction,
+} from '../../components/game';
 import { useTeam } from '../../hooks';
 import { appStore } from '../../store';
 
@@ -33,6 +37,12 @@ export function MoreScreen(): ReactElement {
           label="Edit team"
           icon="pencil-outline"
           onPress={() => navigation.navigate('TeamSetup', { teamId: team.id })}
+        />
+        <ActionButton
+          kind="outlined"
+          label="New season"
+          icon="calendar-refresh-outline"
+          onPress={() => navigation.navigate('NewSeason')}
         />
       </Surface>
     </HubPage>

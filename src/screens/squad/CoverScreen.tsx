@@ -1,68 +1,46 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  AfterOpening,
-  WrapRow,
-  layout,
-  Page,
-  Surface,
-  Tag,
-  AppText,
-} from '../../components/common';
-import { usePlayers } from '../../hooks';
-import {
-  coverFor,
-  LINE_NAMES,
-  POSITION_FACTS,
-  positionOf,
-  positionsIn,
-  type Line,
-} from '../../rules';
-import type { Tone } from '../../theme';
-import { SLOTS, type Position } from '../../types';
+import { useState, type ReactElement } from 'react';
+import { ActionButton, AppText, EmptyState, Page } from '../../components/common';
+import { usePanel } from '../../hooks';
+import { withoutPosition } from '../../rules';
+import type { Position, ScreenProps } from '../../types';
+import { counted } from '../../utils';
+import { CoverPitch } from './components/CoverPitch';
+import { CoverSheet } from './components/CoverSheet';
 
-function strength(position: Position, available: number): { words: string; tone: Tone } {
-  const needed = SLOTS.filter((slot) => positionOf(slot) === position).length;
-  if (available < needed) return { words: available === 0 ? 'Nobody' : 'One short', tone: 'bad' };
-  if (available === needed)
-    return { words: position === 'GK' ? 'No second keeper' : 'No cover', tone: 'caution' };
-  return { words: `${available} available`, tone: 'good' };
-}
+export function CoverScreen({ navigation }: ScreenProps<'Cover'>): ReactElement {
+  const panel = usePanel();
+  const [opened, setOpened] = useState<Position | null>(null);
+  const unset = withoutPosition(panel).length;
+  const setPositions = (): void => navigation.navigate('QuickSetup', {});
 
-function LineCover({ line }: { line: Line }): ReactElement {
-  const players = usePlayers();
+  if (unset === panel.length) {
+    return (
+      <Page title="Cover">
+        <EmptyState
+          icon="shield-account-outline"
+          title="Nobody has a position yet"
+          line="Say where each player plays, and the thin spots show here."
+        >
+          <ActionButton label="Set positions" onPress={setPositions} />
+        </EmptyState>
+      </Page>
+    );
+  }
+
   return (
-    <Surface heading={LINE_NAMES[line]}>
-      {positionsIn(line).map((position) => {
-        const cover = coverFor(players, position);
-        return (
-          <View key={position} accessible style={layout.tight}>
-            <WrapRow style={styles.heading}>
-              <AppText kind="label">{POSITION_FACTS[position].en}</AppText>
-              <Tag {...strength(position, cover.length)} />
-            </WrapRow>
-            {cover.length > 0 && (
-              <AppText kind="detail">{cover.map(({ nameEn }) => nameEn).join(', ')}</AppText>
-            )}
-          </View>
-        );
-      })}
-    </Surface>
-  );
-}
-
-export function CoverScreen(): ReactElement {
-  return (
-    <Page title="Cover">
-      <AppText kind="detail">Who is available for each position.</AppText>
-      <LineCover line="keepers" />
-      <LineCover line="backs" />
-      <AfterOpening>
-        <LineCover line="midfield" />
-        <LineCover line="forwards" />
-      </AfterOpening>
+    <Page
+      title="Cover"
+      pinned={
+        <ActionButton
+          kind="outlined"
+          label={unset > 0 ? `Set positions for ${counted(unset, 'player')}` : 'Set positions'}
+          onPress={setPositions}
+        />
+      }
+    >
+      <AppText kind="detail">Who is available in each position. Tap one for more.</AppText>
+      <CoverPitch onOpen={setOpened} />
+      {opened && <CoverSheet position={opened} onClose={() => setOpened(null)} />}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ heading: { justifyContent: 'space-between' } });

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import {
   ActionButton,
-  AfterOpening,
   WrapRow,
   Notice,
   Page,
@@ -9,11 +8,12 @@ import {
   TextField,
   TickRow,
 } from '../../components/common';
-import { useForm, usePlayers, useSteady, useEditPlayer } from '../../hooks';
-import { BLANK_PLAYER, namesake, preferredPositions } from '../../rules';
+import { useForm, usePlayers, useEditPlayer } from '../../hooks';
+import { BLANK_PLAYER, hasLeft, nameOf, namesake, panelOf, preferredPositions } from '../../rules';
 import { appStore } from '../../store';
 import {
   playerDetailsSchema,
+  type Player,
   type PlayerDetails,
   type Position,
   type ScreenProps,
@@ -21,7 +21,7 @@ import {
 import { tidy, withId, without } from '../../utils';
 import { PositionPicker } from './components/PositionPicker';
 import { StandingFields } from './components/Stars';
-import { askToDeletePlayer } from './deletePlayer';
+import { useLeaving } from './useLeaving';
 
 type Draft = Omit<PlayerDetails, 'nameGa' | 'number' | 'isKeeper'> & {
   nameGa: string;
@@ -47,34 +47,49 @@ const fromDraft = (draft: Draft): PlayerDetails => ({
   notes: draft.notes.trim(),
 });
 
+const namesakeCaution = (other: Player): string =>
+  hasLeft(other)
+    ? `${other.nameEn} has left the panel, and can be brought back from the foot of the squad list. Save if this is another player.`
+    : `${other.nameEn} is already in the squad. Save if this is another player.`;
+
 export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'>): ReactElement {
   const players = usePlayers();
   const player = withId(players, route.params.playerId);
   const editPlayer = useEditPlayer();
+  const leaving = useLeaving();
   const form = useForm(toDraft(player ?? BLANK_PLAYER), playerDetailsSchema, fromDraft);
-  const [added, setAdded] = useState<string[]>([]);
+  const [lastAdded, setLastAdded] = useState<string | null>(null);
   const { draft } = form;
-  const setPositions = useSteady((positions: Position[]) => form.set({ positions }));
+  const setPositions = (positions: Position[]): void => form.set({ positions });
 
   const store = (): boolean =>
     form.submit((details, changed) =>
       player ? editPlayer(player, changed) : appStore.addPlayers([details]),
     );
 
+  // After "Save and add another", a form that is still blank holds nobody to save.
+  const isBlankAgain = lastAdded !== null && !form.isDirty;
+
+  function save(): void {
+    if (isBlankAgain || store()) form.leave();
+  }
+
   function addAnother(): void {
-    if (!store()) return;
-    setAdded([...added, tidy(draft.nameEn)]);
-    form.reset();
+    if (!isBlankAgain) {
+      if (!store()) return;
+      setLastAdded(tidy(draft.nameEn));
+      form.reset();
+    }
     form.focus('nameEn');
   }
 
   const others = players.filter((one) => one !== player);
+  const panel = panelOf(players);
   const sameName = namesake(others, draft.nameEn);
-  const sameNumber = others.find(
-    ({ number }) => number !== null && number === typedNumber(draft.number),
+  const sameNumber = panel.find(
+    (one) => one !== player && one.number !== null && one.number === typedNumber(draft.number),
   );
   const isKeeper = draft.positions.includes('GK');
-  const name = form.field('nameEn');
 
   return (
     <Page
@@ -84,30 +99,28 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
           {!route.params.playerId && (
             <ActionButton grows kind="outlined" label="Save and add another" onPress={addAnother} />
           )}
-          <ActionButton grows label="Save" onPress={() => store() && form.leave()} />
+          <ActionButton grows label="Save" onPress={save} />
         </WrapRow>
       }
     >
-      {added.length > 0 && (
-        <Notice tone="good" headline={`${added.at(-1)} added. ${players.length} in the squad.`} />
+      {lastAdded !== null && (
+        <Notice tone="good" headline={`${lastAdded} added. ${panel.length} in the squad.`} />
       )}
       <Surface>
         <TextField
           label="English name"
           autoFocus={!player}
-          {...name}
-          // Each player added calls the keyboard back here, ready for the next.
-          caution={
-            sameName &&
-            `${sameName.nameEn} is already in the squad. Save if this is another player.`
-          }
+          {...form.field('nameEn')}
+          caution={sameName && namesakeCaution(sameName)}
         />
         <TextField label="Irish name" {...form.field('nameGa')} />
         <TextField
           label="Squad number"
           inputMode="numeric"
           {...form.field('number')}
-          caution={sameNumber && `${sameNumber.nameEn} also has number ${sameNumber.number}.`}
+          caution={
+            sameNumber && `${nameOf(sameNumber, players)} also has number ${sameNumber.number}.`
+          }
         />
       </Surface>
       <Surface>
@@ -120,28 +133,26 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
           }
         />
       </Surface>
-      <AfterOpening>
-        <Surface>
-          <StandingFields status={draft.status} rating={draft.rating} onChange={form.set} />
-          <TextField
-            label="Notes"
-            multiline
-            autoCapitalize="sentences"
-            autoCorrect
-            {...form.field('notes')}
-          />
-        </Surface>
-        {player && (
-          <ActionButton
-            kind="danger"
-            label="Delete player"
-            icon="trash-can-outline"
-            onPress={async () =>
-              (await askToDeletePlayer(player)) && form.leave(() => navigation.popTo('TeamHub'))
-            }
-          />
-        )}
-      </AfterOpening>
+      <Surface>
+        <StandingFields status={draft.status} rating={draft.rating} onChange={form.set} />
+        <TextField
+          label="Notes"
+          multiline
+          autoCapitalize="sentences"
+          autoCorrect
+          {...form.field('notes')}
+        />
+      </Surface>
+      {player && (
+        <ActionButton
+          kind="danger"
+          label="Delete player"
+          icon="trash-can-outline"
+          onPress={async () =>
+            (await leaving.askToDelete([player])) && form.leave(() => navigation.popTo('TeamHub'))
+          }
+        />
+      )}
     </Page>
   );
 }

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActionButton, layout, Page, Surface, AppText } from '../../components/common';
+import { ActionButton, layout, Notice, Page, Surface, AppText } from '../../components/common';
 import { Jersey } from '../../components/game';
-import { usePlayers, useEditPlayer } from '../../hooks';
-import { keepsGoal, POSITION_FACTS, preferredPositions } from '../../rules';
+import { usePlayers, useEditPlayer, useShowsRatings } from '../../hooks';
+import { keepsGoal, nameOf, POSITION_FACTS, preferredPositions } from '../../rules';
 import { useLargeText } from '../../theme';
 import type { ScreenProps } from '../../types';
-import { withId } from '../../utils';
+import { spellDay, withId } from '../../utils';
 import { PlayerProgress } from './components/PlayerProgress';
+import { PlayerSeason } from './components/PlayerSeason';
 import { StandingFields } from './components/Stars';
+import { useLeaving } from './useLeaving';
 
 export function PlayerPageScreen({
   navigation,
@@ -17,6 +19,8 @@ export function PlayerPageScreen({
   const { playerId } = route.params;
   const players = usePlayers();
   const editPlayer = useEditPlayer();
+  const leaving = useLeaving();
+  const showsRatings = useShowsRatings();
   const isLarge = useLargeText();
   const player = withId(players, playerId);
   if (!player) return null;
@@ -35,18 +39,30 @@ export function PlayerPageScreen({
         </View>
         <View style={!isLarge && layout.fill}>
           <AppText kind="title" role="heading">
-            {player.nameEn}
+            {nameOf(player, players)}
           </AppText>
           {Boolean(player.nameGa) && <AppText>{player.nameGa}</AppText>}
           <AppText kind="detail">{positions.join(', ') || 'No preferred position'}</AppText>
         </View>
       </View>
       {player.notes !== '' && <AppText>{player.notes}</AppText>}
-      <StandingFields
-        status={player.status}
-        rating={player.rating}
-        onChange={(change) => editPlayer(player, change)}
-      />
+      {player.leftOn ? (
+        <Notice headline={`Left the panel on ${spellDay(player.leftOn)}`}>
+          <ActionButton
+            compact
+            kind="outlined"
+            label="Bring back"
+            onPress={() => leaving.bringBack([player])}
+          />
+        </Notice>
+      ) : (
+        <StandingFields
+          status={player.status}
+          rating={player.rating}
+          showsRating={showsRatings}
+          onChange={(change) => editPlayer(player, change)}
+        />
+      )}
     </Surface>
   );
 
@@ -62,6 +78,7 @@ export function PlayerPageScreen({
       }
     >
       {profile}
+      <PlayerSeason player={player} />
       <PlayerProgress playerId={playerId} />
     </Page>
   );

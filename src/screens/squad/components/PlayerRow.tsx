@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, Tag, Touchable, AppText } from '../../../components/common';
 import { JERSEY_SCALE, spokenNumber, STATUS_TAGS } from '../../../components/game';
@@ -11,21 +11,26 @@ import { Stars } from './Stars';
 
 interface PlayerRowProps {
   player: Player;
+  /** As it is shown, with a namesake's mark. */
+  name: string;
+  showsRating: boolean;
   onOpen(playerId: string): void;
   onStanding(playerId: string): void;
 }
 
-export const PlayerRow = memo(function PlayerRow({
+export function PlayerRow({
   player,
+  name,
+  showsRating,
   onOpen,
   onStanding,
 }: PlayerRowProps): ReactElement {
   const { primary, onPrimary, secondary } = useClubColours();
   const isLarge = useLargeText();
-  const { id, nameEn, nameGa, number, status, rating } = player;
+  const { id, nameGa, number, status, rating } = player;
   const positions = preferredPositions(player);
   const label = spoken(
-    nameEn,
+    name,
     nameGa,
     spokenNumber(number),
     ...positions.map((one) => POSITION_FACTS[one].en),
@@ -43,24 +48,28 @@ export const PlayerRow = memo(function PlayerRow({
           </AppText>
         </View>
         <View style={layout.fill}>
-          <AppText kind="strong">{nameEn}</AppText>
+          <AppText kind="strong">{name}</AppText>
           {Boolean(nameGa) && <AppText kind="detail">{nameGa}</AppText>}
           <AppText kind="tag">{positions.join(' · ') || 'No position'}</AppText>
         </View>
       </Touchable>
       <Touchable
-        label={`Status and rating of ${nameEn}: ${status}, ${counted(rating, 'star')}`}
+        label={
+          showsRating
+            ? `Status and rating of ${name}: ${status}, ${counted(rating, 'star')}`
+            : `Status of ${name}: ${status}`
+        }
         onPress={() => onStanding(id)}
         style={[styles.standing, isLarge && styles.standingBelow]}
       >
         <View>
           <Tag {...STATUS_TAGS[status]} />
         </View>
-        <Stars rating={rating} />
+        {showsRating && <Stars rating={rating} />}
       </Touchable>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, WrapRow, layout, Touchable, AppText } from '../../../components/common';
 import { JERSEY_SCALE } from '../../../components/game';
@@ -7,13 +7,14 @@ import { radii, palette, space } from '../../../theme';
 import type { Position } from '../../../types';
 import { toggled } from '../../../utils';
 
-const ROWS = PITCH_ROWS.map((row) => [...new Set(row.map(positionOf))]);
+/** The pitch by position, so midfield is one place. */
+export const POSITION_ROWS = PITCH_ROWS.map((row) => [...new Set(row.map(positionOf))]);
 
 const SHORTCUTS: [string, Position[]][] = [
-  ['Full-back line', ROWS[1]!],
-  ['Half-back line', ROWS[2]!],
-  ['Half-forward line', ROWS[4]!],
-  ['Full-forward line', ROWS[5]!],
+  ['Full-back line', POSITION_ROWS[1]!],
+  ['Half-back line', POSITION_ROWS[2]!],
+  ['Half-forward line', POSITION_ROWS[4]!],
+  ['Full-forward line', POSITION_ROWS[5]!],
   ...(['backs', 'forwards'] as const).map((line): [string, Position[]] => [
     `All ${LINE_NAMES[line].toLowerCase()}`,
     positionsIn(line),
@@ -26,10 +27,7 @@ interface PositionPickerProps {
   onChange(positions: Position[]): void;
 }
 
-export const PositionPicker = memo(function PositionPicker({
-  positions,
-  onChange,
-}: PositionPickerProps): ReactElement {
+export function PositionPicker({ positions, onChange }: PositionPickerProps): ReactElement {
   const [first] = positions;
   return (
     <View style={layout.tight}>
@@ -40,7 +38,7 @@ export const PositionPicker = memo(function PositionPicker({
           : 'Tap their first choice first.'}
       </AppText>
       <View style={styles.pitch}>
-        {ROWS.map((row, at) => (
+        {POSITION_ROWS.map((row, at) => (
           <View key={at} style={[styles.row, at % 2 === 0 && styles.mown]}>
             {row.map((position) => {
               const chosen = positions.includes(position);
@@ -92,7 +90,7 @@ export const PositionPicker = memo(function PositionPicker({
       </WrapRow>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   pitch: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: palette.grass },

@@ -22,14 +22,43 @@ export function Stars({ rating }: { rating: number }): ReactElement {
   );
 }
 
+interface StarPickerProps {
+  rating: number;
+  onChange(rating: number): void;
+}
+
+export function StarPicker({ rating, onChange }: StarPickerProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Rating" style={styles.stars}>
+      {SCALE.map((star) => (
+        <Touchable
+          key={star}
+          role="radio"
+          label={counted(star, 'star')}
+          chosen={star === rating}
+          onPress={() => onChange(star)}
+        >
+          <AppIcon name={starAt(star, rating)} size={38} colour={palette.star} />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
 type Standing = Pick<PlayerDetails, 'status' | 'rating'>;
 
 interface StandingFieldsProps extends Standing {
+  showsRating?: boolean;
   onChange(change: Partial<Standing>): void;
 }
 
 /** Status and rating, each one tap away. */
-export function StandingFields({ status, rating, onChange }: StandingFieldsProps): ReactElement {
+export function StandingFields({
+  status,
+  rating,
+  showsRating = true,
+  onChange,
+}: StandingFieldsProps): ReactElement {
   return (
     <View style={layout.stack}>
       <ChoiceChips
@@ -38,22 +67,12 @@ export function StandingFields({ status, rating, onChange }: StandingFieldsProps
         value={status}
         onChoose={(chosen) => onChange({ status: chosen })}
       />
-      <View>
-        <AppText kind="label">Rating</AppText>
-        <View role="radiogroup" aria-label="Rating" style={styles.stars}>
-          {SCALE.map((star) => (
-            <Touchable
-              key={star}
-              role="radio"
-              label={counted(star, 'star')}
-              chosen={star === rating}
-              onPress={() => onChange({ rating: star })}
-            >
-              <AppIcon name={starAt(star, rating)} size={38} colour={palette.star} />
-            </Touchable>
-          ))}
+      {showsRating && (
+        <View>
+          <AppText kind="label">Rating</AppText>
+          <StarPicker rating={rating} onChange={(chosen) => onChange({ rating: chosen })} />
         </View>
-      </View>
+      )}
     </View>
   );
 }
