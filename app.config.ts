@@ -9,18 +9,29 @@ const GREEN = '#0B5D3B';
 const DEVELOPMENT_ONLY =
   process.env.APP_VARIANT === 'development' ? [] : ['INTERNET', 'SYSTEM_ALERT_WINDOW'];
 
+/** The template and the libraries ask for these. The system's pickers and share sheet need none. */
+const UNUSED = [
+  'ACCESS_NETWORK_STATE',
+  'CAMERA',
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
 const config: ExpoConfig = {
   name: 'Gaelic Team Selector',
   slug: 'gaelic-team-selector',
   version,
   orientation: 'portrait',
   icon: './assets/icon.png',
+  // On Android it takes expo-system-ui to apply this. Without it the dialogs go dark.
+  userInterfaceStyle: 'light',
   experiments: { reactCompiler: true },
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: '1',
-    userInterfaceStyle: 'light',
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSPhotoLibraryAddUsageDescription:
@@ -32,13 +43,15 @@ const config: ExpoConfig = {
     versionCode: 1,
     // Left on, Android would upload the squad to Google.
     allowBackup: false,
-    blockedPermissions: [...DEVELOPMENT_ONLY, 'CAMERA', 'RECORD_AUDIO'].map(
+    blockedPermissions: [...DEVELOPMENT_ONLY, ...UNUSED].map(
       (name) => `android.permission.${name}`,
     ),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GREEN },
   },
   web: { favicon: './assets/icon.png', lang: 'en-IE', themeColor: GREEN },
   plugins: [
+    // Built with Xcode 27, an app with no scene manifest stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: GREEN }],
     [
       'expo-image-picker',
