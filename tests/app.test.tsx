@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Alert, AppState, Dimensions, Linking, Platform } from 'react-native';
 import { App } from '../App';
@@ -153,13 +152,12 @@ test("the training card's content does not change when only ratings change", asy
 });
 
 test('a date picked at midnight in an Irish summer stays on its day', async () => {
-  const open = jest.mocked(DateTimePickerAndroid.open);
   await start([aDocument()]);
   await press(/^U14 Girls, /, 'Match Day', 'New match');
   const midnight = new Date('2027-06-13T23:00:00Z');
   if (Platform.OS === 'android') {
     await press(/^Date, /);
-    act(() => open.mock.lastCall![0].onValueChange!({} as never, midnight));
+    act(() => phone.dateDialog!.onValueChange!({} as never, midnight));
   } else fireEvent(screen.getByLabelText('Date'), 'valueChange', {}, midnight);
   fireEvent.changeText(screen.getByLabelText('Opponent'), 'Kilmorna');
   await pressTwice('Pick the team');

@@ -1,7 +1,12 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 /** A phone's screen reader says nothing for `role="alert"` or `role="status"`. */
-export const announce = (words: string): void => AccessibilityInfo.announceForAccessibility(words);
+export function announce(words: string): void {
+  // Unless they are queued, VoiceOver cuts each announcement short with the next.
+  if (Platform.OS === 'ios')
+    AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
+  else AccessibilityInfo.announceForAccessibility(words);
+}
 
 let reducesMotion = false;
 

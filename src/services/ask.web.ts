@@ -1,3 +1,4 @@
+import { pressCounts } from '../utils';
 import { buttonsOf, type Answer, type Ask } from './ask.types';
 
 function element<Tag extends keyof HTMLElementTagNameMap>(
@@ -21,7 +22,10 @@ export const ask = ((question) =>
         `min-height:48px;padding:0 16px;border:0;background:none;font:inherit;font-weight:600;color:${answer === 'yes' ? 'firebrick' : 'inherit'}`,
         label,
       );
-      button.onclick = () => {
+      button.onclick = ({ pageX: x, pageY: y, timeStamp: time }) => {
+        // A system alert takes no touch while it arrives or leaves. A keyboard presses at no place.
+        const bounds = button.getBoundingClientRect();
+        if (x && y && !pressCounts({ time, x, y, control: button, meaning: label, bounds })) return;
         given = answer;
         dialog.close();
       };

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { newExport, sweepExports } from './exportFolder';
+import { discard, newExport, sweep } from './cache';
 import type { Files, OutgoingFile, PickedFile } from './files.types';
 
 export const files = {
@@ -20,7 +20,7 @@ export const files = {
         text: () => copy.text(),
       });
     } finally {
-      if (copy.exists) copy.delete();
+      discard(copy.uri);
     }
   },
 
@@ -32,11 +32,6 @@ export const files = {
     await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
   },
 
-  sweep(): void {
-    try {
-      sweepExports();
-    } catch {
-      // The next launch tries again, and the system also clears the cache.
-    }
-  },
+  discard,
+  sweep,
 } satisfies Files;

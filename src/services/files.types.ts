@@ -17,6 +17,11 @@ export interface Files {
   pick<Result>(read: (file: PickedFile) => Promise<Result>): Promise<Result | null>;
   /** Opens the share sheet. It resolves alike whether the user sends the file or cancels. */
   share(file: OutgoingFile): Promise<void>;
-  /** Removes day-old exports. Newer ones may still be wanted by the app that received them. */
+  /** Deletes a copy that a picker made. It never throws: the next sweep tries again. */
+  discard(uri: string): void;
+  /**
+   * Removes what the pickers left, and day-old exports. Newer exports may still be wanted by the
+   * app that received them. It never throws.
+   */
   sweep(): void;
 }

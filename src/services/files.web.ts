@@ -25,6 +25,8 @@ export const files = {
     setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
   },
 
+  discard: (uri: string): void => URL.revokeObjectURL(uri),
+
   sweep(): void {
     // Downloads belong to the browser, so the app has no copies to remove.
   },

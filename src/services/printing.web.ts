@@ -3,7 +3,7 @@ import type { Printing } from './printing.types';
 const FRAME_ID = 'printed-page';
 
 /** The browser's print dialog also saves a PDF, which it names after the page's title. */
-function print(html: string, name: string): Promise<void> {
+function print(html: string, name: string): Promise<boolean> {
   document.getElementById(FRAME_ID)?.remove();
   const frame = document.createElement('iframe');
   frame.id = FRAME_ID;
@@ -14,7 +14,7 @@ function print(html: string, name: string): Promise<void> {
     frame.onload = () => {
       if (frame.contentDocument) frame.contentDocument.title = name.replace(/\.pdf$/, '');
       frame.contentWindow?.print();
-      resolve();
+      resolve(true);
     };
     document.body.append(frame);
   });

@@ -7,12 +7,14 @@ const STYLES =
   `display position top right bottom left z-index width height box-sizing margin padding
   flex flex-direction flex-wrap align-items align-self justify-content gap overflow border-width
   border-style border-color border-radius background-color color font-family font-size font-weight
-  line-height text-align white-space overflow-wrap object-fit`.split(/\s+/);
+  line-height text-align white-space overflow-wrap object-fit opacity letter-spacing text-transform
+  text-overflow`.split(/\s+/);
 
 /** view-shot's web build draws at the screen's own density, which is too blurred to share. */
 export const snapshot = {
-  take: async (view) => {
+  take: async (view, size) => {
     const uri = await domToPng(view as unknown as HTMLElement, {
+      ...size,
       scale: SHARPNESS,
       features: { copyScrollbar: false },
       includeStyleProperties: STYLES,
