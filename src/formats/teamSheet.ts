@@ -1,19 +1,15 @@
-import {
-  everyoneNamed,
-  nameTeam,
-  numberProblems,
-  POSITION_FACTS,
-  positionOf,
-  someNames,
-} from '../rules';
+import { nameOf, nameTeam, POSITION_FACTS, positionOf } from '../rules';
 import type { Match, NameLanguage, Officer, Player, Team } from '../types';
-import { counted, dayInFigures, spellDay } from '../utils';
+import { dayInFigures, fold, spellDay } from '../utils';
 
 const TERMS = {
   team: ['Team', 'Foireann'],
   opponent: ['Opponent', 'Freasúra'],
   competition: ['Competition', 'Comórtas'],
   date: ['Date', 'Dáta'],
+  time: ['Time', 'Am'],
+  ground: ['Ground', 'Ionad'],
+  captain: ['Captain', 'Captaen'],
   players: ['Players', 'Imreoirí'],
   subs: ['Substitutes', 'Ionadaithe'],
   officers: ['Officers', 'Oifigigh'],
@@ -21,9 +17,22 @@ const TERMS = {
   referee: ["Referee's signature", 'Síniú an Réiteora'],
 } as const;
 
+/** The usual roles, however they were typed. Any other is printed as it is. */
+const IRISH_ROLES = new Map([
+  ['manager', 'Bainisteoir'],
+  ['selector', 'Roghnóir'],
+  ['secretary', 'Rúnaí'],
+  ['captain', 'Captaen'],
+  ...['chairperson', 'chairman', 'chairwoman', 'chair'].map(
+    (role) => [role, 'Cathaoirleach'] as const,
+  ),
+]);
+
 export interface SheetLine {
   number: string;
   name: string;
+  /** The word for it, on the captain's line alone. */
+  captain: string;
   position: string;
 }
 
@@ -41,7 +50,7 @@ export interface TeamSheet {
 }
 
 /** "Irish (English)" in Both. English stands in where there is no Irish. */
-function inLanguage(language: NameLanguage, english: string, irish: string | null): string {
+function inLanguage(language: NameLanguage, english: string, irish?: string | null): string {
   if (language === 'en' || !irish || irish === english) return english;
   return language === 'ga' ? irish : `${irish} (${english})`;
 }
@@ -56,7 +65,8 @@ export function teamSheet(
     inLanguage(language, TERMS[key][0], TERMS[key][1]);
   const line = (player: Player | null, number: number | null, position = ''): SheetLine => ({
     number: String(number ?? ''),
-    name: player ? inLanguage(language, player.nameEn, player.nameGa) : '',
+    name: player ? nameOf(player, players, inLanguage(language, player.nameEn, player.nameGa)) : '',
+    captain: player && player.id === match.captain ? term('captain') : '',
     position,
   });
   const { starters, subs } = nameTeam(match, players, team.numbering);
@@ -70,6 +80,9 @@ export function teamSheet(
       { label: term('opponent'), value: match.opponent },
       { label: term('competition'), value: match.competition },
       { label: term('date'), value: (language === 'en' ? spellDay : dayInFigures)(match.date) },
+      ...(['ground', 'time'] as const).flatMap((key) =>
+        match[key] ? [{ label: term(key), value: match[key] }] : [],
+      ),
     ],
     starters: {
       heading: term('players'),
@@ -79,26 +92,15 @@ export function teamSheet(
       }),
     },
     subs: { heading: term('subs'), lines: subs.map(({ player, number }) => line(player, number)) },
-    officers: { heading: term('officers'), lines: team.officers },
+    officers: {
+      heading: term('officers'),
+      lines: team.officers
+        .filter(({ name }) => name.trim() !== '')
+        .map(({ role, name }) => ({
+          role: inLanguage(language, role, IRISH_ROLES.get(fold(role))),
+          name,
+        })),
+    },
     signatures: [term('official'), term('referee')],
   };
-}
-
-/** What the manager should know before printing. None of it stops the sheet. */
-export function sheetWarnings(
-  team: Team,
-  match: Match,
-  players: readonly Player[],
-  language: NameLanguage,
-): string[] {
-  const named = nameTeam(match, players, team.numbering);
-  const empty = named.starters.filter(({ player }) => !player).length;
-  const noIrish = everyoneNamed(named).flatMap(({ player }) => (player.nameGa ? [] : [player]));
-  return [
-    ...(empty > 0 ? [`${counted(empty, 'position is', 'positions are')} empty.`] : []),
-    ...(language !== 'en' && noIrish.length > 0
-      ? [`No Irish name for ${someNames(noIrish)}, so the English is used.`]
-      : []),
-    ...numberProblems(named),
-  ];
 }

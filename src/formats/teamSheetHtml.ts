@@ -1,41 +1,36 @@
 import { inkOn } from '../utils';
 import type { SheetLine, TeamSheet } from './teamSheet';
+import { PAGE, TITLE_SIZE, typeSize } from './teamSheetFit';
 
 const escaped = (text: string): string =>
   text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
-
-/** Longer names take smaller type, so that the sheet is always one page. */
-function typeSize(sheet: TeamSheet): number {
-  const longest = Math.max(
-    ...[...sheet.starters.lines, ...sheet.subs.lines].map(({ name }) => name.length),
-  );
-  return longest > 100 ? 9 : longest > 75 ? 10 : longest > 40 ? 12 : 14;
-}
 
 // Margins are padding and nothing is page-high, or iOS adds a blank second page.
 const styles = (sheet: TeamSheet): string => `
 @page { size: A4 portrait; margin: 0; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { margin: 0; padding: 32px 36px 0; color: #000; overflow-wrap: anywhere;
+body { margin: 0; padding: ${PAGE.top}px ${PAGE.side}px 0; color: #000; overflow-wrap: anywhere;
   font: ${typeSize(sheet)}px/1.2 Helvetica, Arial, sans-serif; -webkit-text-size-adjust: 100%; }
 header { display: flex; align-items: center; gap: 16px; padding: 10px 16px; min-height: 64px;
   background: ${escaped(sheet.primaryColour)}; color: ${inkOn(sheet.primaryColour)};
   border: 1px solid #000; border-bottom: 8px solid ${escaped(sheet.secondaryColour)}; }
 header img { width: 56px; height: 56px; object-fit: contain; }
-h1 { margin: 0; font-size: 1.8em; }
+h1 { margin: 0; font-size: ${TITLE_SIZE}px; }
 h2 { margin: 0.9em 0 0; padding-bottom: 2px; font-size: 1.05em; border-bottom: 2px solid #000; }
-.pair { display: grid; grid-template-columns: 1fr 1fr; column-gap: 20px; }
+.pair { display: grid; grid-template-columns: 1fr 1fr; column-gap: ${PAGE.gutter}px; }
 .down { grid-auto-flow: column; }
 .fact { margin-top: 0.55em; }
 .fact span { display: block; font-size: 0.85em; }
 .line { display: flex; align-items: center; gap: 8px; padding: 0.25em 0; border-bottom: 1px solid #999; }
-.line b { flex: none; width: 1.6em; text-align: right; }
+.line > b { flex: none; width: 1.6em; text-align: right; }
 .name { flex: 1; }
+.name b { font-size: 0.85em; }
 .position { flex: none; font-size: 0.85em; }
 .sign { margin-top: 48px; padding-top: 3px; border-top: 1px solid #000; }`;
 
-const lineHtml = ({ number, name, position }: SheetLine): string =>
-  `<div class="line"><b>${escaped(number)}</b><span class="name">${escaped(name)}</span>` +
+const lineHtml = ({ number, name, captain, position }: SheetLine): string =>
+  `<div class="line"><b>${escaped(number)}</b><span class="name">${escaped(name)}` +
+  `${captain && ` <b>· ${escaped(captain)}</b>`}</span>` +
   `<span class="position">${escaped(position)}</span></div>`;
 
 const factHtml = (label: string, value: string): string =>

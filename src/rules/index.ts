@@ -1,4 +1,5 @@
 export * from './fill';
+export * from './fixtures';
 export * from './matchOrder';
 export * from './pitch';
 export * from './positions';

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useClubColours } from '../../contexts';
-import { DayPicker } from '../../services';
 import { radii, typography, palette, metrics, space } from '../../theme';
 import { AppIcon } from './AppIcon';
 import { IconAction } from './IconAction';
@@ -38,7 +37,7 @@ export function TextField({ label, error, caution, ...input }: TextFieldProps): 
         onBlur={() => setFocus(false)}
         {...input}
         style={[
-          styles.box,
+          fieldBox,
           styles.text,
           input.multiline && styles.tall,
           hasFocus && { borderColor: accent, backgroundColor: palette.card },
@@ -50,25 +49,6 @@ export function TextField({ label, error, caution, ...input }: TextFieldProps): 
           {remark}
         </AppText>
       )}
-    </View>
-  );
-}
-
-interface DayFieldProps {
-  label: string;
-  day: string;
-  onPick(day: string): void;
-  /** On one line with its label, to sit above a list. */
-  beside?: boolean;
-}
-
-export function DayField({ beside, ...picker }: DayFieldProps): ReactElement {
-  return (
-    <View style={beside ? layout.row : layout.tight}>
-      <AppText kind="label">{picker.label}</AppText>
-      <View style={[styles.box, layout.row, beside && styles.beside]}>
-        <DayPicker {...picker} textStyle={{ ...typography.body, color: palette.ink }} />
-      </View>
     </View>
   );
 }
@@ -101,8 +81,9 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({
-  box: {
+/** The grey box of every field in a form. */
+export const { fieldBox } = StyleSheet.create({
+  fieldBox: {
     minHeight: metrics.control,
     paddingHorizontal: space.m,
     borderRadius: radii.card,
@@ -110,15 +91,11 @@ const styles = StyleSheet.create({
     borderColor: palette.field,
     backgroundColor: palette.field,
   },
+});
+
+const styles = StyleSheet.create({
   text: { ...typography.body, color: palette.ink, outlineWidth: 0, outlineStyle: 'solid' },
   tall: { minHeight: 2 * metrics.control, paddingVertical: space.m, textAlignVertical: 'top' },
-  beside: {
-    flex: 1,
-    minHeight: metrics.target,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.card,
-  },
   wrong: { borderColor: palette.bad },
   search: {
     flexGrow: 1,

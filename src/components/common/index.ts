@@ -7,6 +7,7 @@ export * from './AppText';
 export * from './BottomSheet';
 export * from './Chip';
 export * from './CrashBoundary';
+export * from './DateFields';
 export * from './EaseIn';
 export * from './EmptyState';
 export * from './IconAction';

@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useClubColours } from '../../contexts';
 import { useAsyncTask, useTeam } from '../../hooks';
 import { files, snapshot } from '../../services';
-import { palette, space } from '../../theme';
+import { elevation, palette, space } from '../../theme';
 import { fileName } from '../../utils';
 import { ActionButton, layout, Notice, Page, AppText } from '../common';
 import { Crest } from './Crest';
@@ -17,6 +17,8 @@ interface SharePreviewProps {
   detail: string;
   /** Follows the team's name in the file's name. */
   nameParts: string[];
+  /** Worth knowing before the image is sent. It is not part of it. */
+  caution?: string;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function SharePreview({
   headline,
   detail,
   nameParts,
+  caution,
   children,
 }: SharePreviewProps): ReactElement {
   const team = useTeam((document) => document.team);
@@ -33,6 +36,7 @@ export function SharePreview({
   const card = useRef<View>(null);
   const [height, setHeight] = useState(0);
   const [hasCrest, setHasCrest] = useState(team.crestUri === null);
+  const scale = Math.min(1, (useWindowDimensions().width - 2 * space.s) / CARD_WIDTH);
 
   const share = (): void =>
     task.run("Couldn't share the image", async () => {
@@ -61,7 +65,9 @@ export function SharePreview({
         </>
       }
     >
-      <View style={styles.frame}>
+      {caution !== undefined && <Notice tone="caution" headline={caution} />}
+      {/* Only the frame shrinks to fit a narrow screen, so the card is captured at its full size. */}
+      <View style={[styles.frame, { transform: [{ scale }], marginBottom: height * (scale - 1) }]}>
         <View
           ref={card}
           collapsable={false}
@@ -77,12 +83,14 @@ export function SharePreview({
               <AppText kind="title" colour={onPrimary} maxScale={1}>
                 {team.name}
               </AppText>
-              <AppText kind="strong" colour={onPrimary} maxScale={1}>
+              <AppText kind="title" colour={onPrimary} maxScale={1}>
                 {headline}
               </AppText>
-              <AppText kind="detail" colour={onPrimary} maxScale={1}>
-                {detail}
-              </AppText>
+              {detail !== '' && (
+                <AppText kind="detail" colour={onPrimary} maxScale={1}>
+                  {detail}
+                </AppText>
+              )}
             </View>
           </View>
           {children}
@@ -93,7 +101,7 @@ export function SharePreview({
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', marginHorizontal: -space.l },
+  frame: { width: CARD_WIDTH, alignSelf: 'center', transformOrigin: 'top', ...elevation.card },
   card: { width: CARD_WIDTH, backgroundColor: palette.card },
   head: { padding: space.m, borderBottomWidth: 4 },
 });

@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { ActionButton, ChoiceChips, WrapRow, Notice, Page } from '../../components/common';
+import { ActionButton, ChoiceChips, Notice, Page, WrapRow } from '../../components/common';
 import { LANGUAGE_CHOICES } from '../../components/game';
-import { sheetWarnings, teamSheet, teamSheetHtml } from '../../formats';
-import { usePlayers, useRecord, useAsyncTask, useTeam } from '../../hooks';
+import { teamSheet, teamSheetHtml } from '../../formats';
+import { useAsyncTask, usePlayers, useRecord, useTeam } from '../../hooks';
+import { nameTeam } from '../../rules';
 import { printing } from '../../services';
+import { appStore } from '../../store';
 import type { ScreenProps } from '../../types';
 import { fileName } from '../../utils';
+import { JerseysNotice, MissingIrishNames, SheetWarnings } from './components/SheetNotices';
 import { SheetPreview } from './components/SheetPreview';
 
 const PRINT = "Couldn't print";
@@ -20,8 +23,13 @@ export function TeamSheetScreen({ route }: ScreenProps<'TeamSheet'>): ReactEleme
   if (!match) return null;
 
   const sheet = teamSheet(team, match, players, language);
-  const warnings = sheetWarnings(team, match, players, language);
-  const name = fileName(['Team sheet', team.name, 'v', match.opponent, match.date], 'pdf');
+  const named = nameTeam(match, players, team.numbering);
+
+  const send = (failure: string, how: 'print' | 'savePdf'): void =>
+    task.run(failure, async () => {
+      const name = fileName(['Team sheet', team.name, 'v', match.opponent, match.date], 'pdf');
+      if (await printing[how](teamSheetHtml(sheet), name)) appStore.fixJerseys(match.id);
+    });
 
   return (
     <Page
@@ -36,14 +44,14 @@ export function TeamSheetScreen({ route }: ScreenProps<'TeamSheet'>): ReactEleme
               label="Save PDF"
               icon="file-pdf-box"
               busy={task.running === SAVE}
-              onPress={() => task.run(SAVE, () => printing.savePdf(teamSheetHtml(sheet), name))}
+              onPress={() => send(SAVE, 'savePdf')}
             />
             <ActionButton
               grows
               label="Print"
               icon="printer-outline"
               busy={task.running === PRINT}
-              onPress={() => task.run(PRINT, () => printing.print(teamSheetHtml(sheet), name))}
+              onPress={() => send(PRINT, 'print')}
             />
           </WrapRow>
         </>
@@ -55,9 +63,9 @@ export function TeamSheetScreen({ route }: ScreenProps<'TeamSheet'>): ReactEleme
         value={language}
         onChoose={setLanguage}
       />
-      {warnings.length > 0 && (
-        <Notice tone="caution" headline="Before you print" detail={warnings.join('\n')} />
-      )}
+      <SheetWarnings named={named} />
+      {language !== 'en' && <MissingIrishNames named={named} />}
+      <JerseysNotice match={match} />
       <SheetPreview sheet={sheet} />
     </Page>
   );

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AfterOpening, WrapRow, layout, AppText } from '../../../components/common';
+import { WrapRow, layout, AppText } from '../../../components/common';
 import { Crest } from '../../../components/game';
 import type { SheetLine, TeamSheet } from '../../../formats';
 import { elevation, palette, space, useLargeText } from '../../../theme';
-import { inkOn } from '../../../utils';
+import { dotted, inkOn } from '../../../utils';
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -27,16 +27,14 @@ function Lines({ heading, lines }: { heading: string; lines: SheetLine[] }): Rea
   return lines.length === 0 ? null : (
     <View>
       <Heading words={heading} />
-      {lines.map(({ number, name, position }, at) => (
+      {lines.map(({ number, name, captain, position }, at) => (
         <View key={at} accessible style={styles.line}>
           <AppText kind="label" style={styles.number}>
             {number}
           </AppText>
           <WrapRow style={styles.player}>
-            <AppText kind="label" style={styles.name}>
-              {name}
-            </AppText>
-            <AppText kind="detail">{position}</AppText>
+            <AppText kind="label">{dotted(name, captain)}</AppText>
+            {position !== '' && <AppText kind="detail">{position}</AppText>}
           </WrapRow>
         </View>
       ))}
@@ -65,24 +63,22 @@ export function SheetPreview({ sheet }: { sheet: TeamSheet }): ReactElement {
         ))}
       </WrapRow>
       <Lines {...sheet.starters} />
-      <AfterOpening>
-        <Lines {...sheet.subs} />
-        {sheet.officers.lines.length > 0 && (
-          <View style={layout.tight}>
-            <Heading words={sheet.officers.heading} />
-            <WrapRow style={styles.facts}>
-              {sheet.officers.lines.map(({ role, name }, at) => (
-                <Fact key={at} label={role} value={name} />
-              ))}
-            </WrapRow>
-          </View>
-        )}
-        {sheet.signatures.map((label) => (
-          <AppText key={label} kind="detail" style={styles.signature}>
-            {label}
-          </AppText>
-        ))}
-      </AfterOpening>
+      <Lines {...sheet.subs} />
+      {sheet.officers.lines.length > 0 && (
+        <View style={layout.tight}>
+          <Heading words={sheet.officers.heading} />
+          <WrapRow style={styles.facts}>
+            {sheet.officers.lines.map(({ role, name }, at) => (
+              <Fact key={at} label={role} value={name} />
+            ))}
+          </WrapRow>
+        </View>
+      )}
+      {sheet.signatures.map((label) => (
+        <AppText key={label} kind="detail" style={styles.signature}>
+          {label}
+        </AppText>
+      ))}
     </View>
   );
 }
@@ -94,7 +90,7 @@ const styles = StyleSheet.create({
   fact: { width: '48%' },
   wideFact: { width: '100%' },
   heading: { borderBottomWidth: 2, borderColor: palette.ink },
-  player: { flex: 1, rowGap: 0 },
+  player: { flex: 1, justifyContent: 'space-between', rowGap: 0 },
   line: {
     flexDirection: 'row',
     gap: space.s,
@@ -103,6 +99,5 @@ const styles = StyleSheet.create({
     borderColor: palette.line,
   },
   number: { minWidth: 18, flexShrink: 0 },
-  name: { flexGrow: 1 },
   signature: { marginTop: space.xl, borderTopWidth: 1, borderColor: palette.ink },
 });

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  CARD_WIDTH,
+  JerseyWithName,
+  PitchDrawing,
+  pitchLayout,
+  starterKind,
+} from '../../../components/game';
+import { usePlayers, useTeam } from '../../../hooks';
+import { nameOf, PITCH_ROWS, plateNames, type StartingPlace } from '../../../rules';
+import type { Lineup, Player } from '../../../types';
+
+const PITCH = pitchLayout(CARD_WIDTH, 72, 66);
+/** Clear of the posts at either end. */
+const END = 18;
+/** A plate of one line, under its jersey. */
+const PLATE = 18;
+/** The most letters that a plate's two lines hold. */
+const FULL_NAME = 32;
+
+interface ImagePitchProps {
+  lineup: Lineup;
+  starters: StartingPlace[];
+}
+
+/** The pitch of the shared image. A side with fewer lines spreads them out, in larger jerseys. */
+export function ImagePitch({ lineup, starters }: ImagePitchProps): ReactElement {
+  const code = useTeam(({ team }) => team.code);
+  const squad = usePlayers();
+  const rows = PITCH_ROWS.filter((row) => row.some((slot) => slot in lineup.slots));
+  const rowHeight = (PITCH.height - 2 * END) / rows.length;
+  const jerseyHeight = Math.round(rowHeight * 0.3 + 21);
+
+  function plateOf(player: Player): string {
+    const name = nameOf(player, squad);
+    const fitted = name.length <= FULL_NAME ? name : plateNames(squad).get(player.id)!;
+    return player.id === lineup.captain ? `${fitted} (C)` : fitted;
+  }
+
+  return (
+    <PitchDrawing pitch={PITCH} code={code}>
+      {starters.map(({ slot, player, number }) => {
+        if (!player) return null;
+        const middle = END + (rows.findIndex((row) => row.includes(slot)) + 0.5) * rowHeight;
+        const top = Math.round(middle - (jerseyHeight + PLATE) / 2);
+        return (
+          <View key={slot} style={[PITCH.places[slot], styles.place, { top }]}>
+            <JerseyWithName
+              isFixed
+              plate={plateOf(player)}
+              number={number}
+              kind={starterKind(slot, player)}
+              jerseyHeight={jerseyHeight}
+              staysUp={lineup.threeUp.includes(player.id)}
+            />
+          </View>
+        );
+      })}
+    </PitchDrawing>
+  );
+}
+
+const styles = StyleSheet.create({ place: { paddingHorizontal: 1 } });

@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { ChoiceChips, MenuRow, Surface, TextField, TimeField } from '../../../components/common';
+import type { Form } from '../../../hooks';
+import type { MatchDetails } from '../../../store';
+import { FULL_SIDE, SMALLEST_SIDE } from '../../../types';
+import type { MatchDraft } from '../matchDraft';
+
+const SIZES = Array.from({ length: FULL_SIDE - SMALLEST_SIDE + 1 }, (_, at) => {
+  const size = SMALLEST_SIDE + at;
+  return [size, String(size)] as const;
+});
+
+interface MatchExtrasProps {
+  form: Form<MatchDraft, MatchDetails>;
+  startsOpen: boolean;
+  /** The size is part of the record once the ball is in. */
+  isThrownIn: boolean;
+}
+
+/** All that a match can do without. It is one row until it is wanted. */
+export function MatchExtras({ form, startsOpen, isThrownIn }: MatchExtrasProps): ReactElement {
+  const [isOpen, setOpen] = useState(startsOpen);
+  const { size, time } = form.draft;
+  return (
+    <Surface>
+      {isOpen ? (
+        <>
+          {!isThrownIn && (
+            <ChoiceChips
+              label="Players a side"
+              choices={SIZES}
+              value={size}
+              onChoose={(chosen) => form.set({ size: chosen })}
+            />
+          )}
+          <TimeField
+            label="Throw-in time"
+            time={time}
+            onPick={(picked) => form.set({ time: picked })}
+          />
+          <TextField label="Ground" {...form.field('ground')} />
+          <TextField
+            label="Note for the team"
+            placeholder="Meet at the club at 10"
+            autoCapitalize="sentences"
+            autoCorrect
+            {...form.field('note')}
+          />
+        </>
+      ) : (
+        <MenuRow
+          icon="chevron-down"
+          title="More details"
+          detail={`${size} a side, time, ground, note`}
+          onPress={() => setOpen(true)}
+        />
+      )}
+    </Surface>
+  );
+}
