@@ -25,7 +25,7 @@ export interface SquadActions {
   bringBack(playerIds: readonly string[]): boolean;
   deletePlayer(...playerIds: string[]): void;
   /** Starts the counts again from a day after the last such start, with its leavers, as one step. */
-  startSeason(day: string, leaverIds: readonly string[]): boolean;
+  startSeason(day: string, leaverIds: readonly string[]): SquadEdit | null;
   /** Joins the latest season to the one before. Those who left stay left. */
   takeBackSeason(): boolean;
 }
@@ -48,15 +48,21 @@ export function squadActions(editor: Editor): SquadActions {
   const leaving = (playerIds: readonly string[]): SquadChanges =>
     sameChanges(playerIds, { leftOn: editor.today() });
 
-  const editPlayers: SquadActions['editPlayers'] = (changes, label, openMatchId) => {
+  function editSquad(
+    change: (document: TeamDocument) => TeamDocument,
+    label: string,
+  ): SquadEdit | null {
     const before = editor.openTeam();
     if (!before) return null;
-    const after = withPlayersChanged(before, changes, editor, openMatchId);
+    const after = change(before);
     if (after !== before && !editor.edit(() => after, { label })) return null;
     const lostSomeone = (match: Match, at: number): boolean =>
       match !== after.matches[at] && inPlay(after.matches[at]!) < inPlay(match);
     return { dropped: before.matches.filter(lostSomeone) };
-  };
+  }
+
+  const editPlayers: SquadActions['editPlayers'] = (changes, label, openMatchId) =>
+    editSquad((document) => withPlayersChanged(document, changes, editor, openMatchId), label);
 
   return {
     editPlayers,
@@ -74,16 +80,18 @@ export function squadActions(editor: Editor): SquadActions {
       void editor.edit((document) =>
         playerIds.reduce((left, id) => withoutPlayer(left, id, editor.now()), document),
       ),
-    startSeason: (day, leaverIds) =>
-      editor.edit(
-        (document) => {
-          const starts = document.team.seasonStarts ?? [];
-          if (starts.some((start) => start >= day)) return document;
-          const changed = withPlayersChanged(document, leaving(leaverIds), editor);
-          return withSeasonStarts(changed, [...starts, day]);
-        },
-        { label: 'New season' },
-      ),
+    startSeason(day, leaverIds) {
+      const starts = editor.openTeam()?.team.seasonStarts ?? [];
+      if (starts.some((start) => start >= day)) return null;
+      return editSquad(
+        (document) =>
+          withSeasonStarts(withPlayersChanged(document, leaving(leaverIds), editor), [
+            ...starts,
+            day,
+          ]),
+        'New season',
+      );
+    },
     takeBackSeason: () =>
       editor.edit(
         (document) => {

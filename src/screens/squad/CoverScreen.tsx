@@ -38,7 +38,7 @@ export function CoverScreen({ navigation }: ScreenProps<'Cover'>): ReactElement 
         />
       }
     >
-      <AppText kind="detail">Who is available in each position. Tap one for more.</AppText>
+      <AppText kind="detail">Who is available in each position.</AppText>
       <CoverPitch onOpen={setOpened} />
       {opened && <CoverSheet position={opened} onClose={() => setOpened(null)} />}
     </Page>

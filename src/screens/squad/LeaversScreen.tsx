@@ -21,9 +21,9 @@ export function LeaversScreen({ navigation, route }: ScreenProps<'Leavers'>): Re
   const count = chosen.length > 0 ? ` ${chosen.length}` : '';
   const disabled = chosen.length === 0;
 
-  function show(those: boolean): void {
-    if (those !== wantsLeavers) setTicked([]);
-    setWantsLeavers(those);
+  function show(areLeavers: boolean): void {
+    if (areLeavers !== wantsLeavers) setTicked([]);
+    setWantsLeavers(areLeavers);
   }
 
   const guidance = !wantsLeavers
@@ -66,6 +66,7 @@ export function LeaversScreen({ navigation, route }: ScreenProps<'Leavers'>): Re
         players={shown}
         ticked={ticked}
         setTicked={setTicked}
+        firstId={playerId}
         header={
           <View style={layout.tight}>
             {(leavers.length > 0 || wantsLeavers) && (

@@ -10,13 +10,14 @@ import {
   Surface,
 } from '../../components/common';
 import { BackUpAction } from '../../components/game';
-import { useNotify, type Toast } from '../../contexts';
+import { useNotify } from '../../contexts';
 import { useConfirmDiscard, usePanel, useTeam, useToday } from '../../hooks';
 import { appStore } from '../../store';
 import { space } from '../../theme';
 import type { ScreenProps } from '../../types';
 import { counted, spellDay } from '../../utils';
 import { PlayerTickList } from './components/PlayerTickList';
+import { teamsChanged } from './useLeaving';
 
 export function NewSeasonScreen({ navigation }: ScreenProps<'NewSeason'>): ReactElement {
   const notify = useNotify();
@@ -30,25 +31,26 @@ export function NewSeasonScreen({ navigation }: ScreenProps<'NewSeason'>): React
   const day = picked ?? today;
   const isTooEarly = lastStart !== undefined && day <= lastStart;
 
-  function finish(act: () => boolean, toast: Toast): void {
-    if (isDone.current || !act()) return;
+  function finish(headline: string, detail: string | undefined): void {
     isDone.current = true;
-    notify({ ...toast, offersUndo: true });
+    notify({ headline, detail, offersUndo: true });
     navigation.goBack();
   }
 
-  const start = (): void =>
-    finish(() => appStore.startSeason(day, leavers), {
-      headline: `New season from ${spellDay(day)}`,
-      detail:
-        leavers.length > 0 ? `${counted(leavers.length, 'player')} left the panel.` : undefined,
-    });
+  function start(): void {
+    const edit = !isDone.current && appStore.startSeason(day, leavers);
+    if (!edit) return;
+    const left = `${counted(leavers.length, 'player')} left the panel. ${teamsChanged(edit) ?? ''}`;
+    finish(`New season from ${spellDay(day)}`, leavers.length > 0 ? left.trim() : undefined);
+  }
 
-  const takeBack = (): void =>
-    finish(appStore.takeBackSeason, {
-      headline: 'New season taken back',
-      detail: 'Anyone who left can be brought back from the foot of the squad list.',
-    });
+  function takeBack(): void {
+    if (isDone.current || !appStore.takeBackSeason()) return;
+    finish(
+      'New season taken back',
+      'Anyone who left can be brought back from the foot of the squad list.',
+    );
+  }
 
   return (
     <Page

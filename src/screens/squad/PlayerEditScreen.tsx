@@ -20,26 +20,30 @@ import {
 } from '../../types';
 import { tidy, withId, without } from '../../utils';
 import { PositionPicker } from './components/PositionPicker';
-import { StandingFields } from './components/Stars';
+import { StandingFields, type Standing } from './components/Stars';
 import { useLeaving } from './useLeaving';
 
-type Draft = Omit<PlayerDetails, 'nameGa' | 'number' | 'isKeeper'> & {
-  nameGa: string;
-  number: string;
-};
+/** A toast's Undo can change status and rating behind the form, so it holds only those it has set. */
+type Draft = Pick<PlayerDetails, 'nameEn' | 'positions' | 'notes'> &
+  Partial<Standing> & { nameGa: string; number: string };
 
 const toDraft = (player: PlayerDetails): Draft => ({
-  ...player,
+  nameEn: player.nameEn,
   nameGa: player.nameGa ?? '',
   number: String(player.number ?? ''),
   positions: preferredPositions(player),
+  status: undefined,
+  rating: undefined,
+  notes: player.notes,
 });
 
 const typedNumber = (typed: string): number | null =>
   typed.trim() === '' ? null : /^\s*\d+\s*$/.test(typed) ? Number(typed) : NaN;
 
-const fromDraft = (draft: Draft): PlayerDetails => ({
-  ...draft,
+const fromDraft = (draft: Draft, stored: Standing): PlayerDetails => ({
+  positions: draft.positions,
+  status: draft.status ?? stored.status,
+  rating: draft.rating ?? stored.rating,
   nameEn: tidy(draft.nameEn),
   nameGa: tidy(draft.nameGa) || null,
   number: typedNumber(draft.number),
@@ -57,10 +61,21 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
   const player = withId(players, route.params.playerId);
   const editPlayer = useEditPlayer();
   const leaving = useLeaving();
-  const form = useForm(toDraft(player ?? BLANK_PLAYER), playerDetailsSchema, fromDraft);
+  const stored = player ?? BLANK_PLAYER;
+  const form = useForm(toDraft(stored), playerDetailsSchema, (typed) => fromDraft(typed, stored));
   const [lastAdded, setLastAdded] = useState<string | null>(null);
   const { draft } = form;
   const setPositions = (positions: Position[]): void => form.set({ positions });
+
+  const { status, rating } = fromDraft(draft, stored);
+
+  function setStanding(change: Partial<Standing>): void {
+    const next = { status, rating, ...change };
+    form.set({
+      status: next.status === stored.status ? undefined : next.status,
+      rating: next.rating === stored.rating ? undefined : next.rating,
+    });
+  }
 
   const store = (): boolean =>
     form.submit((details, changed) =>
@@ -81,6 +96,13 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
       form.reset();
     }
     form.focus('nameEn');
+  }
+
+  async function remove(who: Player): Promise<void> {
+    const outcome = await leaving.askToDelete([who]);
+    // A leaver's record stays, so whatever was typed into it can still be saved.
+    if (outcome === 'deleted' || (outcome === 'left' && !form.isDirty))
+      form.leave(() => navigation.popTo('TeamHub'));
   }
 
   const others = players.filter((one) => one !== player);
@@ -134,7 +156,7 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
         />
       </Surface>
       <Surface>
-        <StandingFields status={draft.status} rating={draft.rating} onChange={form.set} />
+        <StandingFields status={status} rating={rating} onChange={setStanding} />
         <TextField
           label="Notes"
           multiline
@@ -148,9 +170,7 @@ export function PlayerEditScreen({ navigation, route }: ScreenProps<'PlayerEdit'
           kind="danger"
           label="Delete player"
           icon="trash-can-outline"
-          onPress={async () =>
-            (await leaving.askToDelete([player])) && form.leave(() => navigation.popTo('TeamHub'))
-          }
+          onPress={() => remove(player)}
         />
       )}
     </Page>

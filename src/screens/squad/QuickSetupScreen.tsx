@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ActionButton, AppText, layout, Page, useAnnounce, WrapRow } from '../../components/common';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ActionButton, AppText, Page, useAnnounce, WrapRow } from '../../components/common';
 import { useEditPlayer, usePlayers, useShowsRatings } from '../../hooks';
 import { byNumber, nameOf, panelOf, preferredPositions, withoutPosition } from '../../rules';
-import { palette, space } from '../../theme';
+import { palette, space, useLargeText } from '../../theme';
 import type { Player, ScreenProps } from '../../types';
 import { withId } from '../../utils';
 import { PositionPicker } from './components/PositionPicker';
@@ -22,19 +22,20 @@ export function QuickSetupScreen({
   const players = usePlayers();
   const showsRatings = useShowsRatings();
   const editPlayer = useEditPlayer();
+  const isLarge = useLargeText();
   // Fixed on opening, since giving a player a position would take her out of the list.
   const [ids] = useState(() => route.params.playerIds ?? idsToSetUp(players));
   const [at, setAt] = useState(0);
   const player = withId(players, ids[at]);
   const name = player && nameOf(player, players);
-  const progress = `${at + 1} of ${ids.length}`;
+  const progress = `Player ${at + 1} of ${ids.length}`;
   useAnnounce(name && `${name}, ${progress}`);
   if (!player) return null;
   const isLast = at === ids.length - 1;
 
   return (
     <Page
-      title={showsRatings ? 'Positions and stars' : 'Positions'}
+      title={progress}
       scrolls={false}
       pinned={
         <WrapRow>
@@ -53,12 +54,9 @@ export function QuickSetupScreen({
         </WrapRow>
       }
     >
-      <View style={[layout.row, styles.who]}>
-        <AppText kind="title" role="heading" style={layout.fill}>
-          {name}
-        </AppText>
-        <AppText kind="detail">{progress}</AppText>
-      </View>
+      <AppText kind={isLarge ? 'strong' : 'title'} role="heading" style={styles.who}>
+        {name}
+      </AppText>
       <ScrollView key={player.id} style={styles.sheet} contentContainerStyle={styles.fields}>
         {showsRatings && (
           <StarPicker
@@ -77,6 +75,7 @@ export function QuickSetupScreen({
 
 const styles = StyleSheet.create({
   who: {
+    flexShrink: 0,
     paddingHorizontal: space.l,
     paddingVertical: space.m,
     borderBottomWidth: 1,

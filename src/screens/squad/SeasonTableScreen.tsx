@@ -14,7 +14,7 @@ export function SeasonTableScreen({ navigation }: ScreenProps<'SeasonTable'>): R
   const shown = useSeason();
   const columnWidth = useColumnWidth();
   const [order, setOrder] = useState<TableOrder>({ column: 'started', descending: false });
-  const { season, counts, showEarlier } = shown;
+  const { season, counts, isCurrent, showEarlier } = shown;
   const rows = seasonRows(players, season, counts);
   const open = (playerId: string): void => navigation.navigate('PlayerPage', { playerId });
   const isEmpty = counts.matches + counts.trainingsHeld === 0;
@@ -34,7 +34,7 @@ export function SeasonTableScreen({ navigation }: ScreenProps<'SeasonTable'>): R
       {columnWidth !== null && head}
       <AppList
         data={isEmpty ? [] : inTableOrder(rows, order)}
-        // By place, so that a new order refills the rows in view and keeps the scroll where it is.
+        // By place, so that a new order refills the rows in view without mounting new ones.
         keyExtractor={(_, at) => String(at)}
         initialNumToRender={14}
         contentContainerStyle={styles.rows}
@@ -44,6 +44,7 @@ export function SeasonTableScreen({ navigation }: ScreenProps<'SeasonTable'>): R
             row={item}
             name={nameOf(item.player, players)}
             trainingsHeld={counts.trainingsHeld}
+            isCurrent={isCurrent}
             columnWidth={columnWidth}
             onOpen={open}
           />

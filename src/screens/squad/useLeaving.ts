@@ -2,7 +2,7 @@ import { useNotify } from '../../contexts';
 import { takenOff, usePlayers } from '../../hooks';
 import { hasLeft, hasScores, isNamed, nameOf, REMOVED } from '../../rules';
 import { deleteQuestion, dialogs } from '../../services';
-import { appStore, openTeamOf } from '../../store';
+import { appStore, openTeamOf, type SquadEdit } from '../../store';
 import type { Player } from '../../types';
 import { counted, listed, upperFirst } from '../../utils';
 
@@ -10,11 +10,15 @@ interface Leaving {
   /** Each says what it did, with Undo, and is false if it was refused. */
   markLeft(players: readonly Player[]): boolean;
   bringBack(players: readonly Player[]): boolean;
-  /** Says what would be lost, and asks. True if they were deleted, or left the panel instead. */
-  askToDelete(players: readonly Player[]): Promise<boolean>;
+  /** Says what would be lost, and asks. They may be marked as left instead. */
+  askToDelete(players: readonly Player[]): Promise<'deleted' | 'left' | null>;
 }
 
 const idsOf = (players: readonly Player[]): string[] => players.map(({ id }) => id);
+
+/** A line that names the coming teams that lost a leaver, if any did. */
+export const teamsChanged = (edit: SquadEdit): string | undefined =>
+  edit.dropped.length > 0 ? `${upperFirst(takenOff(edit))}.` : undefined;
 
 function lossesByDeleting(ids: readonly string[]): string {
   const { matches = [], sessions = [], reviews = [] } = openTeamOf(appStore.store.getState()) ?? {};
@@ -42,7 +46,7 @@ export function useLeaving(): Leaving {
     if (!edit) return false;
     notify({
       headline: `${who(players)} left the panel`,
-      detail: edit.dropped.length > 0 ? `${upperFirst(takenOff(edit))}.` : undefined,
+      detail: teamsChanged(edit),
       offersUndo: true,
     });
     return true;
@@ -54,7 +58,7 @@ export function useLeaving(): Leaving {
     return true;
   }
 
-  async function askToDelete(players: readonly Player[]): Promise<boolean> {
+  async function askToDelete(players: readonly Player[]): Promise<'deleted' | 'left' | null> {
     const ids = idsOf(players);
     const question = deleteQuestion(who(players), lossesByDeleting(ids));
     const answer = await dialogs.ask(
@@ -62,13 +66,14 @@ export function useLeaving(): Leaving {
         ? question
         : {
             ...question,
-            message: `${question.message}\n\nIf they have left the panel, mark them as left instead. They then stay in past teams, and can be brought back.`,
+            message: `${question.message}\n\nMark them as left instead, and they stay in past teams.`,
             alternative: 'Mark as left',
           },
     );
-    if (answer === 'alternative') return markLeft(players);
-    if (answer === 'yes') appStore.deletePlayer(...ids);
-    return answer === 'yes';
+    if (answer === 'no') return null;
+    if (answer === 'alternative') return markLeft(players) ? 'left' : null;
+    appStore.deletePlayer(...ids);
+    return 'deleted';
   }
 
   return { markLeft, bringBack, askToDelete };

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { AppText, Touchable } from '../../../components/common';
-import { JERSEY_SCALE, PitchDrawing, pitchLayout } from '../../../components/game';
+import { JERSEY_SCALE, PitchMarkings } from '../../../components/game';
 import { usePlayers, useTeam } from '../../../hooks';
 import { coverFor, nameOf, plateNames, POSITION_FACTS, type Cover } from '../../../rules';
 import { palette, radii, space, TONES, type Tone } from '../../../theme';
@@ -79,16 +79,7 @@ export function CoverPitch({ onOpen }: CoverPitchProps): ReactElement {
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   return (
     <View style={styles.pitch} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      {size && (
-        <View style={StyleSheet.absoluteFill}>
-          <PitchDrawing
-            pitch={{ ...pitchLayout(size.width, 0, 0), height: size.height }}
-            code={code}
-          >
-            {null}
-          </PitchDrawing>
-        </View>
-      )}
+      {size && <PitchMarkings width={size.width} height={size.height} code={code} />}
       {POSITION_ROWS.map((row) => (
         <View key={row[0]} style={styles.row}>
           {row.map((position) => (

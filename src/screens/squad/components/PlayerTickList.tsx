@@ -29,6 +29,8 @@ interface PlayerTickListProps {
   players: readonly Player[];
   ticked: readonly string[];
   setTicked: SetTicked;
+  /** Listed first, so that a tick made for the manager is in view. */
+  firstId?: string;
   /** Scrolls with the list, above it. */
   header: ReactElement;
 }
@@ -38,13 +40,15 @@ export function PlayerTickList({
   players,
   ticked,
   setTicked,
+  firstId,
   header,
 }: PlayerTickListProps): ReactElement {
   const squad = usePlayers();
+  const isFirst = ({ id }: Player): number => Number(id === firstId);
   return (
     <AppList
       dense
-      data={[...players].sort(byName)}
+      data={[...players].sort((one, other) => isFirst(other) - isFirst(one) || byName(one, other))}
       ListHeaderComponent={header}
       renderItem={({ item }) => (
         <PlayerTick

@@ -9,16 +9,16 @@ import type { ShownSeason } from '../useSeason';
 const spell = (date: Date): string => format(date, 'd MMM yyyy');
 
 function titleOf({ season: { from, until }, isCurrent }: ShownSeason): string {
-  if (isCurrent || !until) return from ? `This season, from ${spell(dateOf(from))}` : 'This season';
+  if (isCurrent || !until) return 'This season';
   const lastDay = spell(subDays(dateOf(until), 1));
   return from ? `${spell(dateOf(from))} to ${lastDay}` : `Up to ${lastDay}`;
 }
 
 /** Which season is counted and what it held, with arrows once there is more than one. */
 export function SeasonHeading({ shown }: { shown: ShownSeason }): ReactElement {
-  const { counts, showEarlier, showLater } = shown;
+  const { season, counts, isCurrent, showEarlier, showLater } = shown;
   const title = titleOf(shown);
-  useAnnounce(shown.isCurrent ? undefined : title);
+  useAnnounce(isCurrent ? undefined : title);
   return (
     <View style={styles.heading}>
       <View style={layout.fill}>
@@ -27,6 +27,7 @@ export function SeasonHeading({ shown }: { shown: ShownSeason }): ReactElement {
         </AppText>
         <AppText kind="detail">
           {dotted(
+            isCurrent && season.from && `From ${spell(dateOf(season.from))}`,
             counted(counts.matches, 'match', 'matches'),
             counted(counts.trainingsHeld, 'training'),
           )}

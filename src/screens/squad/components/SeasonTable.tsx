@@ -40,7 +40,7 @@ export function TableHead({ order, columnWidth, onSort }: TableHeadProps): React
             label={spoken(`Sort by ${words.toLowerCase()}`, isSorted && ways[+order.descending])}
             chosen={isSorted}
             onPress={() => onSort({ column, descending: isSorted && !order.descending })}
-            style={[styles.heading, columnWidth !== null && size]}
+            style={[styles.heading, columnWidth === null ? styles.apart : size]}
           >
             <AppText kind="plate" colour={isSorted ? accent : palette.quiet} style={styles.small}>
               {words}
@@ -61,6 +61,8 @@ interface TableRowProps {
   row: SeasonRow;
   name: string;
   trainingsHeld: number;
+  /** Only this season's table says who is injured or has left. */
+  isCurrent: boolean;
   columnWidth: number | null;
   onOpen(playerId: string): void;
 }
@@ -69,6 +71,7 @@ export function TableRow({
   row,
   name,
   trainingsHeld,
+  isCurrent,
   columnWidth,
   onOpen,
 }: TableRowProps): ReactElement {
@@ -78,7 +81,7 @@ export function TableRow({
   );
   const remark = dotted(
     hasFewGames && 'Few games',
-    hasLeft(player) ? 'Left' : player.status === 'injured' && 'Injured',
+    isCurrent && (hasLeft(player) ? 'Left' : player.status === 'injured' && 'Injured'),
   );
   return (
     <Touchable
@@ -126,8 +129,9 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   stacked: { paddingRight: space.m },
   head: { paddingLeft: space.m, borderBottomWidth: 1, borderColor: palette.outline },
-  wrapped: { flexWrap: 'wrap', justifyContent: 'space-between', paddingRight: space.m },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'space-evenly', paddingLeft: 0 },
   heading: { alignItems: 'center' },
+  apart: { paddingHorizontal: space.xs },
   nameHead: { flex: 1, alignItems: 'flex-start' },
   small: { fontSize: 12 },
   row: {

@@ -45,7 +45,7 @@ export function StarPicker({ rating, onChange }: StarPickerProps): ReactElement 
   );
 }
 
-type Standing = Pick<PlayerDetails, 'status' | 'rating'>;
+export type Standing = Pick<PlayerDetails, 'status' | 'rating'>;
 
 interface StandingFieldsProps extends Standing {
   showsRating?: boolean;
