@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { aPlayer } from '../../../tests/builders';
+import { aPlayer, nameAt } from '../../../tests/builders';
 import {
   coverFor,
   emptyLineup,
@@ -24,6 +24,46 @@ test('search ignores case, fadas and apostrophes, and covers Irish names', () =>
     found('zz'),
     found(' '),
   ]).toEqual([['p0'], ['p0'], ['p0'], ['p1'], [], ['p0', 'p1']]);
+});
+
+test.each([
+  ['oconnor', ['Úna O Connor', 'Tara O’Connor']],
+  ['o connor', ['Úna O Connor', 'Tara O’Connor']],
+  ["O'Connor tara", ['Tara O’Connor']],
+  ['mcgrath', ['Mary-Kate Mc Grath', 'Eoin McGrath']],
+  ['mc grath', ['Mary-Kate Mc Grath', 'Eoin McGrath']],
+  ['marykate', ['Mary-Kate Mc Grath']],
+  ['lukasz', ['Łukasz Wrona']],
+  ['anna', []],
+])('a search for "%s" looks past the spaces and marks within a name', (query, found) => {
+  const players = [
+    'Úna O Connor',
+    'Tara O’Connor',
+    'Mary-Kate Mc Grath',
+    'Eoin McGrath',
+    'Łukasz Wrona',
+    'Seán Naughton',
+  ].map((nameEn, at) => aPlayer(at, { nameEn }));
+  expect(searchSquad(players, query).map(({ nameEn }) => nameEn)).toEqual(found);
+});
+
+test('names sort as a collator would sort them', () => {
+  const names = [
+    'Zofia',
+    'Łukasz',
+    'anna Yore',
+    'Ann Ward',
+    'Úna',
+    'Éabha',
+    'Eoin',
+    'Mark',
+    'Áine',
+  ];
+  const squad = [...names, ...Array.from({ length: 60 }, (_, at) => nameAt(at))].map((nameEn, at) =>
+    aPlayer(at, { nameEn }),
+  );
+  const sorted = [...squad].sort(SQUAD_ORDERS.name);
+  expect(sorted).toEqual(squad.sort((one, other) => one.nameEn.localeCompare(other.nameEn, 'en')));
 });
 
 test('the squad sorts four ways', () => {
@@ -57,6 +97,21 @@ test('cover counts only available players', () => {
     missing: [players[1]],
     spare: 0,
   });
+});
+
+test('cover lists first choices and then by name, never by rating, and leaves out leavers', () => {
+  const players = [
+    aPlayer(0, { nameEn: 'Anna', positions: ['CF', 'MF'], rating: 5 }),
+    aPlayer(1, { nameEn: 'Tara', positions: ['MF'], rating: 4 }),
+    aPlayer(2, { nameEn: 'Orla', positions: ['MF'], rating: 1 }),
+    aPlayer(3, { positions: ['MF'], leftOn: '2026-05-01' }),
+  ];
+  const { available, missing, spare } = coverFor(players, 'MF');
+  expect([available.map(({ nameEn }) => nameEn), missing, spare]).toEqual([
+    ['Orla', 'Tara', 'Anna'],
+    [],
+    1,
+  ]);
 });
 
 test('no two players share a name plate', () => {
