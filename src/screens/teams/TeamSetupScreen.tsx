@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
 import * as v from 'valibot';
-import {
-  ActionButton,
-  AfterOpening,
-  ChoiceChips,
-  Page,
-  Surface,
-  TextField,
-} from '../../components/common';
+import { ActionButton, ChoiceChips, Page, Surface, TextField } from '../../components/common';
 import { CODE_NAMES } from '../../components/game';
 import { ClubColoursProvider } from '../../contexts';
 import { useForm, useAppStore } from '../../hooks';
 import { appStore, findTeam } from '../../store';
 import { HOUSE_COLOURS } from '../../theme';
 import { CODES, teamDetailsSchema, type ScreenProps, type TeamDetails } from '../../types';
-import { tidy } from '../../utils';
+import { nameKey, tidy } from '../../utils';
 import { ColourField } from './components/ColourField';
 import { CrestField } from './components/CrestField';
 import { OfficerFields } from './components/OfficerFields';
@@ -41,9 +34,26 @@ const tidied = (draft: TeamDetails): TeamDetails => ({
   officers: draft.officers.map(({ role, name }) => ({ role: tidy(role), name: tidy(name) })),
 });
 
+const schemaBeside = (takenNames: string[]): v.GenericSchema<unknown, TeamDetails> =>
+  v.object({
+    ...teamDetailsSchema.entries,
+    name: v.pipe(
+      teamDetailsSchema.entries.name,
+      v.check((name) => !takenNames.includes(nameKey(name)), 'Your other team has that name'),
+    ),
+  });
+
 export function TeamSetupScreen({ navigation, route }: ScreenProps<'TeamSetup'>): ReactElement {
   const team = useAppStore((state) => findTeam(state, route.params.teamId)?.team);
-  const form = useForm<TeamDetails, TeamDetails>(team ?? NEW_TEAM, teamDetailsSchema, tidied);
+  const teams = useAppStore((state) => state.teams);
+  const takenNames = teams
+    .map((other) => nameKey(other.team.name))
+    .filter((name) => name !== nameKey(team?.name ?? ''));
+  const form = useForm<TeamDetails, TeamDetails>(
+    team ?? NEW_TEAM,
+    schemaBeside(takenNames),
+    tidied,
+  );
   const { draft } = form;
 
   const worn = (key: 'primaryColour' | 'secondaryColour'): string =>
@@ -56,12 +66,10 @@ export function TeamSetupScreen({ navigation, route }: ScreenProps<'TeamSetup'>)
   };
 
   function save(): void {
-    if (
-      !form.submit((details) =>
-        team ? appStore.editTeam(team.id, details) : appStore.createTeam(details),
-      )
-    )
-      return;
+    const isSaved = form.submit((details, changed) =>
+      team ? appStore.editTeam(team.id, changed) : appStore.createTeam(details),
+    );
+    if (!isSaved) return;
     if (team) appStore.openTeam(team.id);
     form.leave(() => navigation.popTo('TeamHub'));
   }
@@ -88,29 +96,25 @@ export function TeamSetupScreen({ navigation, route }: ScreenProps<'TeamSetup'>)
             crestUri={draft.crestUri}
             onChange={(crestUri) => form.set({ crestUri })}
           />
-          <AfterOpening>
-            <ColourField label="Primary colour" {...form.field('primaryColour')} />
-            <ColourField label="Secondary colour" {...form.field('secondaryColour')} />
-            <ChoiceChips
-              label="Jersey numbers"
-              choices={
-                [
-                  ['position', 'By position'],
-                  ['squad', 'By squad number'],
-                ] as const
-              }
-              value={draft.numbering}
-              onChoose={(numbering) => form.set({ numbering })}
-            />
-          </AfterOpening>
-        </Surface>
-        <AfterOpening>
-          <OfficerFields
-            officers={draft.officers}
-            stateOf={form.stateOf}
-            onChange={(officers) => form.set({ officers })}
+          <ColourField label="Primary colour" {...form.field('primaryColour')} />
+          <ColourField label="Secondary colour" {...form.field('secondaryColour')} />
+          <ChoiceChips
+            label="Jersey numbers"
+            choices={
+              [
+                ['position', 'By position'],
+                ['squad', 'By squad number'],
+              ] as const
+            }
+            value={draft.numbering}
+            onChoose={(numbering) => form.set({ numbering })}
           />
-        </AfterOpening>
+        </Surface>
+        <OfficerFields
+          officers={draft.officers}
+          stateOf={form.stateOf}
+          onChange={(officers) => form.set({ officers })}
+        />
       </Page>
     </ClubColoursProvider>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ActionButton, layout, Surface, TextField, AppText } from '../../../components/common';
 import type { FieldState } from '../../../hooks';
 import { MAX_OFFICERS, type Officer } from '../../../types';
+import { nameKey } from '../../../utils';
 
 const USUAL_ROLES = ['Manager', 'Selector', 'Secretary', 'Chairperson'];
 
@@ -13,8 +14,10 @@ interface OfficerFieldsProps {
 }
 
 export function OfficerFields({ officers, stateOf, onChange }: OfficerFieldsProps): ReactElement {
+  const isFree = (role: string): boolean =>
+    officers.every((officer) => nameKey(officer.role) !== nameKey(role));
   const add = (): void =>
-    onChange([...officers, { role: USUAL_ROLES[officers.length] ?? '', name: '' }]);
+    onChange([...officers, { role: USUAL_ROLES.find(isFree) ?? '', name: '' }]);
   return (
     <Surface heading="Officers">
       <AppText kind="detail">Up to four, printed on the team sheet.</AppText>

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, IconAction, layout, Touchable, AppText } from '../../../components/common';
-import { CODE_NAMES, Crest } from '../../../components/game';
+import { Crest } from '../../../components/game';
 import { useAppStore } from '../../../hooks';
-import { findTeam } from '../../../store';
 import { palette, space, useLargeText } from '../../../theme';
-import { counted, dotted } from '../../../utils';
 import { askToDeleteTeam } from '../deleteTeam';
+import { teamDetail, teamLabel } from '../teamLabel';
 
 interface TeamCardProps {
   teamId: string;
@@ -17,10 +16,12 @@ interface TeamCardProps {
 export function TeamCard({ teamId, onOpen }: TeamCardProps): ReactElement | null {
   const navigation = useNavigation();
   const isLarge = useLargeText();
-  const team = useAppStore((state) => findTeam(state, teamId)?.team);
-  const squadSize = useAppStore((state) => findTeam(state, teamId)?.players.length ?? 0);
-  if (!team) return null;
-  const detail = dotted(CODE_NAMES[team.code], counted(squadSize, 'player'));
+  const teams = useAppStore((state) => state.teams);
+  const document = teams.find((one) => one.team.id === teamId);
+  if (!document) return null;
+  const { team } = document;
+  const name = teamLabel(document, teams);
+  const detail = teamDetail(document);
   return (
     <View style={[layout.card, styles.card]}>
       <View
@@ -30,13 +31,13 @@ export function TeamCard({ teamId, onOpen }: TeamCardProps): ReactElement | null
         ]}
       />
       <Touchable
-        label={`${team.name}, ${detail}`}
+        label={`${name}, ${detail}`}
         onPress={() => onOpen(teamId)}
         style={[!isLarge && layout.row, styles.opener]}
       >
         <Crest team={team} size={56} />
         <View style={!isLarge && layout.fill}>
-          <AppText kind="title">{team.name}</AppText>
+          <AppText kind="title">{name}</AppText>
           <AppText kind="detail">{detail}</AppText>
         </View>
         {!isLarge && <AppIcon name="chevron-right" />}
@@ -46,14 +47,14 @@ export function TeamCard({ teamId, onOpen }: TeamCardProps): ReactElement | null
           {team.clubName}
         </AppText>
         <IconAction
-          label={`Edit ${team.name}`}
+          label={`Edit ${name}`}
           icon="pencil-outline"
           onPress={() => navigation.navigate('TeamSetup', { teamId })}
         />
         <IconAction
-          label={`Delete ${team.name}`}
+          label={`Delete ${name}`}
           icon="trash-can-outline"
-          onPress={() => askToDeleteTeam(teamId, team.name)}
+          onPress={() => askToDeleteTeam(teamId, name, detail)}
         />
       </View>
     </View>
