@@ -14,10 +14,7 @@ export function storedEntries(teams: TeamDocument[]): [string, string][] {
     ...entries,
     [
       INDEX_KEY,
-      writeIndex(
-        1,
-        teams.map(({ team }) => team.id),
-      ),
+      writeIndex({ edition: 1, teamIds: teams.map(({ team }) => team.id), lastBackup: null }),
     ],
   ];
 }

@@ -7,6 +7,7 @@ import {
   exactSquad,
   TEAM_ID,
 } from '../../tests/builders';
+import { withValueAt } from '../../tests/jsonPaths';
 import { aSession } from '../../tests/sessionBuilders';
 import { autoFill, emptyLineup } from '../rules';
 import { readBackup, readBackupFile, writeBackup } from '.';
@@ -24,15 +25,8 @@ const text = writeBackup([document], new Date('2026-06-14T12:00:00Z'));
 const refusal = (detail: RegExp) =>
   expect.objectContaining({ message: 'Not a backup file', detail: expect.stringMatching(detail) });
 
-/** The backup with one value set, at a dotted path. */
-function edited(...changes: [string, unknown][]): string {
-  const file = JSON.parse(text);
-  for (const [path, value] of changes) {
-    const keys = path.split('.');
-    keys.slice(0, -1).reduce((part, key) => part[key], file)[keys.at(-1)!] = value;
-  }
-  return JSON.stringify(file);
-}
+const edited = (...changes: [string, unknown][]): string =>
+  changes.reduce((file, [path, value]) => withValueAt(file, path, value), text);
 
 test("has the spec's shape", () => {
   expect(Object.keys(JSON.parse(text))).toEqual([
@@ -74,6 +68,9 @@ test.each<[string, unknown, RegExp]>([
   ['matches.0.subs.0', 'p1', /twice/],
   ['matches.0.threeUp', ['p0', 'p1', 'p2'], /three-up/],
   ['sessions.0.present', ['p0', 'p5'], /sides/],
+  ['reviews.0.createdAt', '2026-06-31T10:00:00.000Z', /createdAt: is not a time/],
+  ['teams.0.createdAt', '2026-06-14 10:00 GMT', /createdAt: is not a time/],
+  ['exportedAt', '2026-02-30', /exportedAt: is not a time/],
   ['reviews.0.scores.p0.Kicking', 6, /scores/],
   ['reviews.0.scores.p0.Pace', 4, /does not list/],
 ])('refuses a wrong %s', (path, value, cause) => {

@@ -1,8 +1,18 @@
 import * as v from 'valibot';
-import { DATA_VERSION, RECORD_KINDS, recordsSchema, teamSchema, type TeamDocument } from '../types';
+import {
+  DATA_VERSION,
+  isJsonObject,
+  RECORD_KINDS,
+  recordsSchema,
+  teamSchema,
+  type JsonObject,
+  type TeamDocument,
+} from '../types';
 import { memoizeWeak, sumOf } from '../utils';
+import { inconsistencyIn } from './consistency';
 import { parseOr } from './issues';
 import { isFromNewerApp, upgrade } from './migrations';
+import { salvage, type Salvage } from './salvage';
 
 /** From here a team takes no new players, matches, sessions or reviews. */
 export const FULL_AT_BYTES = 1_700_000;
@@ -13,10 +23,14 @@ export const MOST_BYTES = 1_900_000;
 /** Room for the version, the crest's key and the field names. */
 const ENVELOPE_BYTES = 200;
 
-const storedTeamSchema = v.object({
+const envelopeSchema = v.looseObject({
   version: v.literal(DATA_VERSION, 'is not a version'),
+  crestKey: v.fallback(v.nullable(v.string()), null),
+  team: v.custom<JsonObject>(isJsonObject, 'is not a team'),
+});
+
+const storedTeamSchema = v.object({
   team: v.omit(teamSchema, ['crestUri']),
-  crestKey: v.nullable(v.string()),
   ...recordsSchema.entries,
 });
 
@@ -66,16 +80,30 @@ export function writeStoredTeam(document: TeamDocument, crestKey: string | null)
   return `{${head},"team":${written(document.team)},${lists.join(',')}}`;
 }
 
-export function readStoredTeam(text: string): { document: TeamDocument; crestKey: string | null } {
+export interface TeamReading extends Salvage {
+  crestKey: string | null;
+}
+
+/** The team, if it keeps every rule that Restore would hold it to. */
+function wholeTeam(json: JsonObject, teamId: string): TeamDocument | null {
+  const { success, output } = v.safeParse(storedTeamSchema, json, { abortEarly: true });
+  if (!success) return null;
+  const document = { ...output, team: { ...output.team, crestUri: null } };
+  const isItsOwn =
+    document.team.id === teamId &&
+    RECORD_KINDS.every((kind) => document[kind].every((record) => record.teamId === teamId));
+  return isItsOwn && !inconsistencyIn(document) ? document : null;
+}
+
+/** Reads all that it can, and names the rest in `losses`. It throws if there is no team to open. */
+export function readStoredTeam(text: string, teamId: string): TeamReading {
   const damaged = (cause: string): Error => new Error(`Its data is damaged. ${cause}`);
   const json = parseOr(v.pipe(v.string(), v.parseJson()), text, () => damaged('It is cut short.'));
   if (isFromNewerApp(json)) throw new Error('It was saved by a newer version of the app.');
-  const { team, crestKey, players, matches, sessions, reviews } = parseOr(
-    storedTeamSchema,
-    upgrade(json),
-    damaged,
-  );
-  const document = { team: { ...team, crestUri: null }, players, matches, sessions, reviews };
+  const stored = parseOr(envelopeSchema, upgrade(json), damaged);
+  const { crestKey } = stored;
+  const document = wholeTeam(stored, teamId);
+  if (!document) return { ...salvage(stored, teamId), crestKey };
   sizes.set(document, utf8.encode(text).length + ENVELOPE_BYTES);
-  return { document, crestKey };
+  return { document, crestKey, losses: [] };
 }

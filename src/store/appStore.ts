@@ -38,7 +38,7 @@ export function createAppStore(storage: KeyValueStorage, deps: StoreDeps): AppSt
 
   return {
     store,
-    ...persistence(store, storage, deps),
+    ...persistence(editor, storage),
     ...teamActions(editor),
     ...squadActions(editor),
     ...importActions(editor),

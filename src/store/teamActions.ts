@@ -1,3 +1,4 @@
+import { matchesAfterNumbering } from '../rules';
 import { MAX_TEAMS, type TeamDetails, type TeamDocument } from '../types';
 import type { Editor } from './editor';
 import { sampleTeam } from './sampleTeam';
@@ -7,6 +8,7 @@ export interface TeamActions {
   /** Creates and opens a team. False if the phone has no room for another. */
   createTeam(details: TeamDetails): boolean;
   createSampleTeam(): boolean;
+  /** False if it is refused. A change of numbering leaves past matches with the old one. */
   editTeam(teamId: string, details: Partial<TeamDetails>): boolean;
   /** Deletes a team with all its records, whether or not it could be read. */
   deleteTeam(teamId: string): void;
@@ -44,15 +46,21 @@ export function teamActions(editor: Editor): TeamActions {
     createSampleTeam: () => add(sampleTeam(editor)),
 
     editTeam: (teamId, details) =>
-      editor.edit((document) => ({ ...document, team: { ...document.team, ...details } }), {
-        teamId,
-        outlastsUndo: true,
-      }),
+      Object.keys(details).length === 0 ||
+      editor.edit(
+        (document) => ({
+          ...document,
+          team: { ...document.team, ...details },
+          matches: matchesAfterNumbering(document, details.numbering, editor.today()),
+        }),
+        { teamId, outlastsUndo: true },
+      ),
 
     deleteTeam: (teamId) =>
-      store.setState(({ teams, unreadable }) => ({
+      store.setState(({ teams, unreadable, damaged }) => ({
         teams: teams.filter(({ team }) => team.id !== teamId),
         unreadable: unreadable.filter(({ id }) => id !== teamId),
+        damaged: damaged.filter(({ id }) => id !== teamId),
         past: [],
         future: [],
       })),

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
 export const MAX_NAME = 60;
@@ -47,7 +48,8 @@ export const daySchema = v.pipe(
   v.check(isOnCalendar, 'Choose a date'),
 );
 
-export const momentSchema = v.pipe(
-  v.string('is not a time'),
-  v.check((text) => /^\d{4}-\d\d-\d\d/.test(text) && !isNaN(Date.parse(text)), 'is not a time'),
-);
+/** Screens read a time with date-fns and rules with `Date`, and each takes some that the other refuses. */
+const isMoment = (text: string): boolean =>
+  /^\d{4}-\d\d-\d\d/.test(text) && !isNaN(Date.parse(text) + parseISO(text).getTime());
+
+export const momentSchema = v.pipe(v.string('is not a time'), v.check(isMoment, 'is not a time'));

@@ -9,13 +9,15 @@ export class FakeStorage {
   calls: [Call, string][] = [];
   /** True fails the call. 'after' lets it take effect first. */
   fails: (call: Call, key: string) => boolean | 'after' = () => false;
+  /** A call takes until what this gives has resolved. */
+  waits: (call: Call, key: string) => Promise<void> | undefined = () => undefined;
 
   constructor(entries: Iterable<[string, string]> = []) {
     this.values = new Map(entries);
   }
 
   private async attempt<Result>(call: Call, key: string, work: () => Result): Promise<Result> {
-    await Promise.resolve();
+    await this.waits(call, key);
     this.calls.push([call, key]);
     const failure = this.fails(call, key);
     if (failure === 'after') work();

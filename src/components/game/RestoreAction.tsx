@@ -5,7 +5,7 @@ import { readBackupFile, type Backup } from '../../formats';
 import { useAsyncTask } from '../../hooks';
 import { dialogs, files } from '../../services';
 import { appStore } from '../../store';
-import { causeOf, counted, listed, Refusal, spellDay } from '../../utils';
+import { counted, listed, spellDay } from '../../utils';
 import { ActionButton, Notice } from '../common';
 
 function describe({ exportedAt, teams }: Backup): string {
@@ -43,9 +43,7 @@ export function RestoreAction(): ReactElement {
         }))
       )
         return;
-      await appStore.restore(backup.teams).catch((error: unknown) => {
-        throw new Refusal("Couldn't restore", `${causeOf(error)}\nYour teams are as they were.`);
-      });
+      await appStore.restore(backup.teams, backup.exportedAt);
       navigation.navigate('TeamSwitcher', undefined, { pop: true });
       notify({ headline: `Restored ${counted(backup.teams.length, 'team')}` });
     });

@@ -39,6 +39,18 @@ export function recordInconsistency<Kind extends RecordKind>(
   return fault && `${CHECKS[kind].name(record)} ${fault}.`;
 }
 
+/** The ids that a record names and the squad lacks. */
+export function strangersIn<Kind extends RecordKind>(
+  kind: Kind,
+  record: RecordOf<Kind>,
+  players: TeamDocument['players'],
+): string[] {
+  const named = new Set<string>();
+  // Told that everyone is known, a check goes on to ask about them all.
+  CHECKS[kind].fault(record, (id) => Boolean(named.add(id)));
+  return [...named].filter((id) => !byId(players).has(id));
+}
+
 function firstOf<Item>(
   items: readonly Item[],
   faultIn: (item: Item) => string | null,

@@ -1,26 +1,53 @@
 import { DATA_VERSION, isJsonObject, type JsonObject } from '../../types';
+import { momentToVersion2 } from './momentToVersion2';
 import { sessionToVersion2 } from './sessionToVersion2';
 
-type Step = (data: JsonObject) => JsonObject;
+/** How one version's fields become the next one's. A stored team, an index and a backup each have some of them. */
+type Step = Record<string, Change>;
+type Change = (value: unknown) => unknown;
 
-/** Changes each record of one list. Whatever is no list or no record is left for the schema to name. */
-const forEach =
-  (list: string, step: Step): Step =>
-  (data) => {
-    const records = data[list];
-    if (!Array.isArray(records)) return data;
-    return { ...data, [list]: records.map((one) => (isJsonObject(one) ? step(one) : one)) };
-  };
+// Whatever is not of the expected kind passes through, for the schema to name afterwards.
+const record =
+  (change: (json: JsonObject) => JsonObject): Change =>
+  (value) =>
+    isJsonObject(value) ? change(value) : value;
+
+const each =
+  (change: Change): Change =>
+  (value) =>
+    Array.isArray(value) ? value.map(change) : value;
+
+const fields = (step: Step): Change =>
+  record((json) => {
+    const changed = { ...json };
+    for (const [name, change] of Object.entries(step))
+      if (name in json) changed[name] = change(json[name]);
+    return changed;
+  });
+
+const withCreatedAt = fields({ createdAt: momentToVersion2 });
 
 /** By the version that each step starts from. */
-const STEPS = new Map<unknown, Step>([[1, forEach('sessions', sessionToVersion2)]]);
+const STEPS = new Map<unknown, Step>([
+  [
+    1,
+    {
+      version: () => 2,
+      exportedAt: momentToVersion2,
+      team: withCreatedAt,
+      teams: each(withCreatedAt),
+      matches: each(fields({ updatedAt: momentToVersion2 })),
+      sessions: each(record(sessionToVersion2)),
+      reviews: each(withCreatedAt),
+    },
+  ],
+]);
 
 export const isFromNewerApp = (data: unknown): boolean =>
   isJsonObject(data) && typeof data.version === 'number' && data.version > DATA_VERSION;
 
 /** A stored team, an index or a backup of any earlier version, in this version. It checks nothing. */
 export function upgrade(data: unknown): unknown {
-  if (!isJsonObject(data)) return data;
-  const step = STEPS.get(data.version);
-  return step ? upgrade({ ...step(data), version: Number(data.version) + 1 }) : data;
+  const step = isJsonObject(data) && STEPS.get(data.version);
+  return step ? upgrade(fields(step)(data)) : data;
 }

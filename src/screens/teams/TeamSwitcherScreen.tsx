@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { ActionButton, EmptyState, Notice, Page, AppText } from '../../components/common';
-import { RestoreAction } from '../../components/game';
-import { useSteady, useAppStore } from '../../hooks';
+import { LastBackupLine, RestoreAction } from '../../components/game';
+import { useAppStore } from '../../hooks';
 import { appStore, hasRoomForTeam } from '../../store';
 import type { ScreenProps } from '../../types';
 import { ReadProblems } from './components/ReadProblems';
@@ -13,11 +13,11 @@ export function TeamSwitcherScreen({ navigation }: ScreenProps<'TeamSwitcher'>):
   const hasRoom = useAppStore(hasRoomForTeam);
   const isComplete = useAppStore((state) => state.isComplete);
 
-  const open = useSteady((teamId: string) => {
+  const open = (teamId: string): void => {
     if (!navigation.isFocused()) return;
     appStore.openTeam(teamId);
     navigation.navigate('TeamHub');
-  });
+  };
 
   const trySample = (): void => {
     if (navigation.isFocused() && appStore.createSampleTeam()) navigation.navigate('TeamHub');
@@ -40,7 +40,7 @@ export function TeamSwitcherScreen({ navigation }: ScreenProps<'TeamSwitcher'>):
         <EmptyState
           icon="tshirt-crew"
           title="Create your first team"
-          line="Set up a squad once, then pick a fifteen in minutes."
+          line="Set up a squad once, then pick a team in minutes."
         >
           {create}
           <ActionButton
@@ -56,6 +56,7 @@ export function TeamSwitcherScreen({ navigation }: ScreenProps<'TeamSwitcher'>):
           {teamIds.map((teamId) => (
             <TeamCard key={teamId} teamId={teamId} onOpen={open} />
           ))}
+          <LastBackupLine centred />
           {create}
           {!hasRoom && isComplete && (
             <AppText kind="detail" centred>

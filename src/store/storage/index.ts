@@ -1,2 +1,3 @@
 export { isBackupDue } from './lastBackup';
 export { lacksCrest } from './persistence';
+export type { DamagedTeam } from './storageState';

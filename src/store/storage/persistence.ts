@@ -1,35 +1,38 @@
-import type { StoreApi } from 'zustand';
 import type { KeyValueStorage } from '../../services';
 import type { TeamDocument } from '../../types';
-import { causeOf } from '../../utils';
-import type { StoreDeps } from '../editor';
+import { causeOf, dateOf, dayOf, Refusal } from '../../utils';
+import type { Editor } from '../editor';
 import { findTeam, initialState, type AppStoreState } from '../state';
 import { readStorage } from './readStorage';
 import { createSaveQueue } from './saveQueue';
-import { openTeamStorage, type TeamStorage } from './teamStorage';
+import { takeIn } from './takeIn';
+import { TeamStorage } from './teamStorage';
 
 export interface Persistence {
-  /** Reads storage afresh, unless that would drop changes that are not yet saved. */
+  /** Reads whatever has not been read yet. What the store already holds is left as it is. */
   load(): Promise<void>;
   flush(): Promise<void>;
-  /** Replaces all data, or throws and changes nothing. */
-  restore(teams: TeamDocument[]): Promise<void>;
+  /** Replaces all data with a backup's, or throws a refusal that says how things stand. */
+  restore(teams: TeamDocument[], exportedAt?: string): Promise<void>;
+  /** Records that a backup file was made of these teams. */
+  noteBackup(teams: TeamDocument[]): void;
+  /** Lets go of the original text of a team that opened only in part. */
+  discardOriginal(teamId: string): void;
 }
 
 /** True while a stored crest could not be read and no other has been chosen. */
 export const lacksCrest = (state: AppStoreState): boolean =>
   state.unreadCrests.some((teamId) => findTeam(state, teamId)?.team.crestUri === null);
 
+const SAVED_PARTS = ['teams', 'unreadable', 'damaged', 'lastBackup'] as const;
+
 /** Loads the store from storage, and from then on keeps storage in step with it. */
-export function persistence(
-  store: StoreApi<AppStoreState>,
-  storage: KeyValueStorage,
-  deps: StoreDeps,
-): Persistence {
-  let teamStorage: TeamStorage | null = null;
+export function persistence(editor: Editor, storage: KeyValueStorage): Persistence {
+  const { store } = editor;
+  const teamStorage = new TeamStorage(storage, editor.newId);
 
   const queue = createSaveQueue(
-    async () => teamStorage?.save(store.getState()),
+    () => teamStorage.save(store.getState()),
     (failure) => {
       // A fault is reported once, not at every retry.
       if (Boolean(failure) === Boolean(store.getState().saveFault)) return;
@@ -39,48 +42,52 @@ export function persistence(
   );
 
   store.subscribe((state, before) => {
+    if (!before.isLoaded || SAVED_PARTS.every((part) => state[part] === before[part])) return;
+    queue.schedule();
+    const { teams, lastBackup } = state;
     if (
-      before.isLoaded &&
-      (state.teams !== before.teams || state.unreadable !== before.unreadable)
-    ) {
-      queue.schedule();
-    }
+      teams !== before.teams &&
+      lastBackup === before.lastBackup &&
+      lastBackup?.isBehind === false
+    )
+      store.setState({ lastBackup: { ...lastBackup, isBehind: true } });
   });
 
   async function read(): Promise<void> {
-    const held = store.getState();
-    const reading = await readStorage(storage);
-    if (store.getState().teams !== held.teams) return;
-    teamStorage = openTeamStorage(storage, reading, deps.newId);
-    store.setState({
-      ...initialState(store.getState().today),
-      isLoaded: true,
-      teams: reading.teams.map(({ document }) => document),
-      unreadable: reading.unreadable,
-      unreadCrests: reading.teams.flatMap(({ crestKey, document: { team } }) =>
-        crestKey && !team.crestUri ? [team.id] : [],
-      ),
-      isComplete: reading.isComplete,
-    });
+    const snapshot = await readStorage(storage);
+    takeIn(snapshot, teamStorage, editor);
+    if (snapshot.index !== 'damaged')
+      await teamStorage.tidy(store.getState().unreadable.length > 0, snapshot.keys);
   }
 
-  async function load(): Promise<void> {
-    await queue.flush();
-    if (!store.getState().saveFault) await queue.inTurn(read);
+  async function replace(teams: TeamDocument[], exportedAt?: string): Promise<void> {
+    const lastBackup = exportedAt ? { madeOn: dayOf(dateOf(exportedAt)), isBehind: false } : null;
+    await teamStorage.replace(teams, lastBackup);
+    store.setState({ ...initialState(editor.today()), isLoaded: true, teams, lastBackup });
   }
 
   return {
-    load,
+    load: () => queue.inTurn(read),
     flush: queue.flush,
 
-    async restore(teams) {
-      if (!store.getState().isComplete) await load();
-      await queue.inTurn(async () => {
-        if (!teamStorage || !store.getState().isComplete)
-          throw new Error("The phone's storage is not answering.");
-        await teamStorage.replace(teams);
-        store.setState({ ...initialState(store.getState().today), isLoaded: true, teams });
-      });
+    restore: (teams, exportedAt) =>
+      queue
+        .inTurn(() => replace(teams, exportedAt))
+        .catch(async (error: unknown) => {
+          // A save points the index back at the old teams, and clears away what was written.
+          await queue.flush();
+          const outcome = teamStorage.isInDoubt
+            ? 'The phone did not say whether the backup was stored. When the app next opens, it will have either your teams or the backup’s.'
+            : 'Your teams are as they were.';
+          throw new Refusal("Couldn't restore", `${causeOf(error)}\n${outcome}`);
+        }),
+
+    noteBackup(teams) {
+      const state = store.getState();
+      store.setState({ lastBackup: { madeOn: state.today, isBehind: teams !== state.teams } });
     },
+
+    discardOriginal: (teamId) =>
+      store.setState(({ damaged }) => ({ damaged: damaged.filter(({ id }) => id !== teamId) })),
   };
 }

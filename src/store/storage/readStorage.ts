@@ -3,12 +3,25 @@ import { readStoredTeam } from '../../formats';
 import type { KeyValueStorage } from '../../services';
 import { crestSchema, type TeamDocument } from '../../types';
 import { causeOf, groupedBy } from '../../utils';
-import { INDEX_KEY, parseKeys, readIndex, teamKey, type Index, type KeyParts } from './keys';
+import {
+  INDEX_KEY,
+  isUnder,
+  originalKeyPrefix,
+  parseKeys,
+  readIndex,
+  teamKey,
+  type Index,
+  type KeyParts,
+} from './keys';
 
 export interface StoredTeam {
   document: TeamDocument;
   /** With a key but no `crestUri`, the crest is stored and could not be read. */
   crestKey: string | null;
+  /** The text under the team's key, if only part of it could be read. */
+  damagedText: string | null;
+  /** What could not be read, now or in an original that is still kept. */
+  losses: string[];
 }
 
 export interface UnreadableTeam {
@@ -16,17 +29,15 @@ export interface UnreadableTeam {
   cause: string;
 }
 
-/** What storage held at launch. */
+/** What storage held when it was read. */
 export interface StorageSnapshot {
-  edition: number;
-  /** The index's text, null if there is none, or undefined if it failed to read. */
-  indexText: string | null | undefined;
+  /** Null if there is no telling which edition is the real one. Nothing is then shown. */
+  edition: number | null;
+  index: Index | 'absent' | 'damaged' | 'unread';
+  /** Null if storage would not list its keys, so that there may be teams we cannot see. */
+  keys: KeyParts[] | null;
   teams: StoredTeam[];
   unreadable: UnreadableTeam[];
-  /** False if storage would not list its keys, so that there may be teams we cannot see. */
-  isComplete: boolean;
-  /** Keys left behind by a restore that was interrupted. */
-  leftovers: string[];
 }
 
 /** On iOS a key that failed once can then read as null, so a known key that reads null has failed. */
@@ -36,57 +47,73 @@ async function readKnown(storage: KeyValueStorage, key: string): Promise<string>
   return text;
 }
 
-async function readTeam(storage: KeyValueStorage, key: string): Promise<StoredTeam> {
-  const { document, crestKey } = readStoredTeam(await readKnown(storage, key));
+/** So much hangs on the index that it gets a second try. */
+export const fetchIndex = (storage: KeyValueStorage): Promise<Index | 'damaged' | 'unread'> =>
+  readKnown(storage, INDEX_KEY)
+    .catch(() => readKnown(storage, INDEX_KEY))
+    .then(
+      (text) => readIndex(text) ?? 'damaged',
+      () => 'unread',
+    );
+
+async function readTeam(
+  storage: KeyValueStorage,
+  edition: number,
+  id: string,
+  keys: KeyParts[],
+): Promise<StoredTeam> {
+  const text = await readKnown(storage, teamKey(edition, id));
+  const { document, crestKey, losses } = readStoredTeam(text, id);
   if (crestKey) {
     document.team.crestUri = await readKnown(storage, crestKey)
-      .then((text) => v.parse(crestSchema, text))
+      .then((crest) => v.parse(crestSchema, crest))
       .catch(() => null);
   }
-  return { document, crestKey };
+  const earlierLosses = await Promise.all(
+    keys
+      .filter(({ key }) => isUnder(key, originalKeyPrefix(edition, id)))
+      .map(({ key }) =>
+        readKnown(storage, key)
+          .then((original) => readStoredTeam(original, id).losses)
+          .catch(() => ['some records']),
+      ),
+  );
+  return {
+    document,
+    crestKey,
+    damagedText: losses.length > 0 ? text : null,
+    losses: [...new Set([...losses, ...earlierLosses.flat()])],
+  };
 }
 
-/** With no index to say, the edition with the most teams, and of those the newest. */
-function likeliestEdition(keys: KeyParts[]): number {
-  const editions = [
-    ...groupedBy(
-      keys.filter(({ teamId }) => teamId),
-      ({ edition }) => edition,
-    ),
-  ];
-  editions.sort(([one, ones], [other, others]) => others.length - ones.length || other - one);
-  return editions[0]?.[0] ?? 1;
+function editionWithoutIndex(keys: KeyParts[], isIndexUnread: boolean): number | null {
+  const editions = [...groupedBy(keys, ({ edition }) => edition)];
+  const whole = editions.filter(([, own]) => !own.some(({ kind }) => kind === 'restoring'));
+  // An index that may read next time could name any of them, and edits to another would be lost.
+  if (isIndexUnread && (editions.length > 1 || whole.length < editions.length)) return null;
+  const teamsIn = (own: KeyParts[]): number => own.filter(({ kind }) => kind === 'team').length;
+  whole.sort(([one, ones], [other, others]) => teamsIn(others) - teamsIn(ones) || other - one);
+  return whole[0]?.[0] ?? Math.max(0, ...editions.map(([edition]) => edition)) + 1;
 }
 
 /** Reads all that can be read. It writes nothing and never throws. */
 export async function readStorage(storage: KeyValueStorage): Promise<StorageSnapshot> {
   const listing = await storage.getAllKeys().catch(() => null);
-  let indexText: StorageSnapshot['indexText'] = null;
-  let index: Index | null = null;
-  try {
-    if (listing?.includes(INDEX_KEY) ?? true) {
-      indexText = await readKnown(storage, INDEX_KEY);
-      index = readIndex(indexText);
-    }
-  } catch {
-    indexText = undefined;
-  }
+  const keys = listing && parseKeys(listing);
+  const index = listing?.includes(INDEX_KEY) === false ? 'absent' : await fetchIndex(storage);
+  const hasIndex = typeof index === 'object';
+  const edition = hasIndex ? index.edition : keys && editionWithoutIndex(keys, index === 'unread');
+  const snapshot: StorageSnapshot = { edition, index, keys, teams: [], unreadable: [] };
+  if (edition === null) return snapshot;
 
-  const keys = parseKeys(listing ?? []);
-  const edition = index?.edition ?? likeliestEdition(keys);
-  const found = keys.flatMap((key) => (key.edition === edition && key.teamId) || []);
-  const teams: StoredTeam[] = [];
-  const unreadable: UnreadableTeam[] = [];
-  for (const id of new Set([...(index?.teamIds ?? []), ...found])) {
+  const own = (keys ?? []).filter((key) => key.edition === edition);
+  const found = own.flatMap(({ kind, rest }) => (kind === 'team' ? [rest] : []));
+  for (const id of new Set([...(hasIndex ? index.teamIds : []), ...found])) {
     try {
-      teams.push(await readTeam(storage, teamKey(edition, id)));
+      snapshot.teams.push(await readTeam(storage, edition, id, own));
     } catch (error) {
-      unreadable.push({ id, cause: causeOf(error) });
+      snapshot.unreadable.push({ id, cause: causeOf(error) });
     }
   }
-  const leftovers =
-    index && unreadable.length === 0
-      ? keys.filter((key) => key.edition !== edition).map(({ key }) => key)
-      : [];
-  return { edition, indexText, teams, unreadable, isComplete: listing !== null, leftovers };
+  return snapshot;
 }

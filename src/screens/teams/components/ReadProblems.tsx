@@ -1,16 +1,25 @@
 import type { ReactElement } from 'react';
 import { ActionButton, WrapRow, Notice } from '../../../components/common';
-import { useAppStore } from '../../../hooks';
+import { useAppStore, useAsyncTask } from '../../../hooks';
 import { appStore, lacksCrest } from '../../../store';
 import { askToDeleteTeam } from '../deleteTeam';
+import { DamageNotice } from './DamageNotice';
 
 /** What could not be read at launch. None of it has been changed. */
 export function ReadProblems(): ReactElement {
   const unreadable = useAppStore((state) => state.unreadable);
+  const damaged = useAppStore((state) => state.damaged);
   const isComplete = useAppStore((state) => state.isComplete);
   const isCrestMissing = useAppStore(lacksCrest);
+  const task = useAsyncTask();
   const tryAgain = (
-    <ActionButton compact kind="outlined" label="Try again" onPress={appStore.load} />
+    <ActionButton
+      compact
+      kind="outlined"
+      label="Try again"
+      busy={task.running !== null}
+      onPress={() => task.run("Couldn't read", appStore.load)}
+    />
   );
   return (
     <>
@@ -40,6 +49,9 @@ export function ReadProblems(): ReactElement {
             />
           </WrapRow>
         </Notice>
+      ))}
+      {damaged.map((team) => (
+        <DamageNotice key={team.id} {...team} />
       ))}
       {isCrestMissing && (
         <Notice
