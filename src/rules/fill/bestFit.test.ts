@@ -117,3 +117,10 @@ test('an offer is what its label says, keeps everyone named, and moves nobody pl
   );
   expect(offers).toBeGreaterThan(30);
 });
+
+test('an offer leaves a sub on the bench who was put there by hand', () => {
+  const players = [...exactSquad(15), aPlayer(20, { positions: ['FB'], rating: 1 })];
+  const weaker = { ...autoFill(emptyLineup(), without(players, players[2]!)), subs: ['p2'] };
+  expect(bestFitOffer(weaker, players)?.lineup.slots.FB).toBe('p2');
+  expect(bestFitOffer({ ...weaker, benchedByHand: ['p2'] }, players)).toBeNull();
+});

@@ -1,16 +1,8 @@
 import type { Lineup, Player, Slot, Slots } from '../../types';
 import { sumOf, withIds } from '../../utils';
-import { slotOf, startersOf } from '../pitch';
+import { slotOf, startersOf, withThreeUpKept } from '../pitch';
 import { keepsGoal } from '../positions';
-import {
-  gapsIn,
-  pickable,
-  playsOutfield,
-  vacated,
-  withArrowsPassedOn,
-  withPicks,
-  type Picks,
-} from './picks';
+import { gapsIn, pickable, playsOutfield, vacated, withPicks, type Picks } from './picks';
 import { seat, weightsFor } from './seating';
 
 /** Goal is settled first, so the best keeper never leaves it to save a guess elsewhere. */
@@ -74,9 +66,10 @@ export function bestFitOffer(lineup: Lineup, players: readonly Player[]): BestFi
   const movable = lineup.autoPlaced?.filter((slot) => lineup.slots[slot]) ?? [];
   if (movable.length === 0) return null;
   const open = vacated(lineup, movable);
-  const pool = pickable(open, players);
+  const everyone = pickable(open, players);
+  const pool = everyone.filter(({ id }) => !lineup.benchedByHand?.includes(id));
   // A gap that somebody spare could fill is the manager's to fill.
-  const places = pool.length > movable.length ? movable : gapsIn(open);
+  const places = everyone.length > movable.length ? movable : gapsIn(open);
   const starters = withIds(players, startersOf(lineup));
   const better = withPicks(open, bestPicks(lineup, places, pool, lineup.slots), starters);
 
@@ -86,15 +79,9 @@ export function bestFitOffer(lineup: Lineup, players: readonly Player[]): BestFi
   const isGain = fewerGuesses > 0 || (fewerGuesses === 0 && total(chosen) > total(starters));
   return isGain && chosen.length === starters.length
     ? {
-        lineup: withArrowsPassedOn(lineup, better),
+        lineup: withThreeUpKept(lineup, better),
         fewerGuesses,
         moves: movesBetween(lineup, better),
       }
     : null;
 }
-
-export const betterFit = (
-  _: Lineup,
-  filled: Lineup,
-  players: readonly Player[],
-): BestFitOffer | null => bestFitOffer(filled, players);

@@ -1,8 +1,8 @@
 import type { Lineup, Player } from '../../types';
 import { withIds } from '../../utils';
-import { placesIn, startersOf } from '../pitch';
+import { placesIn, startersOf, withThreeUpKept } from '../pitch';
 import { keepsGoal } from '../positions';
-import { pickable, playsOutfield, vacated, withArrowsPassedOn, withPicks } from './picks';
+import { pickable, playsOutfield, vacated, withPicks } from './picks';
 import { seat, weightsFor } from './seating';
 
 /**
@@ -43,5 +43,5 @@ export function fairTurns(
   const rested = withIds(pool, startersOf(lineup));
   const fair = withPicks(open, picks, [...new Set([...rested, ...pool])]);
   // Best fit would trade the turns away for ratings, so it is given no places to work on.
-  return withArrowsPassedOn(lineup, { ...fair, autoPlaced: undefined });
+  return withThreeUpKept(lineup, { ...fair, autoPlaced: undefined });
 }

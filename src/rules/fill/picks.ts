@@ -1,5 +1,5 @@
 import { MOST_NAMED, type Lineup, type Player, type Slot, type Slots } from '../../types';
-import { placesIn, sizeOf, startersOf, threeUpTicks, withThreeUpTicks } from '../pitch';
+import { placesIn, sizeOf, startersOf, unlessEmpty } from '../pitch';
 import { fitsPlace, keepsGoal, lineOfSlot, POSITION_FACTS } from '../positions';
 import { byNumber, byRating, isAvailable } from '../squad';
 
@@ -38,8 +38,6 @@ export const vacated = (lineup: Lineup, places: readonly Slot[]): Lineup => ({
   guessed: lineup.guessed.filter((slot) => !places.includes(slot)),
 });
 
-const orUnset = <Item>(items: Item[]): Item[] | undefined => (items.length > 0 ? items : undefined);
-
 /** New subs are listed keeper first and then by number, so that their order gives no rating away. */
 function benchFrom(lineup: Lineup, starting: Set<string>, spare: readonly Player[]): string[] {
   const subs = lineup.subs.filter((id) => !starting.has(id));
@@ -66,23 +64,11 @@ export function withPicks(lineup: Lineup, picks: Picks, spare: readonly Player[]
       const player = picks.get(slot);
       return player ? !fitsPlace(player, slot, lineup.slots) : lineup.guessed.includes(slot);
     }),
-    autoPlaced: orUnset(
+    autoPlaced: unlessEmpty(
       places.filter(
         (slot) => picks.has(slot) || (slots[slot] && lineup.autoPlaced?.includes(slot)),
       ),
     ),
     subs: benchFrom(lineup, starting, spare),
   };
-}
-
-/** After starters have changed: whoever takes the place of one of the three up takes the arrow. */
-export function withArrowsPassedOn(before: Lineup, after: Lineup): Lineup {
-  const outfield = placesIn(after.slots).filter((slot) => slot !== 'GK');
-  const ticked = threeUpTicks(before).flatMap((id) => {
-    const place =
-      outfield.find((slot) => after.slots[slot] === id) ??
-      outfield.find((slot) => before.slots[slot] === id);
-    return (place && after.slots[place]) ?? [];
-  });
-  return withThreeUpTicks(after, [...new Set(ticked)]);
 }
