@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type RefCallback } from 'react';
 import type { TextInput } from 'react-native';
 import * as v from 'valibot';
+import { announce } from '../services';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
 type TextKey<Draft> = {
@@ -38,7 +39,11 @@ const differ = (one: unknown, other: unknown): boolean =>
   JSON.stringify(one) !== JSON.stringify(other);
 
 /** The fields of `value` whose input differs from the input that the form opened with. */
-function changedFields<Value>(value: Value, input: Partial<Value>, opening: Partial<Value>): Partial<Value> {
+function changedFields<Value>(
+  value: Value,
+  input: Partial<Value>,
+  opening: Partial<Value>,
+): Partial<Value> {
   const keys = Object.keys({ ...opening, ...input }) as (keyof Value)[];
   return Object.fromEntries(
     keys.filter((key) => differ(input[key], opening[key])).map((key) => [key, value[key]]),
@@ -86,6 +91,8 @@ export function useForm<Draft extends object, Value>(
       if (saved.current === draft || isLeaving.current) return false;
       const result = check();
       if (!result.success) {
+        // The field announces its error only when that first appears.
+        if (showsErrors) announce(result.issues[0].message);
         setShowsErrors(true);
         focus(v.getDotPath(result.issues[0]) ?? '');
         return false;

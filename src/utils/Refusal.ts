@@ -14,5 +14,8 @@ export class Refusal extends Error {
   }
 }
 
-export const causeOf = (error: unknown): string =>
-  error instanceof Refusal ? error.detail : error instanceof Error ? error.message : String(error);
+export function causeOf(error: unknown): string {
+  if (error instanceof Refusal) return error.detail;
+  const { message = error } = Object(error) as { message?: unknown };
+  return typeof message === 'string' ? message : 'The phone gave no reason.';
+}

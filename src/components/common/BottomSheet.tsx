@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetPresence } from '../../contexts';
 import { radii, palette, metrics, space } from '../../theme';
@@ -21,6 +21,8 @@ interface BottomSheetProps {
 /** Open for as long as it is rendered. System dialogs are never opened from one: iOS can hang. */
 export function BottomSheet({ title, onClose, pinned, children }: BottomSheetProps): ReactElement {
   useSheetPresence();
+  // The sheet would never hear of a keyboard that was up before it.
+  useEffect(() => Keyboard.dismiss(), []);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -37,7 +39,11 @@ export function BottomSheet({ title, onClose, pinned, children }: BottomSheetPro
       >
         <ToastHost inSheet />
         <Touchable label={`Dismiss ${title}`} onPress={onClose} style={styles.outside} />
-        <EaseIn motion="slide" style={[styles.sheet, { paddingBottom: bottom }]}>
+        <EaseIn
+          motion="slide"
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: bottom }]}
+        >
           <View style={[layout.row, styles.head]}>
             <AppText kind="title" role="heading" style={layout.fill}>
               {title}
