@@ -91,10 +91,10 @@ journey(
     const squad = exactSquad(10).map((player, at) =>
       at === 1 || at === 3 ? { ...player, nameEn: 'Mary Quinn' } : player,
     );
-    const lineup = autoFill(emptyLineup(7), squad);
     const match = aMatch({
-      ...lineup,
-      slots: { ...lineup.slots, LCF: null },
+      ...emptyLineup(7),
+      slots: { GK: 'p0', RCB: 'p1', LCB: 'p2', MF1: 'p3', MF2: 'p4', RCF: 'p5', LCF: null },
+      subs: ['p6', 'p7', 'p8'],
       venue: 'neutral',
       time: '10:30',
       ground: 'Páirc Mhuire',
@@ -107,17 +107,7 @@ journey(
     await expect(card).toContainText(
       /7 a side.*10:30.*Neutral.*Páirc Mhuire.*Meet at the club at 10.*Aoife Brannock \(C\).*Mary Quinn #2.*Mary Quinn #4/,
     );
-    await expect(card.getByText(/^\d+$/)).toHaveText([
-      '1',
-      '2',
-      '3',
-      '4',
-      '5',
-      '6',
-      '8',
-      '9',
-      '10',
-    ]);
+    await expect(card.getByText(/^\d+$/)).toHaveText('1 2 3 4 5 6 8 9 10'.split(' '));
     await expect(manager.text('1 position is empty.')).toBeVisible();
   },
 );

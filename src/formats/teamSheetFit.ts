@@ -3,9 +3,9 @@ import type { SheetLine, TeamSheet } from './teamSheet';
 
 /** In CSS pixels. WebKit's A4 page is about 744 × 1,052, which is smaller than Chromium's. */
 export const PAGE = { top: 32, side: 36, gutter: 20, width: 744, height: 1052, foot: 30 } as const;
-export const TITLE_SIZE = 24;
-const TYPE_SIZES = [16, 15, 14, 13, 12, 11, 10, 9, 8];
-const SMALLEST_TYPE = 7;
+export const TITLE_EMS = 1.7;
+const TYPE_SIZES = [16, 15, 14, 13, 12, 11, 10, 9, 8, 7];
+const SMALLEST_TYPE = 6;
 const LEADING = 1.2;
 
 const WIDTH = PAGE.width - 2 * PAGE.side;
@@ -54,7 +54,7 @@ function pageHeight(sheet: TeamSheet, size: number): number {
   const headings = [starters, subs, officers].filter(({ lines }) => lines.length > 0).length;
   const facts = sheet.facts.map(({ value }) => fact(value));
   return (
-    Math.max(56, heightOf(sheet.title, TITLE_SIZE, (WIDTH - 106) / 1.08)) +
+    Math.max(56, heightOf(sheet.title, TITLE_EMS * size, (WIDTH - 106) / 1.08)) +
     29 +
     pairedHeight(facts, 'next') +
     headings * (size * 1.05 * (0.9 + LEADING) + 4) +

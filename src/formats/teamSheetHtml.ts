@@ -1,6 +1,6 @@
 import { inkOn } from '../utils';
 import type { SheetLine, TeamSheet } from './teamSheet';
-import { PAGE, TITLE_SIZE, typeSize } from './teamSheetFit';
+import { PAGE, TITLE_EMS, typeSize } from './teamSheetFit';
 
 const escaped = (text: string): string =>
   text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
@@ -15,7 +15,7 @@ header { display: flex; align-items: center; gap: 16px; padding: 10px 16px; min-
   background: ${escaped(sheet.primaryColour)}; color: ${inkOn(sheet.primaryColour)};
   border: 1px solid #000; border-bottom: 8px solid ${escaped(sheet.secondaryColour)}; }
 header img { width: 56px; height: 56px; object-fit: contain; }
-h1 { margin: 0; font-size: ${TITLE_SIZE}px; }
+h1 { margin: 0; font-size: ${TITLE_EMS}em; }
 h2 { margin: 0.9em 0 0; padding-bottom: 2px; font-size: 1.05em; border-bottom: 2px solid #000; }
 .pair { display: grid; grid-template-columns: 1fr 1fr; column-gap: ${PAGE.gutter}px; }
 .down { grid-auto-flow: column; }

@@ -42,9 +42,12 @@ export function TimeField(picker: TimeFieldProps): ReactElement {
       <AppText kind="label">{picker.label}</AppText>
       <View style={[fieldBox, layout.row, styles.ends]}>
         <TimePicker {...picker} textStyle={TEXT_STYLE} />
-        {picker.time !== undefined && (
-          <IconAction label="Clear time" icon="close" onPress={() => picker.onPick(undefined)} />
-        )}
+        <IconAction
+          label="Clear time"
+          icon="close"
+          disabled={picker.time === undefined}
+          onPress={() => picker.onPick(undefined)}
+        />
       </View>
     </View>
   );

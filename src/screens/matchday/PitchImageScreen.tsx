@@ -33,7 +33,10 @@ function Arrangements({ match }: { match: Match }): ReactElement {
       <View style={styles.facts}>
         <Fact label="Date" value={spellDay(date)} />
         {time !== undefined && <Fact label="Throw-in" value={time} />}
-        <Fact label={ground ? upperFirst(venue) : 'Venue'} value={ground || upperFirst(venue)} />
+        <Fact
+          label={ground ? `${upperFirst(venue)} venue` : 'Venue'}
+          value={ground || upperFirst(venue)}
+        />
       </View>
       {Boolean(note) && (
         <AppText kind="strong" maxScale={1} style={[styles.note, { borderColor: accent }]}>

@@ -17,14 +17,14 @@ import type { Match, Player, ScreenProps } from '../../types';
 import { dotted, withId } from '../../utils';
 import { fixtureTitle, fixtureWhen } from './fixtureWords';
 
-/** Where the match has a player, so that the manager sees what a tick will empty. */
-function standingOf(match: Match, player: Player): string | undefined {
+/** Shows what a tick will empty. Every row has one, so that a tick moves no row under the thumb. */
+function standingOf(match: Match, player: Player): string {
   if (isAway(match, player.id)) return 'Away';
   if (hasPlayed(match, player.id)) return 'Played';
   const slot = slotOf(match, player.id);
   if (slot) return slotName(slot);
   if (match.subs.includes(player.id)) return 'Sub';
-  return player.status === 'available' ? undefined : STATUS_TAGS[player.status].words;
+  return STATUS_TAGS[player.status].words;
 }
 
 interface AwayRowProps {

@@ -44,6 +44,7 @@ export function MatchExtras({ form, startsOpen, isThrownIn }: MatchExtrasProps):
             placeholder="Meet at the club at 10"
             autoCapitalize="sentences"
             autoCorrect
+            multiline
             {...form.field('note')}
           />
         </>
