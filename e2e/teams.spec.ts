@@ -1,7 +1,8 @@
-import { aDocument, aTeam, CREST, exactSquad } from '../tests/builders';
+import { aDocument, aPlayer, aTeam, CREST, daysFromNow, exactSquad } from '../tests/builders';
+import { aSession } from '../tests/sessionBuilders';
 import { expect, journey } from './support/journey';
 
-journey('check 1: a new camogie team appears with 0 players', async ({ manager }) => {
+journey('a new camogie team appears with 0 players', async ({ manager }) => {
   await manager.start();
   await expect(manager.text('Create your first team')).toBeVisible();
   await manager.tap('Create team');
@@ -11,7 +12,7 @@ journey('check 1: a new camogie team appears with 0 players', async ({ manager }
   await expect(manager.button('U14 Girls, Camogie · 0 players')).toBeVisible();
 });
 
-journey('check 2: with two teams, Create is disabled until one is deleted', async ({ manager }) => {
+journey('with two teams, Create is disabled until one is deleted', async ({ manager }) => {
   await manager.start(aDocument(), aDocument({ team: aTeam({ id: 'team0002', name: 'Minors' }) }));
   await expect(manager.button('Create team')).toBeDisabled();
   await expect(manager.text('Two teams per phone')).toBeVisible();
@@ -66,4 +67,67 @@ journey('a team that cannot be read is reported and left alone', async ({ manage
   expect(await page.evaluate(() => localStorage.getItem('team/1/team0001'))).toBe(
     '{"version":1,"te',
   );
+});
+
+journey(
+  'a team with a bad record opens, and says so until the original is discarded',
+  async ({ manager, page }) => {
+    const sessions = [aSession([['p0'], ['p1']], { date: '2026-02-30' })];
+    await manager.start(aDocument({ players: exactSquad(2), sessions }));
+    const notice = manager.text(/^Missing: the session on 2026-02-30/);
+    const isKept = () => page.evaluate(() => Object.values(localStorage).join().includes('02-30'));
+    await expect(notice).toBeVisible();
+    await manager.tap('U14 Girls, Football · 2 players');
+    await manager.tab('More');
+    await expect(manager.text('From U14 Girls, the session on 2026-02-30.')).toBeVisible();
+    await manager.choose('Irish');
+    await page.reload();
+    await expect(notice).toBeVisible();
+    expect(await isKept()).toBe(true);
+
+    await manager.tap('Discard the original');
+    await manager.answer('Discard');
+    await expect(notice).toHaveCount(0);
+    await expect.poll(isKept).toBe(false);
+  },
+);
+
+journey(
+  'a second team cannot take the first one’s name, nor an officer a taken role',
+  async ({ manager }) => {
+    await manager.start(aDocument());
+    await manager.tap('Create team');
+    await manager.field('Team name').fill('u14  girls');
+    await manager.tap('Add officer', 'Add officer', 'Remove officer 1', 'Add officer');
+    await expect(manager.field('Officer 1 role')).toHaveValue('Selector');
+    await expect(manager.field('Officer 2 role')).toHaveValue('Manager');
+    await manager.tap('Save team');
+    await expect(manager.text('Your other team has that name')).toBeVisible();
+  },
+);
+
+journey(
+  'two teams that already share a name are told apart, and leavers are not counted',
+  async ({ manager }) => {
+    const players = [aPlayer(0), aPlayer(1, { leftOn: daysFromNow(-1) })];
+    await manager.start(
+      aDocument({ team: aTeam({ id: 'team0002', code: 'camogie' }) }),
+      aDocument({ players }),
+    );
+    await manager.tap('Delete U14 Girls (2)');
+    await expect(manager.text('Delete U14 Girls (2)?')).toBeVisible();
+    await expect(manager.text(/^Football · 1 player\. Its players/)).toBeVisible();
+    await manager.answer('Delete');
+    await expect(manager.button('U14 Girls, Camogie · 0 players')).toBeVisible();
+  },
+);
+
+journey('a double tap on Save team opens the squad and nothing more', async ({ manager }) => {
+  await manager.start();
+  await manager.tap('Create team');
+  await manager.field('Team name').fill('Minors');
+  await manager.doubleTap(manager.button('Save team'));
+  await expect(manager.find('tab', 'Squad')).toHaveAttribute('aria-selected', 'true');
+  await manager.tap('All teams');
+  await expect(manager.button(/^Minors, /)).toHaveCount(1);
 });

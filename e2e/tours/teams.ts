@@ -1,3 +1,4 @@
+import { aSession } from '../../tests/sessionBuilders';
 import { awkwardTeam } from './awkwardTeam';
 import type { Tour } from './tour';
 
@@ -14,7 +15,15 @@ export const teamsTour: Tour = async ({ manager, visit, look }) => {
   }
   await visit('scoring-empty', 'New review');
 
-  await manager.start(awkwardTeam());
+  const team = awkwardTeam();
+  const badSession = aSession([], { id: 'bad', date: '2026-02-30' });
+  await manager.start({ ...team, sessions: [...team.sessions, badSession] });
+  await manager.button('Discard the original').waitFor();
+  await look('home-damaged');
+  await manager.openTeam('U14 Girls', 'More');
+  await look('more-damaged');
+  await visit('discard', 'All teams', 'Discard the original');
+  await manager.answer('Discard');
   await visit('confirm', 'Delete U14 Girls');
   await manager.answer('Cancel');
   await look('home');

@@ -56,7 +56,7 @@ export function TeamSwitcherScreen({ navigation }: ScreenProps<'TeamSwitcher'>):
           {teamIds.map((teamId) => (
             <TeamCard key={teamId} teamId={teamId} onOpen={open} />
           ))}
-          <LastBackupLine centred />
+          <LastBackupLine onHome />
           {create}
           {!hasRoom && isComplete && (
             <AppText kind="detail" centred>
