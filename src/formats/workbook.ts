@@ -1,25 +1,26 @@
 import {
+  PARAGRAPH_BREAK,
   playerAverage,
+  playerChange,
   reportOf,
   rosterOf,
+  roundedTo,
   scoreOf,
+  skillChange,
   summariseSkills,
-  type Extreme,
 } from '../rules';
 import type { Player, Review } from '../types';
 import { loadSheetJs } from './loadSheetJs';
 
-type Rows = (string | number)[][];
+/** A null leaves its cell empty. */
+type Rows = (string | number | null)[][];
 
 export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 /** The most text that Excel holds in one cell. */
 const CELL_LENGTH = 32_767;
 
-const toTwoPlaces = (value: number): number => Math.round(value * 100) / 100;
-
-export const spellExtreme = (extreme: Extreme | null): string =>
-  extreme ? `${extreme.names.join(', ')} (${extreme.score})` : '';
+const figure = (value: number | null): number | null => value && roundedTo(2, value);
 
 /** Text is written in text cells, so a name such as `=1+1` is never a formula. */
 export function writeReviewWorkbook(review: Review, players: readonly Player[]): Uint8Array {
@@ -35,31 +36,34 @@ export function writeReviewWorkbook(review: Review, players: readonly Player[]):
     utils.book_append_sheet(book, sheet, name);
   };
 
+  const { comparison } = review;
+  const changeHeadings = comparison ? [`Change since ${comparison.title}`] : [];
+  const widthsOf = (headings: string[]): number[] => headings.map(({ length }) => length + 2);
+
   const scores = rosterOf(review, players).map(({ id, name }) => [
     name,
     ...review.skills.map((skill) => scoreOf(review, id, skill)),
-    toTwoPlaces(playerAverage(review, id)),
+    figure(playerAverage(review, id)),
+    ...(comparison ? [figure(playerChange(comparison, id))] : []),
   ]);
-  const headings = [...review.skills, 'Average'];
-  addSheet(
-    'Scores',
-    [['Player', ...headings], ...scores],
-    [28, ...headings.map(({ length }) => length + 2)],
-  );
+  const headings = [...review.skills, 'Average', ...changeHeadings];
+  addSheet('Scores', [['Player', ...headings], ...scores], [28, ...widthsOf(headings)]);
 
   const averages = summariseSkills(review, players).map(({ skill, average, top, bottom }) => [
     skill,
-    toTwoPlaces(average),
-    spellExtreme(top),
-    spellExtreme(bottom),
+    figure(average),
+    ...(comparison ? [figure(skillChange(comparison, skill))] : []),
+    top,
+    bottom,
   ]);
+  const figures = ['Squad average', ...changeHeadings];
   addSheet(
     'Averages',
-    [['Skill', 'Squad average', 'Top', 'Bottom'], ...averages],
-    [20, 15, 60, 60],
+    [['Skill', ...figures, 'Top', 'Bottom'], ...averages],
+    [20, ...widthsOf(figures), 60, 60],
   );
 
-  const lines = [review.title, ...reportOf(review, players).split('\n\n')];
+  const lines = [review.title, ...reportOf(review, players).split(PARAGRAPH_BREAK)];
   addSheet(
     'Report',
     lines.map((line) => [line]),

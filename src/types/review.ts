@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { idSchema, isKeyed, MAX_NAME, momentSchema, requiredText } from './fields';
+import { idListSchema, idSchema, isKeyed, MAX_NAME, momentSchema, requiredText } from './fields';
 import { SCALE } from './player';
 
 export const MAX_SKILLS = 12;
@@ -16,7 +16,19 @@ const namesSchema = v.custom<Record<string, string>>(
   'must be names',
 );
 
+const pointsSchema = v.custom<Record<string, number>>(
+  (input) => isKeyed(input, Number.isInteger) && Object.keys(input as object).length > 0,
+  'must be whole numbers',
+);
+
 export const reviewTitleSchema = requiredText(MAX_NAME, 'Enter a title');
+
+/** Points gained since an earlier review, over the players and skills that are in both. */
+const comparisonSchema = v.object({
+  title: reviewTitleSchema,
+  bySkill: pointsSchema,
+  byPlayer: pointsSchema,
+});
 
 export const skillSchema = v.pipe(
   requiredText(30, 'Enter a skill'),
@@ -40,6 +52,13 @@ export const reviewSchema = v.object({
   reportText: v.nullable(v.string('must be text')),
   /** By player id: the names as they stood when the review was marked final. */
   finalNames: v.optional(namesSchema),
+  /** The players whose 3s the manager has said are meant. */
+  confirmed: v.optional(idListSchema),
+  /** By skill: what it is matched by in other reviews, where that is not its own name. */
+  skillKeys: v.optional(namesSchema),
+  /** Written down when the review is marked final, so that it outlasts the earlier review. */
+  comparison: v.optional(comparisonSchema),
 });
 
 export type Review = v.InferOutput<typeof reviewSchema>;
+export type Comparison = v.InferOutput<typeof comparisonSchema>;

@@ -1,6 +1,12 @@
 import type { Review } from '../../types';
 
-export const reviewFault = ({ scores, skills }: Review): string | null =>
-  Object.values(scores).some((row) => Object.keys(row).some((skill) => !skills.includes(skill)))
-    ? 'scores a skill that it does not list'
-    : null;
+export function reviewFault({ scores, skills, skillKeys, comparison }: Review): string | null {
+  const isListed = (bySkill: object = {}): boolean =>
+    Object.keys(bySkill).every((skill) => skills.includes(skill));
+  if (!Object.values(scores).every(isListed)) return 'scores a skill that it does not list';
+  if (!isListed(skillKeys) || !isListed(comparison?.bySkill))
+    return 'compares a skill that it does not list';
+  return Object.keys(comparison?.byPlayer ?? {}).every((id) => Object.hasOwn(scores, id))
+    ? null
+    : 'compares a player whom it does not score';
+}

@@ -1,23 +1,20 @@
 import { aPlayer, aReview, exactSquad } from '../../../tests/builders';
 import type { Review } from '../../types';
 import {
+  averageWriter,
   defaultSkills,
   markFinal,
-  progressIn,
-  ratingFrom,
   reportOf,
-  reviewsOfPlayer,
   rosterOf,
-  scoreOf,
+  roundedTo,
   summariseSkills,
+  withComparison,
   withoutName,
-  withSkills,
-  writeReport,
 } from '..';
 
 const players = exactSquad(4);
 const paragraphs = (scores: Review['scores'], squad = players, skills = aReview().skills) =>
-  writeReport(aReview({ scores, skills }), squad).split('\n\n');
+  reportOf(aReview({ scores, skills }), squad).split('\n\n');
 
 test('hurling and camogie add striking and first touch', () => {
   expect(defaultSkills('football')).toHaveLength(7);
@@ -30,9 +27,9 @@ test('hurling and camogie add striking and first touch', () => {
 
 test('all threes has no standouts, and names nobody top or bottom', () => {
   const review = aReview({ scores: { p0: { Kicking: 3 } } });
-  expect(writeReport(review, players)).toBe('No standout scores yet');
+  expect(reportOf(review, players)).toBe('No standout scores yet');
   expect(summariseSkills(review, players).flatMap(({ top, bottom }) => [top, bottom])).toEqual(
-    Array(6).fill(null),
+    Array(6).fill(''),
   );
 });
 
@@ -80,29 +77,52 @@ test('reads naturally for forty, where averages differ by less than a tenth', ()
   ]);
 });
 
-test('an untouched 3 is not bottom just because another player is higher', () => {
-  const [catching] = summariseSkills(
-    aReview({ scores: { p0: { Catching: 4 }, p1: { Catching: 4 } } }),
-    players,
+test("a manager's own skill keeps its capital", () => {
+  expect(paragraphs({ p0: { Irish: 5, Kicking: 5 } }, players, ['Irish', 'Kicking'])[2]).toBe(
+    'Aoife Brannock stands out, scoring 5 in Irish and kicking.',
   );
-  expect(catching).toEqual({
-    skill: 'Catching',
-    average: 3.5,
-    top: { score: 4, names: ['Aoife Brannock', 'Niamh Corrigan'] },
-    bottom: null,
-  });
 });
 
-test('scores follow renamed skills, even two that swap names, and go with removed ones', () => {
-  const review = aReview({ scores: { p0: { Catching: 5, Kicking: 1, Fitness: 4 } } });
-  const edited = withSkills(review, [
-    { name: 'Kicking', was: 'Catching' },
-    { name: 'Catching', was: 'Kicking' },
-    { name: 'Fitness', was: null },
-    { name: 'toString', was: null },
+test('every half rounds the same way, whatever the float holds', () => {
+  expect([3.15, 3.25, 3.35].map(averageWriter([3.15, 3.25, 3.35]))).toEqual(['3.2', '3.3', '3.4']);
+  expect([3.025, 1.005, -0.125, -0.001].map((one) => roundedTo(2, one))).toEqual([
+    3.03, 1.01, -0.13, 0,
   ]);
-  expect(edited.skills.map((skill) => scoreOf(edited, 'p0', skill))).toEqual([5, 1, 3, 3]);
 });
+
+test.each([
+  {
+    scores: [4, 5, 5, 5],
+    top: 'Ciara Fallon, Niamh Corrigan, Orla Devane (5)',
+    bottom: 'Aoife Brannock (4)',
+  },
+  {
+    scores: [1, 2, 1, 1],
+    top: 'Niamh Corrigan (2)',
+    bottom: 'Aoife Brannock, Ciara Fallon, Orla Devane (1)',
+  },
+  { scores: [4, 4, 3, 3], top: 'Aoife Brannock, Niamh Corrigan (4)', bottom: '2 players on 3' },
+  {
+    scores: [5, 4, 4, 3],
+    confirmed: ['p3'],
+    top: 'Aoife Brannock (5)',
+    bottom: 'Ciara Fallon (3)',
+  },
+  {
+    scores: [2, 2, 2, 2],
+    top: '',
+    bottom: 'Aoife Brannock, Ciara Fallon, Niamh Corrigan, Orla Devane (2)',
+  },
+])(
+  'a skill scored $scores has a top and a bottom, and names nobody for an untouched 3',
+  ({ scores, confirmed, top, bottom }) => {
+    const rows = Object.fromEntries(scores.map((Catching, at) => [`p${at}`, { Catching }]));
+    expect(summariseSkills(aReview({ scores: rows, confirmed }), players)[0]).toMatchObject({
+      top,
+      bottom,
+    });
+  },
+);
 
 test('a final review ignores newcomers and renames, and forgets a deleted name', () => {
   const final = markFinal(
@@ -122,22 +142,97 @@ test('a final review ignores newcomers and renames, and forgets a deleted name',
   expect(wiped.scores).toEqual(final.scores);
 });
 
-test("a player's progress is against their review before, and an untouched draft is not one", () => {
+describe('namesakes', () => {
+  const twoSeans = [
+    aPlayer(0, { nameEn: 'Seán Murphy', number: 7 }),
+    aPlayer(1, { nameEn: 'Seán Murphy', number: 12 }),
+  ];
+  const draft = aReview({
+    scores: { p0: { Catching: 5, Kicking: 5 }, p1: { Catching: 1, Kicking: 1 } },
+  });
+
+  test('are told apart in the roster, the report and the top and bottom', () => {
+    for (const review of [draft, markFinal(draft, twoSeans)]) {
+      expect(rosterOf(review, twoSeans).map(({ name }) => name)).toEqual([
+        'Seán Murphy #7',
+        'Seán Murphy #12',
+      ]);
+      expect(reportOf(review, twoSeans)).toMatch(/#7 stands out.*\n\nSeán Murphy #12 needs/);
+      expect(summariseSkills(review, twoSeans)[0]!.bottom).toBe('Seán Murphy #12 (1)');
+    }
+  });
+
+  const figures =
+    'This review covers 2 players and 3 skills.\n\nEach averages 3.02, as first written.';
+  const written = {
+    ...markFinal(draft, twoSeans),
+    reportText: `${figures}\n\nSeán Murphy stands out, scoring 5 in catching and kicking.\n\nSeán Murphy needs support, scoring 1 in catching and kicking.`,
+  };
+
+  test('are told apart in a final review that was written without marks, and nothing else changes', () => {
+    expect(reportOf(written, twoSeans)).toBe(
+      written.reportText
+        .replace('Murphy stands', 'Murphy #7 stands')
+        .replace('Murphy needs', 'Murphy #12 needs'),
+    );
+  });
+
+  test('deleting one wipes that name alone, and leaves the figures as they were written', () => {
+    expect(withoutName(written, 'p0', twoSeans.slice(1)).reportText).toBe(
+      written.reportText.replace('Seán Murphy stands', '(removed) stands'),
+    );
+  });
+});
+
+describe('the comparison with the last final review', () => {
   const spring = markFinal(
     aReview({
       id: 'spring',
-      skills: ['catching'],
+      title: 'Spring',
       createdAt: '2026-03-01T10:00:00Z',
-      scores: { p0: { catching: 2 } },
+      scores: { p0: { Catching: 2, Fitness: 5 }, p2: { Kicking: 5 } },
     }),
-    players,
+    players.slice(0, 3),
   );
-  const summer = aReview({ scores: { p0: { Catching: 5, Kicking: 4 } } });
-  const blank = aReview({ id: 'blank', createdAt: '2026-10-01T10:00:00Z' });
-  expect(reviewsOfPlayer([spring, summer, blank], 'p0')).toEqual([summer, spring]);
-  expect(progressIn(summer, spring, 'p0', players).slice(0, 2)).toEqual([
-    { skill: 'Catching', score: 5, squadAverage: 3.5, change: 3 },
-    { skill: 'Kicking', score: 4, squadAverage: 3.25, change: null },
-  ]);
-  expect(ratingFrom(summer, 'p0')).toBe(4);
+  const abandoned = aReview({
+    id: 'april',
+    createdAt: '2026-04-01T10:00:00Z',
+    scores: { p0: { Catching: 5 } },
+  });
+  const summer = aReview({
+    scores: { p0: { Catching: 5, Kicking: 4, Fitness: 4 }, p3: { Kicking: 1 } },
+    confirmed: ['p1'],
+  });
+  const compared = (review: Review) => withComparison(review, [spring, abandoned, review]);
+  const lastParagraph = (review: Review, squad = players) =>
+    reportOf(review, squad).split('\n\n').at(-1);
+  const paragraph =
+    'Since Spring, for the 2 players scored in both reviews, catching rose by 1.5 and kicking by 0.5, while fitness fell by 0.5. Aoife Brannock improved most, by 1.0 on average.';
+
+  test('passes over a newcomer, a player not yet scored and a draft in between', () => {
+    expect(lastParagraph(compared(summer))).toBe(paragraph);
+  });
+
+  test('says so when nothing moved', () => {
+    expect(lastParagraph(compared(aReview({ scores: { p2: { Kicking: 5 } } })))).toBe(
+      "Since Spring, for the 1 player scored in both reviews, no skill rose or fell. No player's average rose.",
+    );
+  });
+
+  test('is absent from an untouched draft, from one with no skill in common, and from a final written without it', () => {
+    expect(reportOf(compared(aReview()), players)).toBe('No standout scores yet');
+    for (const review of [
+      aReview({ skills: ['Pace'], scores: { p0: { Pace: 5 } } }),
+      markFinal(summer, players),
+    ])
+      expect(compared(review)).toBe(review);
+  });
+
+  test("outlasts the earlier review once final, and loses only a deleted player's name", () => {
+    const final = markFinal(compared(summer), players);
+    expect(lastParagraph(withComparison(final, [final]))).toBe(paragraph);
+    const wiped = withoutName(final, 'p0', players.slice(1));
+    expect(JSON.stringify(wiped)).not.toContain('Aoife');
+    expect(wiped.reportText).toBe(final.reportText!.replace('Aoife Brannock', '(removed)'));
+  });
 });

@@ -1,52 +1,16 @@
-import { MIDPOINT, type Player, type Review } from '../../types';
-import { counted, listed, upperFirst } from '../../utils';
-import { hasScores, isChanged, REMOVED, rosterOf, scoreOf, squadAverages } from './scores';
+import type { Comparison, Player, Review } from '../../types';
+import { counted, listed } from '../../utils';
+import { averageWriter, squadAverages } from './averages';
+import { playerChange, skillChange } from './comparison';
+import { rosterOf, type Reviewed } from './roster';
+import { isChanged, scoreOf } from './scores';
+import { defaultSkills } from './skills';
 
 const NO_STANDOUTS = 'No standout scores yet';
 
-export interface Extreme {
-  score: number;
-  names: string[];
-}
-
-export interface SkillSummary {
-  skill: string;
-  average: number;
-  /** Null where nobody is above the midpoint, or for `bottom` below it. */
-  top: Extreme | null;
-  bottom: Extreme | null;
-}
-
-export function summariseSkills(review: Review, players: readonly Player[]): SkillSummary[] {
-  const roster = rosterOf(review, players);
-  const averages = squadAverages(review, players);
-  return review.skills.map((skill, at) => {
-    const scores = roster.map(({ id }) => scoreOf(review, id, skill));
-    const extreme = (score: number): Extreme | null =>
-      score === MIDPOINT
-        ? null
-        : {
-            score,
-            names: roster.filter((_, row) => scores[row] === score).map(({ name }) => name),
-          };
-    return {
-      skill,
-      average: averages[at]!,
-      top: extreme(Math.max(MIDPOINT, ...scores)),
-      bottom: extreme(Math.min(MIDPOINT, ...scores)),
-    };
-  });
-}
-
-/** Averages to one place, or to two where one would make different averages look the same. */
-export function averageWriter(averages: readonly number[]): (average: number) => string {
-  const blurred = new Set(averages.map((one) => one.toFixed(1))).size < new Set(averages).size;
-  return (average) => average.toFixed(blurred ? 2 : 1);
-}
-
-/** "Kicking" becomes "kicking" within a sentence, and "GPS work" stays as it is. */
+/** "Kicking" becomes "kicking". A manager's own skill may be "Irish", so it stays as typed. */
 const inSentence = (skill: string): string =>
-  skill === upperFirst(skill.toLowerCase()) ? skill.toLowerCase() : skill;
+  defaultSkills('hurling').includes(skill) ? skill.toLowerCase() : skill;
 
 function skillsParagraph(review: Review, averages: number[], owner: string): string {
   const write = averageWriter(averages);
@@ -64,65 +28,83 @@ function skillsParagraph(review: Review, averages: number[], owner: string): str
   return `${owner} strongest ${clause(high)} out of 5. The weakest ${clause(low)}.`;
 }
 
-/** The written review of the scores as they stand. */
-export function writeReport(review: Review, players: readonly Player[]): string {
-  const roster = rosterOf(review, players);
-  if (!roster.some(({ id }) => isChanged(review, id))) return NO_STANDOUTS;
+function twoOrMoreParagraph(
+  review: Review,
+  roster: Reviewed[],
+  score: number,
+  [one, many]: [string, string],
+): string {
+  const found = roster
+    .map(({ id, name }) => ({
+      name,
+      skills: review.skills.filter((skill) => scoreOf(review, id, skill) === score),
+    }))
+    .filter(({ skills }) => skills.length >= 2);
+  const [only] = found;
+  if (!only) return `Nobody scored ${score} in two or more skills.`;
+  return found.length === 1
+    ? `${only.name} ${one}, scoring ${score} in ${listed(only.skills.map(inSentence))}.`
+    : `${listed(found.map(({ name }) => name))} ${many}, each scoring ${score} in two or more skills.`;
+}
 
-  const withTwoOrMore = (score: number, one: string, many: string, none: string): string => {
-    const found = roster
-      .map(({ id, name }) => ({
-        name,
-        skills: review.skills.filter((skill) => scoreOf(review, id, skill) === score),
-      }))
-      .filter(({ skills }) => skills.length >= 2);
-    const [only] = found;
-    if (!only) return none;
-    return found.length === 1
-      ? `${only.name} ${one}, scoring ${score} in ${listed(only.skills.map(inSentence))}.`
-      : `${listed(found.map(({ name }) => name))} ${many}, each scoring ${score} in two or more skills.`;
-  };
+/** "catching rose by 0.7 and kicking by 0.3, while fitness fell by 0.3". */
+function risesAndFalls(skills: readonly string[], comparison: Comparison): string {
+  const changes = skills.map((skill) => ({ skill, by: skillChange(comparison, skill) ?? 0 }));
+  const write = averageWriter([0, ...changes.map(({ by }) => Math.abs(by))]);
+  const clause = (sign: number, verb: string): string =>
+    listed(
+      changes
+        .filter(({ by }) => Math.sign(by) === sign)
+        .sort((one, other) => sign * (other.by - one.by))
+        .map(
+          ({ skill, by }, at) =>
+            `${inSentence(skill)} ${at === 0 ? `${verb} ` : ''}by ${write(sign * by)}`,
+        ),
+    );
+  return (
+    [clause(1, 'rose'), clause(-1, 'fell')].filter(Boolean).join(', while ') ||
+    'no skill rose or fell'
+  );
+}
+
+function mostImproved(roster: Reviewed[], comparison: Comparison): string {
+  const gains = roster.map(({ id }) => playerChange(comparison, id) ?? 0);
+  const best = Math.max(0, ...gains);
+  if (best === 0) return "No player's average rose.";
+  const names = roster.filter((_, at) => gains[at] === best).map(({ name }) => name);
+  return `${listed(names)} improved most, by ${averageWriter([0, best])(best)} on average.`;
+}
+
+function comparisonParagraph(review: Review, roster: Reviewed[], comparison: Comparison): string {
+  const both = counted(Object.keys(comparison.byPlayer).length, 'player');
+  const skills = risesAndFalls(review.skills, comparison);
+  return `Since ${comparison.title}, for the ${both} scored in both reviews, ${skills}. ${mostImproved(roster, comparison)}`;
+}
+
+/** The written review, in paragraphs: those that name nobody, and then those that may. */
+export function reportParagraphs(
+  review: Review,
+  players: readonly Player[],
+): { ofSquad: string[]; ofPlayers: string[] } {
+  const { skills, comparison } = review;
+  const roster = rosterOf(review, players);
+  const changes = comparison ? [comparisonParagraph(review, roster, comparison)] : [];
+  if (!roster.some(({ id }) => isChanged(review, id)))
+    return { ofSquad: [NO_STANDOUTS], ofPlayers: changes };
 
   const owner = roster.length === 1 ? "The player's" : "The squad's";
-  const paragraphs = [
-    `This review covers ${counted(roster.length, 'player')} and ${counted(review.skills.length, 'skill')}.`,
-    skillsParagraph(review, squadAverages(review, players), owner),
-  ];
-  if (review.skills.length > 1) {
-    paragraphs.push(
-      withTwoOrMore(5, 'stands out', 'stand out', 'Nobody scored 5 in two or more skills.'),
-      withTwoOrMore(1, 'needs support', 'need support', 'Nobody scored 1 in two or more skills.'),
-    );
-  }
-  return paragraphs.join('\n\n');
-}
-
-export const reportOf = (review: Review, players: readonly Player[]): string =>
-  (review.status === 'final' ? review.reportText : null) ?? writeReport(review, players);
-
-/** Writes down every score, name and word, so that the review no longer follows the squad. */
-export function markFinal(review: Review, players: readonly Player[]): Review {
-  const roster = rosterOf(review, players);
-  const row = (id: string): Record<string, number> =>
-    Object.fromEntries(review.skills.map((skill) => [skill, scoreOf(review, id, skill)]));
+  const standouts =
+    skills.length > 1
+      ? [
+          twoOrMoreParagraph(review, roster, 5, ['stands out', 'stand out']),
+          twoOrMoreParagraph(review, roster, 1, ['needs support', 'need support']),
+        ]
+      : [];
   return {
-    ...review,
-    status: 'final',
-    scores: Object.fromEntries(roster.map(({ id }) => [id, row(id)])),
-    reportText: writeReport(review, players),
-    finalNames: Object.fromEntries(
-      roster.filter(({ name }) => name !== REMOVED).map(({ id, name }) => [id, name]),
-    ),
+    ofSquad: [
+      `This review covers ${counted(roster.length, 'player')} and ${counted(skills.length, 'skill')}.`,
+      skillsParagraph(review, squadAverages(review, players), owner),
+    ],
+    ofPlayers: [...standouts, ...changes],
   };
-}
-
-/** Keeps a deleted player's scores and wipes their name. `remaining` is the squad without them. */
-export function withoutName(
-  review: Review,
-  playerId: string,
-  remaining: readonly Player[],
-): Review {
-  if (!hasScores(review, playerId)) return review;
-  if (review.status === 'final') return markFinal(review, remaining);
-  return review.reportText === null ? review : { ...review, reportText: null };
 }

@@ -1,6 +1,6 @@
 import type { Player, Review } from '../../types';
 import { revised } from '../../utils';
-import { withoutName } from './report';
+import { withoutName } from './finalReview';
 
 /** The reviews with a deleted player's name wiped. `remaining` is the squad without her. */
 export const reviewsAfterDelete = (

@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
-  AfterOpening,
   WrapRow,
   layout,
   Notice,
@@ -10,27 +9,44 @@ import {
   Surface,
   AppText,
 } from '../../components/common';
-import { spellExtreme, WORKBOOK_TYPE, writeReviewWorkbook } from '../../formats';
+import { WORKBOOK_TYPE, writeReviewWorkbook } from '../../formats';
 import { usePlayers, useRecord, useAsyncTask, useTeam } from '../../hooks';
-import { averageWriter, reportOf, summariseSkills } from '../../rules';
+import {
+  averageWriter,
+  hasScores,
+  idsInReview,
+  reportOf,
+  starOffersFrom,
+  summariseSkills,
+  withComparison,
+} from '../../rules';
 import { dialogs, files } from '../../services';
 import { appStore } from '../../store';
-import type { ScreenProps } from '../../types';
-import { fileName } from '../../utils';
+import type { Player, Review, ScreenProps } from '../../types';
+import { counted, fileName } from '../../utils';
+import { StarsSheet } from './components/StarsSheet';
 
-const FINAL_QUESTION = {
-  title: 'Mark this review final?',
-  message: 'Its scores, players and text can never be changed again.',
-  yes: 'Mark final',
-};
+function confirmFinal(review: Review, players: Player[]): Promise<boolean> {
+  const { length } = idsInReview(review, players).filter((id) => !hasScores(review, id));
+  const unscored = `${counted(length, 'player has', 'players have')} not been scored, and their 3s will count. `;
+  return dialogs.confirm({
+    title: 'Mark this review final?',
+    message: `${length > 0 ? unscored : ''}Its scores, players and text can never be changed again.`,
+    yes: 'Mark final',
+  });
+}
 
 export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): ReactElement | null {
-  const review = useRecord('reviews', route.params.reviewId);
+  const stored = useRecord('reviews', route.params.reviewId);
+  const reviews = useTeam((document) => document.reviews);
   const teamName = useTeam(({ team }) => team.name);
   const players = usePlayers();
   const task = useAsyncTask();
-  if (!review) return null;
+  const [offersStars, setOffersStars] = useState(false);
+  if (!stored) return null;
 
+  const review = withComparison(stored, reviews);
+  const offers = review.status === 'final' ? starOffersFrom(review.id, reviews, players) : [];
   const summaries = summariseSkills(review, players);
   const write = averageWriter(summaries.map(({ average }) => average));
 
@@ -44,7 +60,7 @@ export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): Reac
     );
 
   const markFinal = async (): Promise<void> => {
-    if (await dialogs.confirm(FINAL_QUESTION)) appStore.markFinal(review.id);
+    if (await confirmFinal(review, players)) setOffersStars(appStore.markFinal(review.id));
   };
 
   return (
@@ -66,7 +82,17 @@ export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): Reac
       }
     >
       {review.status === 'final' && (
-        <Notice tone="good" icon="lock-outline" headline="This review is final." />
+        <Notice tone="good" icon="lock-outline" headline="This review is final.">
+          {offers.length > 0 && (
+            <ActionButton
+              compact
+              kind="outlined"
+              label="Update stars"
+              icon="star-outline"
+              onPress={() => setOffersStars(true)}
+            />
+          )}
+        </Notice>
       )}
       <Surface heading={review.title}>
         <AppText>{reportOf(review, players)}</AppText>
@@ -81,19 +107,20 @@ export function ReviewReportScreen({ route }: ScreenProps<'ReviewReport'>): Reac
         )}
       </Surface>
       <Surface heading="Squad averages">
-        <AfterOpening>
-          {summaries.map(({ skill, average, top, bottom }) => (
-            <View key={skill} accessible style={layout.tight}>
-              <WrapRow style={styles.average}>
-                <AppText kind="label">{skill}</AppText>
-                <AppText kind="label">{write(average)}</AppText>
-              </WrapRow>
-              {top && <AppText kind="detail">{`Top: ${spellExtreme(top)}`}</AppText>}
-              {bottom && <AppText kind="detail">{`Bottom: ${spellExtreme(bottom)}`}</AppText>}
-            </View>
-          ))}
-        </AfterOpening>
+        {summaries.map(({ skill, average, top, bottom }) => (
+          <View key={skill} accessible style={layout.tight}>
+            <WrapRow style={styles.average}>
+              <AppText kind="label">{skill}</AppText>
+              <AppText kind="label">{write(average)}</AppText>
+            </WrapRow>
+            {top !== '' && <AppText kind="detail">{`Top: ${top}`}</AppText>}
+            {bottom !== '' && <AppText kind="detail">{`Bottom: ${bottom}`}</AppText>}
+          </View>
+        ))}
       </Surface>
+      {offersStars && offers.length > 0 && (
+        <StarsSheet offers={offers} onClose={() => setOffersStars(false)} />
+      )}
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   ActionButton,
@@ -10,15 +10,16 @@ import {
   Tag,
 } from '../../components/common';
 import { usePlayers, useUndoScope } from '../../hooks';
-import { isChanged, rosterOf, type Reviewed } from '../../rules';
+import { isJudged, panelOutside } from '../../rules';
 import { appStore, openTeamOf } from '../../store';
 import { palette, space, useLargeText } from '../../theme';
 import type { Review, ScreenProps } from '../../types';
 import { withId } from '../../utils';
+import { LaterJoiners } from './components/LaterJoiners';
 import { OneAtATime } from './components/OneAtATime';
 import { ScoreGrid } from './components/ScoreGrid';
 import { ScoringTools } from './components/ScoringTools';
-import { useReview } from './useScore';
+import { useReview, useRoster } from './useScore';
 
 const FORMS = [
   ['grid', 'Grid'],
@@ -29,25 +30,22 @@ const FORMS = [
 const reviewNow = (reviewId: string): Review | undefined =>
   withId(openTeamOf(appStore.store.getState())?.reviews ?? [], reviewId);
 
-interface ChangedChipProps {
+const scoredIn = (review: Review): string[] =>
+  Object.keys(review.scores).filter((id) => isJudged(review, id));
+
+interface ScoredChipProps {
   reviewId: string;
+  /** How many are in the draft. In a final review everyone counts as scored, so null. */
+  outOf: number | null;
   isOn: boolean;
   onToggle(): void;
 }
 
-function ChangedChip({ reviewId, isOn, onToggle }: ChangedChipProps): ReactElement {
-  const count = useReview(
-    reviewId,
-    (review) => Object.keys(review.scores).filter((id) => isChanged(review, id)).length,
-  );
+function ScoredChip({ reviewId, outOf, isOn, onToggle }: ScoredChipProps): ReactElement {
+  const count = useReview(reviewId, (review) => scoredIn(review).length);
+  const label = outOf === null ? `Changed ${count}` : `Scored ${count} of ${outOf}`;
   return (
-    <Chip
-      role="checkbox"
-      label={`Changed ${count}`}
-      icon="filter-variant"
-      chosen={isOn}
-      onPress={onToggle}
-    />
+    <Chip role="checkbox" label={label} icon="filter-variant" chosen={isOn} onPress={onToggle} />
   );
 }
 
@@ -66,25 +64,28 @@ export function ReviewScoringScreen({
   const [form, setForm] = useState<(typeof FORMS)[number][0]>(isLarge ? 'player' : 'grid');
   const [step, setStep] = useState(0);
   /** Fixed when the filter goes on, so that a row does not vanish as it passes through 3. */
-  const [only, setOnly] = useState<Reviewed[] | null>(null);
-
-  // Scoring never changes who is in a review. Only the squad does.
-  const everyone = useMemo(() => {
-    const review = reviewNow(reviewId);
-    return review ? rosterOf(review, players) : [];
-  }, [reviewId, players]);
+  const [only, setOnly] = useState<string[] | null>(null);
+  const everyone = useRoster(reviewId);
   if (title === undefined || !skills) return null;
 
-  const roster = only ?? everyone;
+  const roster = only ? everyone.filter(({ id }) => only.includes(id)) : everyone;
   const count = form === 'player' ? roster.length : skills.length;
   const at = Math.max(0, Math.min(step, count - 1));
   const scoring = { reviewId, roster, skills, isFinal };
 
-  function toggleChanged(): void {
+  function toggleScored(): void {
     const review = reviewNow(reviewId);
-    setOnly(only || !review ? null : everyone.filter(({ id }) => isChanged(review, id)));
+    setOnly(only || !review ? null : scoredIn(review));
     if (form === 'player') setStep(0);
   }
+
+  const joiners = isFinal
+    ? []
+    : panelOutside(
+        everyone.map(({ id }) => id),
+        players,
+      );
+  const laterJoiners = joiners.length > 0 && <LaterJoiners reviewId={reviewId} joiners={joiners} />;
 
   const switches = (
     <WrapRow style={styles.switches}>
@@ -98,25 +99,28 @@ export function ReviewScoringScreen({
           setStep(0);
         }}
       />
-      <ChangedChip reviewId={reviewId} isOn={only !== null} onToggle={toggleChanged} />
+      <ScoredChip
+        reviewId={reviewId}
+        outOf={isFinal ? null : everyone.length}
+        isOn={only !== null}
+        onToggle={toggleScored}
+      />
+      {laterJoiners}
       {isFinal && <Tag tone="good" words="Final: scores cannot be changed" />}
     </WrapRow>
   );
 
   const nobody = only ? (
-    <EmptyState
-      icon="filter-variant"
-      title="Nobody has been changed"
-      line="Every score is still 3."
-    >
-      <ActionButton kind="outlined" label="Show everyone" onPress={toggleChanged} />
+    <EmptyState icon="filter-variant" title="Nobody has been scored" line="Every score is still 3.">
+      <ActionButton kind="outlined" label="Show everyone" onPress={toggleScored} />
     </EmptyState>
   ) : (
     <EmptyState
       icon="account-group"
       title="Nobody to score"
-      line="Players in the squad appear in every draft review."
+      line="A review holds the squad of the day that it was started."
     >
+      {laterJoiners}
       <ActionButton
         label="Add player"
         icon="plus"
@@ -154,7 +158,7 @@ export function ReviewScoringScreen({
       ) : form === 'grid' ? (
         <>
           {switches}
-          <ScoreGrid key={String(only === null)} {...scoring} />
+          <ScoreGrid key={[roster.length, ...skills].join('\n')} {...scoring} />
         </>
       ) : (
         <OneAtATime {...scoring} by={form} at={at} onGoTo={setStep} switches={switches} />

@@ -7,11 +7,10 @@ import {
   Page,
   Surface,
   TextField,
-  useHasOpened,
   AppText,
 } from '../../components/common';
 import { useForm, useRecord } from '../../hooks';
-import { isScored, type SkillEdit } from '../../rules';
+import { isSkillScored, type SkillEdit } from '../../rules';
 import { dialogs } from '../../services';
 import { appStore } from '../../store';
 import { useLargeText } from '../../theme';
@@ -23,8 +22,6 @@ import {
   type ScreenProps,
 } from '../../types';
 import { nameKey, tidy } from '../../utils';
-
-const FIRST_SCREENFUL = 5;
 
 interface Draft {
   title: string;
@@ -61,7 +58,6 @@ function ReviewSetup({ review }: { review: Review }): ReactElement {
   };
   const form = useForm(start, draftSchema, tidied);
   const { skills } = form.draft;
-  const drawn = useHasOpened() ? skills : skills.slice(0, FIRST_SCREENFUL);
 
   const add = (): void =>
     form.set({
@@ -77,17 +73,18 @@ function ReviewSetup({ review }: { review: Review }): ReactElement {
     form.set({ skills: next });
   }
 
-  async function remove({ key, was }: Draft['skills'][number]): Promise<void> {
+  async function remove({ key, name, was }: Draft['skills'][number]): Promise<void> {
     const question = {
-      title: `Remove ${was}?`,
+      title: `Remove ${tidy(name) || was}?`,
       message: 'The scores given for it will be lost when you save.',
       yes: 'Remove',
     };
-    if (was !== null && isScored(review, was) && !(await dialogs.confirm(question))) return;
+    if (was !== null && isSkillScored(review, was) && !(await dialogs.confirm(question))) return;
     form.set({ skills: skills.filter((skill) => skill.key !== key) });
   }
 
   function save(): void {
+    if (!form.isDirty) return form.leave();
     const saved = form.submit((valid) =>
       appStore.editReview(
         review.id,
@@ -104,8 +101,10 @@ function ReviewSetup({ review }: { review: Review }): ReactElement {
         <TextField label="Title" autoCapitalize="sentences" {...form.field('title')} />
       </Surface>
       <Surface heading="Skills">
-        <AppText kind="detail">From 1 to 12. A renamed skill keeps its scores.</AppText>
-        {drawn.map((skill, at) => {
+        <AppText kind="detail">
+          From 1 to 12. A renamed skill keeps its scores and its progress.
+        </AppText>
+        {skills.map((skill, at) => {
           const called = skill.name || `skill ${at + 1}`;
           return (
             <View key={skill.key} style={styles.skill}>

@@ -1,17 +1,27 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import {
+  AppIcon,
+  AppList,
+  AppText,
   BottomSheet,
   ChoiceRow,
-  AppIcon,
   layout,
-  AppList,
+  TickRow,
   Touchable,
-  AppText,
 } from '../../../components/common';
-import { palette, space } from '../../../theme';
-import { useIsChanged } from '../useScore';
-import type { ScoringProps } from './ScoreGrid';
+import { useTeam } from '../../../hooks';
+import { lastScore, reviewsBefore, skillKey } from '../../../rules';
+import { palette, space, useLargeText } from '../../../theme';
+import {
+  isLocked,
+  toggleConfirmed,
+  useReview,
+  useStanding,
+  type PlayerProps,
+  type ScoringProps,
+} from '../useScore';
 import { ScoreRow } from './ScoreRow';
 
 interface OneAtATimeProps extends ScoringProps {
@@ -19,22 +29,38 @@ interface OneAtATimeProps extends ScoringProps {
   /** Which player or skill is showing. */
   at: number;
   onGoTo(at: number): void;
-  /** Scrolls away with the scores, to leave them room when the text is large. */
+  /** When the text is large they scroll away with the scores, to leave those room. */
   switches: ReactNode;
 }
 
-function PlayerChoice({
-  reviewId,
-  playerId,
-  ...row
-}: {
-  reviewId: string;
-  playerId: string;
+/** Below this width a surname does not fit beside five full-sized targets. */
+const NARROW = 350;
+
+interface Choice {
   title: string;
   chosen: boolean;
   onPress(): void;
-}): ReactElement {
-  return <ChoiceRow {...row} detail={useIsChanged(reviewId, playerId) ? 'Changed' : undefined} />;
+}
+
+function PlayerChoice({ reviewId, player, isFinal, ...row }: PlayerProps & Choice): ReactElement {
+  const detail = useStanding(reviewId, player.id) === 'untouched' ? 'Not scored' : 'Scored';
+  return <ChoiceRow {...row} detail={isFinal ? undefined : detail} />;
+}
+
+/** It keeps its place once she is scored, so that no row moves under the thumb. */
+function ScoredTick({ reviewId, player }: Omit<PlayerProps, 'isFinal'>): ReactElement {
+  const standing = useStanding(reviewId, player.id);
+  return (
+    <View style={styles.tick}>
+      <TickRow
+        title="Scored"
+        detail="Tick if the 3s are meant"
+        ticked={standing !== 'untouched'}
+        disabled={standing === 'changed'}
+        onPress={() => toggleConfirmed(reviewId, player, standing === 'untouched')}
+      />
+    </View>
+  );
 }
 
 /** All the skills of one player, or all the players in one skill. */
@@ -49,19 +75,20 @@ export function OneAtATime({
   switches,
 }: OneAtATimeProps): ReactElement {
   const [isChoosing, setChoosing] = useState(false);
+  const isLarge = useLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW;
+  const earlier = useTeam(useShallow(({ reviews }) => reviewsBefore(reviews, reviewId)));
+  const skillKeys = useReview(reviewId, (review) => review.skillKeys);
+
   const subjects = by === 'player' ? roster.map(({ name }) => name) : skills;
   const scores =
     by === 'player'
-      ? skills.map((skill) => ({
-          title: skill,
-          skill,
-          playerId: roster[at]!.id,
-          name: roster[at]!.name,
-        }))
-      : roster.map(({ id, name }) => ({ title: name, skill: skills[at]!, playerId: id, name }));
+      ? skills.map((skill) => ({ title: skill, skill, player: roster[at]! }))
+      : roster.map((player) => ({ title: player.name, skill: skills[at]!, player }));
   const place = `${at + 1} of ${subjects.length}`;
+  const confirmable = by === 'player' && !isLocked(roster[at]!, isFinal) && roster[at];
 
-  const choice = (index: number): { title: string; chosen: boolean; onPress(): void } => ({
+  const choice = (index: number): Choice => ({
     title: subjects[index]!,
     chosen: index === at,
     onPress: () => {
@@ -72,36 +99,55 @@ export function OneAtATime({
 
   return (
     <View style={styles.form}>
+      {!isLarge && switches}
+      <Touchable
+        label={`${subjects[at]}, ${place}. Choose a ${by}`}
+        onPress={() => setChoosing(true)}
+        style={styles.subject}
+      >
+        <AppText kind={isLarge ? 'plate' : 'title'}>{subjects[at]}</AppText>
+        <AppIcon name="menu-down" />
+        <View style={layout.fill} />
+        {!isLarge && (
+          <AppText kind="detail" style={styles.place}>
+            {place}
+          </AppText>
+        )}
+      </Touchable>
       <AppList
         // A new subject starts at the top of its list.
         key={by + at}
         dense
+        tabIndex={0}
         data={scores}
+        initialNumToRender={12}
         contentContainerStyle={undefined}
-        keyExtractor={({ playerId, skill }) => `${playerId} ${skill}`}
-        renderItem={({ item }) => <ScoreRow reviewId={reviewId} isFinal={isFinal} {...item} />}
-        ListHeaderComponent={
-          <>
-            {switches}
-            <Touchable
-              label={`${subjects[at]}, ${place}. Choose a ${by}`}
-              onPress={() => setChoosing(true)}
-              style={[layout.cluster, styles.subject]}
-            >
-              <AppText kind="title">{subjects[at]}</AppText>
-              <AppIcon name="menu-down" />
-              <AppText kind="detail" style={styles.place}>
-                {place}
-              </AppText>
-            </Touchable>
-          </>
+        keyExtractor={({ player, skill }) => `${player.id} ${skill}`}
+        renderItem={({ item }) => (
+          <ScoreRow
+            {...item}
+            reviewId={reviewId}
+            isFinal={isFinal}
+            isStacked={isLarge || isNarrow}
+            last={lastScore(earlier, item.player.id, skillKey({ skillKeys }, item.skill))}
+          />
+        )}
+        ListHeaderComponent={isLarge ? <>{switches}</> : null}
+        ListFooterComponent={
+          confirmable ? <ScoredTick reviewId={reviewId} player={confirmable} /> : null
         }
       />
       {isChoosing && (
         <BottomSheet title={`Choose a ${by}`} onClose={() => setChoosing(false)}>
           {by === 'player'
-            ? roster.map(({ id }, index) => (
-                <PlayerChoice key={id} reviewId={reviewId} playerId={id} {...choice(index)} />
+            ? roster.map((player, index) => (
+                <PlayerChoice
+                  key={player.id}
+                  reviewId={reviewId}
+                  player={player}
+                  isFinal={isFinal}
+                  {...choice(index)}
+                />
               ))
             : skills.map((skill, index) => <ChoiceRow key={skill} {...choice(index)} />)}
         </BottomSheet>
@@ -112,11 +158,14 @@ export function OneAtATime({
 
 const styles = StyleSheet.create({
   form: { flex: 1, backgroundColor: palette.card },
-  place: { marginLeft: 'auto' },
   subject: {
-    alignContent: 'center',
-    rowGap: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
     paddingHorizontal: space.s,
+    paddingVertical: space.hair,
     backgroundColor: palette.field,
   },
+  place: { flexShrink: 0 },
+  tick: { paddingHorizontal: space.s },
 });

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   Animated,
   Platform,
@@ -9,78 +9,78 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import { useHasOpened, AppText } from '../../../components/common';
-import type { Reviewed } from '../../../rules';
-import { palette, metrics, space, useFontScale } from '../../../theme';
-import { sumOf } from '../../../utils';
-import { indexAt, inView, laidOut, rowHeight } from '../gridLayout';
-import { useIsChanged } from '../useScore';
+import { AppText } from '../../../components/common';
+import { metrics, palette, space, useFontScale } from '../../../theme';
+import type { PlayerProps, ScoringProps } from '../useScore';
+import { useTracks, type Track } from '../useTracks';
+import { NameCell } from './NameCell';
 import { ScoreCell } from './ScoreCell';
 
-export interface ScoringProps {
-  reviewId: string;
-  roster: Reviewed[];
-  skills: string[];
-  isFinal: boolean;
+const LEAST_ROW = metrics.target + 2;
+const ONE_LINE_HEADING = 16;
+
+/** A heading takes the width that it needs, so a long one is parted at the space nearest its middle. */
+function inLines(skill: string): string {
+  const fromMiddle = (at: number): number => Math.abs(at - skill.length / 2);
+  const [at] = [...skill.matchAll(/ /g)]
+    .map(({ index }) => index)
+    .sort((one, other) => fromMiddle(one) - fromMiddle(other));
+  return at === undefined || skill.length <= ONE_LINE_HEADING
+    ? skill
+    : `${skill.slice(0, at)}\n${skill.slice(at + 1)}`;
 }
 
-/** The band, the switches and the tools, none of which the grid is drawn under. */
-const OTHER_HEIGHT = 200;
-const NAME_PADDING = 22;
-
-const NameCell = memo(function NameCell({
-  reviewId,
-  player,
-  top,
-  height,
-}: {
-  reviewId: string;
-  player: Reviewed;
+interface CellsProps extends PlayerProps {
+  skills: string[];
+  columns: Track[];
   top: number;
   height: number;
-}) {
-  const isChanged = useIsChanged(reviewId, player.id);
+}
+
+function Cells({
+  reviewId,
+  player,
+  isFinal,
+  skills,
+  columns,
+  top,
+  height,
+}: CellsProps): ReactElement {
   return (
-    <View
-      accessible
-      testID="name-cell"
-      style={[styles.name, { top, height }, isChanged && styles.changed]}
-    >
-      <AppText kind="plate">{player.name}</AppText>
-      {isChanged && <View role="img" aria-label="changed" style={styles.dot} />}
+    <View style={[styles.cells, { top, height, left: columns[0]?.start }]}>
+      {columns.map(({ index, size }) => (
+        <ScoreCell
+          key={index}
+          reviewId={reviewId}
+          player={player}
+          isFinal={isFinal}
+          skill={skills[index]!}
+          width={size}
+        />
+      ))}
     </View>
   );
-});
+}
 
-/** Players by skills. Only the cells near the screen are drawn, and the headings stay in view. */
-export const ScoreGrid = memo(function ScoreGrid({
-  reviewId,
-  roster,
-  skills,
-  isFinal,
-}: ScoringProps): ReactElement {
+/**
+ * Players by skills. Only the cells near the screen are drawn, and names and headings stay in view.
+ * It keeps sizes and offsets by position, so it needs a new key when its rows or columns change.
+ */
+export function ScoreGrid({ reviewId, roster, skills, isFinal }: ScoringProps): ReactElement {
   const screen = useWindowDimensions();
   const scale = Math.max(1, useFontScale());
-  const [firstRow, setFirstRow] = useState(0);
-  const [firstColumn, setFirstColumn] = useState(0);
   const [across] = useState(() => new Animated.Value(0));
 
   const gridWidth = Math.min(screen.width, metrics.widestPage);
-  const nameWidth = Math.min(112 * scale, gridWidth * 0.5);
-  const width = 60 + 44 * scale;
-  const allRows = useMemo(
-    () => laidOut(roster, ({ name }) => rowHeight(name, nameWidth - NAME_PADDING, scale)),
-    [roster, nameWidth, scale],
-  );
-  const allColumns = useMemo(() => laidOut(skills, () => width), [skills, width]);
-  const spare = useHasOpened() ? 1 : 0;
-  const rows = inView(allRows, firstRow, screen.height - OTHER_HEIGHT, spare);
-  const columns = inView(allColumns, firstColumn, gridWidth - nameWidth, spare);
+  const leastColumn = 2 * metrics.target + 30 * scale;
+  const nameWidth = Math.min(30 + 86 * scale, Math.max(gridWidth / 2, gridWidth - leastColumn));
+  const rows = useTracks(roster.length, LEAST_ROW, screen.height);
+  const columns = useTracks(skills.length, leastColumn, gridWidth - nameWidth);
 
   const onScrollAcross = Animated.event([{ nativeEvent: { contentOffset: { x: across } } }], {
     useNativeDriver: Platform.OS !== 'web',
     listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setFirstColumn(indexAt(allColumns, nativeEvent.contentOffset.x)),
+      columns.scrollTo(nativeEvent.contentOffset.x),
   });
 
   return (
@@ -88,17 +88,17 @@ export const ScoreGrid = memo(function ScoreGrid({
       <View style={styles.headings}>
         <View testID="skill-headings" style={[styles.window, { marginLeft: nameWidth }]}>
           <Animated.View
-            style={[
-              styles.strip,
-              {
-                width: width * skills.length,
-                transform: [{ translateX: Animated.multiply(across, -1) }],
-              },
-            ]}
+            style={[styles.strip, { transform: [{ translateX: Animated.multiply(across, -1) }] }]}
           >
-            {skills.map((skill) => (
-              <AppText key={skill} kind="plate" centred style={[styles.skill, { width }]}>
-                {skill}
+            {skills.map((skill, index) => (
+              <AppText
+                key={skill}
+                kind="plate"
+                centred
+                onLayout={({ nativeEvent }) => columns.measure(index, nativeEvent.layout.width)}
+                style={[styles.skill, { minWidth: leastColumn }]}
+              >
+                {inLines(skill)}
               </AppText>
             ))}
           </Animated.View>
@@ -108,12 +108,20 @@ export const ScoreGrid = memo(function ScoreGrid({
         testID="score-rows"
         tabIndex={0}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => setFirstRow(indexAt(allRows, nativeEvent.contentOffset.y))}
-        contentContainerStyle={[styles.body, { height: sumOf(allRows, ({ size }) => size) }]}
+        onScroll={({ nativeEvent }) => rows.scrollTo(nativeEvent.contentOffset.y)}
+        contentContainerStyle={[styles.body, { height: rows.length }]}
       >
         <View style={{ width: nameWidth }}>
-          {rows.map(({ item, start, size }) => (
-            <NameCell key={item.id} reviewId={reviewId} player={item} top={start} height={size} />
+          {rows.drawn.map(({ index, start }) => (
+            <NameCell
+              key={index}
+              reviewId={reviewId}
+              player={roster[index]!}
+              isFinal={isFinal}
+              top={start}
+              minHeight={LEAST_ROW}
+              onMeasure={(height) => rows.measure(index, height)}
+            />
           ))}
         </View>
         <Animated.ScrollView
@@ -123,49 +131,33 @@ export const ScoreGrid = memo(function ScoreGrid({
           scrollEventThrottle={16}
           onScroll={onScrollAcross}
         >
-          <View style={{ width: width * skills.length }}>
-            {rows.flatMap(({ item: { id, name }, start, size: height }) =>
-              columns.map(({ item: skill, start: left }) => (
-                <ScoreCell
-                  key={`${id} ${skill}`}
-                  {...{ reviewId, playerId: id, name, skill, isFinal, width, height }}
-                  left={left}
-                  top={start}
-                />
-              )),
-            )}
+          <View style={{ width: columns.length }}>
+            {rows.drawn.map(({ index, start, size }) => (
+              <Cells
+                key={index}
+                reviewId={reviewId}
+                player={roster[index]!}
+                isFinal={isFinal}
+                skills={skills}
+                columns={columns.drawn}
+                top={start}
+                height={size}
+              />
+            ))}
           </View>
         </Animated.ScrollView>
       </ScrollView>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   grid: { flex: 1, backgroundColor: palette.card },
   headings: { backgroundColor: palette.field, borderBottomWidth: 1, borderColor: palette.outline },
   window: { overflow: 'hidden' },
-  strip: { flexDirection: 'row', alignItems: 'center' },
-  skill: { paddingVertical: space.s, paddingHorizontal: space.hair },
+  // Far wider than any twelve headings, so that none of them has to wrap.
+  strip: { width: 20_000, flexDirection: 'row', alignItems: 'center' },
+  skill: { flexShrink: 0, padding: space.s },
   body: { flexDirection: 'row' },
-  name: {
-    position: 'absolute',
-    width: '100%',
-    justifyContent: 'center',
-    paddingLeft: 18,
-    paddingRight: space.hair,
-    borderRightWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.page,
-  },
-  changed: { backgroundColor: palette.cautionWash },
-  dot: {
-    position: 'absolute',
-    left: 5,
-    width: 8,
-    height: 8,
-    borderRadius: 4,
-    backgroundColor: palette.ink,
-  },
+  cells: { position: 'absolute', flexDirection: 'row' },
 });

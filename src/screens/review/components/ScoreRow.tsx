@@ -1,42 +1,54 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { WrapRow, Touchable, AppText } from '../../../components/common';
-import { radii, palette, space, TONES, useLargeText } from '../../../theme';
+import { AppText, layout, Touchable } from '../../../components/common';
+import { palette, radii, space, TONES } from '../../../theme';
 import { SCALE } from '../../../types';
-import { scoreLook, useScore, type ScoreProps } from '../useScore';
+import { isLocked, scoreLook, useScore, type ScoreProps } from '../useScore';
+
+interface ScoreRowProps extends ScoreProps {
+  title: string;
+  /** Her score the last time, or null if there was none. */
+  last: number | null;
+  /** Puts the title above the scale, where there is no room beside it. */
+  isStacked: boolean;
+}
 
 /** One score, with each of its five values one tap away. */
-export const ScoreRow = memo(function ScoreRow({
+export function ScoreRow({
+  reviewId,
+  player,
+  skill,
+  isFinal,
   title,
-  ...cell
-}: ScoreProps & { title: string }): ReactElement {
-  const [score, setScore] = useScore(cell);
-  const isLarge = useLargeText();
+  last,
+  isStacked,
+}: ScoreRowProps): ReactElement {
+  const [score, setScore] = useScore(reviewId, player, skill);
   const { tone, arrow } = scoreLook(score);
   const { ink } = TONES[tone];
   return (
-    <WrapRow style={styles.row}>
-      <AppText
-        kind="plate"
-        colour={arrow ? ink : palette.ink}
-        style={isLarge ? styles.titleAbove : styles.title}
-      >
-        {arrow ? `${title}\u00A0${arrow}` : title}
-      </AppText>
-      <View
-        role="radiogroup"
-        aria-label={`${cell.skill} for ${cell.name}`}
-        style={[styles.scale, isLarge && styles.wide]}
-      >
+    <View style={[styles.row, !isStacked && styles.beside]}>
+      <View style={isStacked ? styles.titleAbove : layout.fill}>
+        <AppText kind="plate" colour={arrow ? ink : palette.ink} style={styles.title}>
+          {arrow ? `${title}\u00A0${arrow}` : title}
+        </AppText>
+        {last !== null && <AppText kind="detail" style={styles.last}>{`was ${last}`}</AppText>}
+      </View>
+      <View role="radiogroup" aria-label={`${skill} for ${player.name}`} style={styles.scale}>
         {SCALE.map((value) => (
           <Touchable
             key={value}
             role="radio"
             label={String(value)}
             chosen={value === score}
-            disabled={cell.isFinal}
+            disabled={isLocked(player, isFinal)}
             onPress={() => setScore(value)}
-            style={[styles.value, value === score && { backgroundColor: ink }]}
+            style={[
+              styles.value,
+              isStacked && layout.fill,
+              value === last && styles.lastValue,
+              value === score && { backgroundColor: ink },
+            ]}
           >
             <AppText kind="strong" colour={value === score ? palette.onDark : palette.ink}>
               {value}
@@ -44,23 +56,29 @@ export const ScoreRow = memo(function ScoreRow({
           </Touchable>
         ))}
       </View>
-    </WrapRow>
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {
-    rowGap: space.xs,
-    columnGap: space.xs,
+    gap: space.xs,
     paddingVertical: space.xs,
     paddingHorizontal: space.s,
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
-  title: { flex: 1, fontSize: 15 },
-  titleAbove: { width: '100%' },
+  beside: { flexDirection: 'row', alignItems: 'center' },
+  titleAbove: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: space.s,
+  },
+  title: { fontSize: 15 },
+  last: { flexShrink: 0 },
   scale: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: palette.field },
-  wide: { width: '100%' },
   // A final review's scores are not dimmed, since they are still there to be read.
-  value: { opacity: 1, flexGrow: 1, alignItems: 'center', borderRadius: radii.card },
+  value: { opacity: 1, alignItems: 'center', borderRadius: radii.card },
+  lastValue: { borderWidth: 1, borderColor: palette.outline },
 });

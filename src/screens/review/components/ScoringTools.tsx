@@ -9,14 +9,14 @@ interface ScoringToolsProps {
   steps: { at: number; count: number; onGoTo(at: number): void } | null;
 }
 
+/** Each tool keeps its size from the first step to the last, so none slides under the thumb. */
 export function ScoringTools({ reviewId, steps }: ScoringToolsProps): ReactElement {
   const navigation = useNavigation();
-  const hasNext = steps !== null && steps.at < steps.count - 1;
   return (
     <Toolbar>
       <UndoTool />
       <Tool
-        main={!hasNext}
+        main={steps === null}
         label="Report"
         icon="text-box-outline"
         onPress={() => navigation.navigate('ReviewReport', { reviewId })}
@@ -30,10 +30,10 @@ export function ScoringTools({ reviewId, steps }: ScoringToolsProps): ReactEleme
             onPress={() => steps.onGoTo(steps.at - 1)}
           />
           <Tool
-            main={hasNext}
+            main
             label="Next"
             icon="chevron-right"
-            disabled={!hasNext}
+            disabled={steps.at === steps.count - 1}
             onPress={() => steps.onGoTo(steps.at + 1)}
           />
         </>

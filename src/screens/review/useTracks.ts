@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+/** A row or a column of the score grid, and where it lies. */
+export interface Track {
+  index: number;
+  start: number;
+  size: number;
+}
+
+interface Tracks {
+  /** Those in view or close to it. */
+  drawn: Track[];
+  length: number;
+  /** Gives a track the size that its name or heading turned out to need. */
+  measure(index: number, size: number): void;
+  scrollTo(offset: number): void;
+}
+
+/** Offsets are rounded to this, so that a scroll redraws once a step and not once a frame. */
+const STEP = 48;
+
+/** One direction of the grid. A track is `least` long until it has been measured as longer. */
+export function useTracks(count: number, least: number, inView: number): Tracks {
+  const [sizes, setSizes] = useState<Record<number, number>>({});
+  const [from, setFrom] = useState(0);
+
+  const all: Track[] = [];
+  let length = 0;
+  for (let index = 0; index < count; index++) {
+    const size = Math.max(least, sizes[index] ?? 0);
+    all.push({ index, start: length, size });
+    length += size;
+  }
+
+  const [near, far] = [from - 2 * STEP, from + inView + 2 * STEP];
+  return {
+    drawn: all.filter(({ start, size }) => start + size > near && start < far),
+    length,
+    measure: (index, size) =>
+      setSizes((known) =>
+        Math.abs(Math.max(least, known[index] ?? 0) - size) < 0.5
+          ? known
+          : { ...known, [index]: size },
+      ),
+    scrollTo: (offset) => setFrom(STEP * Math.round(offset / STEP)),
+  };
+}
