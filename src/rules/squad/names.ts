@@ -17,9 +17,10 @@ function initialsAndSurname(name: string): string {
 }
 
 /** Kept for each player, so that a change to one does not go through everyone's letters again. */
-const spellings = memoizeWeak(({ nameEn }: Player) => {
+const fullKey = memoizeWeak(({ nameEn }: Player) => fold(nameEn));
+const shortened = memoizeWeak(({ nameEn }: Player) => {
   const short = initialsAndSurname(nameEn);
-  return { short, shortKey: fold(short), fullKey: fold(nameEn) };
+  return { short, shortKey: fold(short) };
 });
 
 /**
@@ -28,7 +29,7 @@ const spellings = memoizeWeak(({ nameEn }: Player) => {
  */
 export const namesakeMarks = memoizeWeak((players: readonly Player[]): Map<string, string> => {
   const marks = new Map<string, string>();
-  for (const namesakes of groupedBy(players, (player) => spellings(player).fullKey).values()) {
+  for (const namesakes of groupedBy(players, fullKey).values()) {
     if (namesakes.length === 1) continue;
     const areNumbered =
       new Set(namesakes.flatMap(({ number }) => number ?? [])).size === namesakes.length;
@@ -51,10 +52,10 @@ export function nameOf(player: Player, players: readonly Player[], name = player
  */
 export const plateNames = memoizeWeak((players: readonly Player[]): Map<string, string> => {
   const marks = namesakeMarks(players);
-  const alike = groupedBy(players, (player) => spellings(player).shortKey);
+  const alike = groupedBy(players, (player) => shortened(player).shortKey);
   return new Map(
     players.map((player) => {
-      const { short, shortKey } = spellings(player);
+      const { short, shortKey } = shortened(player);
       const mark = marks.get(player.id);
       const name = alike.get(shortKey)!.length === 1 ? short : player.nameEn;
       return [player.id, mark ? `${mark} ${name}` : name];

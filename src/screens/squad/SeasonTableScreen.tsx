@@ -37,6 +37,7 @@ export function SeasonTableScreen({ navigation }: ScreenProps<'SeasonTable'>): R
         // By place, so that a new order refills the rows in view without mounting new ones.
         keyExtractor={(_, at) => String(at)}
         initialNumToRender={14}
+        windowSize={2}
         contentContainerStyle={styles.rows}
         ListHeaderComponent={columnWidth === null ? head : null}
         renderItem={({ item }) => (

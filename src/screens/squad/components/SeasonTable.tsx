@@ -57,6 +57,14 @@ export function TableHead({ order, columnWidth, onSort }: TableHeadProps): React
   );
 }
 
+function Count({ count, width }: { count: number; width: number }): ReactElement {
+  return (
+    <AppText kind={count > 0 ? 'strong' : 'detail'} centred style={{ width }}>
+      {count}
+    </AppText>
+  );
+}
+
 interface TableRowProps {
   row: SeasonRow;
   name: string;
@@ -110,16 +118,7 @@ export function TableRow({
           ))}
         </WrapRow>
       ) : (
-        COUNT_NAMES.map(([key]) => (
-          <AppText
-            key={key}
-            kind={row[key] > 0 ? 'strong' : 'detail'}
-            centred
-            style={{ width: columnWidth }}
-          >
-            {row[key]}
-          </AppText>
-        ))
+        COUNT_NAMES.map(([key]) => <Count key={key} count={row[key]} width={columnWidth} />)
       )}
     </Touchable>
   );
