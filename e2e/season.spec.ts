@@ -73,7 +73,7 @@ journey('a new season with leavers keeps the old team sheet', async ({ manager, 
   expect(await oldSheet()).toBe(sheet);
   await manager.tab('Squad');
   await manager.tap('Season');
-  await expect(manager.text(/^From .* · 0 matches · 1 training$/)).toBeVisible();
+  await expect(manager.text('0 matches · 1 training')).toBeVisible();
   await expect(manager.button(/^Aoife Brannock/)).toBeHidden();
   await manager.tap('Earlier season');
   await expect(manager.button(/^Aoife Brannock, Started 2, .* Trained 1 of 1$/)).toBeVisible();

@@ -32,11 +32,6 @@ export function PositionPicker({ positions, onChange }: PositionPickerProps): Re
   return (
     <View style={layout.tight}>
       <AppText kind="label">Preferred positions</AppText>
-      <AppText kind="detail">
-        {first
-          ? `First choice: ${POSITION_FACTS[first].en.toLowerCase()}`
-          : 'Tap their first choice first.'}
-      </AppText>
       <View style={styles.pitch}>
         {POSITION_ROWS.map((row, at) => (
           <View key={at} style={[styles.row, at % 2 === 0 && styles.mown]}>
@@ -71,6 +66,12 @@ export function PositionPicker({ positions, onChange }: PositionPickerProps): Re
           </View>
         ))}
       </View>
+      {/* Below the pitch, so that a longer line does not move it under the thumb. */}
+      <AppText kind="detail">
+        {first
+          ? `First choice: ${POSITION_FACTS[first].en.toLowerCase()}`
+          : 'Tap their first choice first.'}
+      </AppText>
       <WrapRow style={styles.shortcuts}>
         {SHORTCUTS.map(([label, line]) => {
           const hasAll = line.every((position) => positions.includes(position));

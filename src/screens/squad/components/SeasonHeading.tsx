@@ -25,9 +25,11 @@ export function SeasonHeading({ shown }: { shown: ShownSeason }): ReactElement {
         <AppText kind="strong" role="heading">
           {title}
         </AppText>
+        {isCurrent && season.from !== null && (
+          <AppText kind="detail">{`From ${spell(dateOf(season.from))}`}</AppText>
+        )}
         <AppText kind="detail">
           {dotted(
-            isCurrent && season.from && `From ${spell(dateOf(season.from))}`,
             counted(counts.matches, 'match', 'matches'),
             counted(counts.trainingsHeld, 'training'),
           )}

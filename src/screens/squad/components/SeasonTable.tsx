@@ -8,7 +8,7 @@ import { dotted, spoken } from '../../../utils';
 import { COUNT_NAMES } from '../useSeason';
 
 /** Five columns of counts and a name need this width, at the usual text size. */
-const NARROWEST_TABLE = 360;
+const NARROWEST_TABLE = 336;
 
 /** The width of a column of counts, or null where a row must stack them under its name. */
 export function useColumnWidth(): number | null {
