@@ -60,6 +60,7 @@ export const reviewTour: Tour = async ({ manager, visit, look }) => {
   await visit('report', 'Back', 'Report');
   await manager.tap('Mark final');
   await manager.answer('Mark final');
+  await manager.button('Change 2 players').waitFor();
   await look('stars');
   await visit('report-final', 'Close');
   await visit('scoring-final', 'Back');

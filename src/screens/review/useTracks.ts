@@ -36,12 +36,11 @@ export function useTracks(count: number, least: number, inView: number): Tracks 
   return {
     drawn: all.filter(({ start, size }) => start + size > near && start < far),
     length,
-    measure: (index, size) =>
-      setSizes((known) =>
-        Math.abs(Math.max(least, known[index] ?? 0) - size) < 0.5
-          ? known
-          : { ...known, [index]: size },
-      ),
+    measure(index, size) {
+      // A browser measures a covered screen as nothing.
+      if (size > 0 && Math.abs(size - all[index]!.size) >= 0.5)
+        setSizes((known) => ({ ...known, [index]: size }));
+    },
     scrollTo: (offset) => setFrom(STEP * Math.round(offset / STEP)),
   };
 }

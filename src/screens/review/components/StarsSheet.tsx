@@ -34,7 +34,7 @@ export function StarsSheet({
         title: nameOf(player, players),
         detail: spoken(
           `${rating > player.rating ? 'Up' : 'Down'} from ${player.rating} to ${counted(rating, 'star')}`,
-          !isJudged(review, player.id) && 'every score left at 3',
+          !isJudged(review, player.id) && 'not scored',
         ),
         startsTicked: isJudged(review, player.id),
       }))}

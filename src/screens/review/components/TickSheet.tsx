@@ -25,6 +25,10 @@ export function TickSheet({
     rows.filter(({ startsTicked }) => startsTicked).map(({ id }) => id),
   );
 
+  const tickedFirst = [...rows].sort(
+    (one, other) => Number(other.startsTicked) - Number(one.startsTicked),
+  );
+
   function apply(): void {
     onApply(ticked);
     onClose();
@@ -43,7 +47,7 @@ export function TickSheet({
       }
     >
       <AppText kind="detail">{line}</AppText>
-      {rows.map((row) => (
+      {tickedFirst.map((row) => (
         <TickRow
           key={row.id}
           title={row.title}

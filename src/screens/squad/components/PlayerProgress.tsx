@@ -86,7 +86,7 @@ function Scores({ hers, playerId }: { hers: Review[]; playerId: string }): React
             {dotted(
               spellDay(review.createdAt),
               review.status === 'draft' && 'Draft',
-              hers.length > 1 && `${at + 1} of ${hers.length}`,
+              hers.length > 1 && `${at + 1}\u00A0of\u00A0${hers.length}`,
             )}
           </AppText>
         </View>
