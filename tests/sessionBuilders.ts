@@ -10,8 +10,7 @@ export const aSession = (
   teamId: TEAM_ID,
   date: daysFromNow(0),
   present: sides.flat(),
-  teamA: sides[0] ?? [],
-  teamB: sides[1] ?? [],
+  sides,
   standInKeepers: [],
   ...details,
 });

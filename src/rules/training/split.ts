@@ -1,55 +1,66 @@
-import type { Player, Sides } from '../../types';
-import { drawSides, type Draw } from './splitPlan';
+import { FEWEST_SIDES, type Player } from '../../types';
+import { shuffled, sumOf } from '../../utils';
+import { keepsGoal } from '../positions';
+import { fairDraws } from './fairDraws';
 
-const DRAWS_TO_TRY = 6;
+const DRAWS_TO_TRY = 4;
 
-const changingBibs = (sides: Sides, previous: Sides): number => {
-  const wasA = new Set(previous.teamA);
-  const wasB = new Set(previous.teamB);
-  return (
-    sides.teamA.filter((id) => wasB.has(id)).length +
-    sides.teamB.filter((id) => wasA.has(id)).length
-  );
-};
+type Sides = readonly (readonly string[])[];
 
-const relabelled = ({ teamA, teamB }: Sides): Sides => ({ teamA: teamB, teamB: teamA });
+/** The order of the rows that puts the largest sum on the diagonal, and that sum. */
+function bestOrder(scores: number[][], taken: number[] = []): { order: number[]; sum: number } {
+  let best = { order: taken, sum: taken.length < scores.length ? -1 : 0 };
+  scores.forEach((row, at) => {
+    if (taken.includes(at)) return;
+    const rest = bestOrder(scores, [...taken, at]);
+    const sum = rest.sum + (row[taken.length] ?? 0);
+    if (sum > best.sum) best = { order: rest.order, sum };
+  });
+  return best;
+}
 
-/** How many players changed side. The same teams with the labels swapped moved nobody. */
+/** For each side, how many of its players were on each of the previous sides. */
+const overlaps = (sides: Sides, previous: Sides): number[][] =>
+  sides.map((side) => previous.map((was) => side.filter((id) => was.includes(id)).length));
+
+/** How many players changed side. The same teams under other names moved nobody. */
 export const playersMoved = (sides: Sides, previous: Sides): number =>
-  Math.min(changingBibs(sides, previous), changingBibs(relabelled(sides), previous));
+  sumOf(sides, ({ length }) => length) - bestOrder(overlaps(sides, previous)).sum;
 
-/** Any other split parts some player from the first, or joins them to it. This tries each. */
-function anyOtherDraw(present: readonly Player[], random: () => number, draw: Draw): Sides | null {
-  const [anchor, ...teamMates] = draw.sides.teamA;
-  if (anchor === undefined) return null;
-  for (const id of [...teamMates, ...draw.sides.teamB]) {
-    const pins = new Map([[anchor, 1]]).set(id, teamMates.includes(id) ? -1 : 1);
-    const other = drawSides(present, random, pins);
-    if (other?.gap === draw.gap) return other.sides;
-  }
-  return null;
+/** Orders the sides so that each goal that was filled stays filled, and then fewest change bibs. */
+function inOldBibs(sides: string[][], previous: Sides, present: readonly Player[]): string[][] {
+  const keepers = present.filter(keepsGoal);
+  const hasKeeper = (side: readonly string[]): boolean =>
+    keepers.some(({ id }) => side.includes(id));
+  const scores = overlaps(sides, previous).map((row, at) =>
+    row.map((stay, was) =>
+      hasKeeper(sides[at]!) && hasKeeper(previous[was]!) ? stay + present.length : stay,
+    ),
+  );
+  return bestOrder(scores).order.map((at) => sides[at]!);
 }
 
 /**
- * Two sides with keepers, sizes and every line within one, and the smallest rating gap that those
- * allow. Given the previous sides it makes a different draw, unless no other is as fair.
+ * Two, three or four sides with keepers, sizes and every line within one, and the smallest rating
+ * gap that those allow. Given the previous sides it makes a different draw, unless no other is as
+ * fair.
  */
 export function splitSides(
-  present: readonly Player[],
+  present: Player[],
   random: () => number,
-  previous?: Sides,
-): Sides {
-  // Without pins there is always a draw.
-  const fresh = (): Draw => drawSides(present, random)!;
-  let best = fresh();
-  if (!previous) return best.sides;
+  { count = FEWEST_SIDES, previous = [] }: { count?: number; previous?: string[][] } = {},
+): string[][] {
+  const draw = fairDraws(present, count, random);
+  // With every split wanted there is always one.
+  let best = draw()!;
+  if (previous.length === 0) return shuffled(best, random);
 
-  let moved = playersMoved(best.sides, previous);
+  let moved = playersMoved(best, previous);
   for (let tries = 1; tries < DRAWS_TO_TRY && moved < present.length / 4; tries++) {
-    const draw = fresh();
-    const count = playersMoved(draw.sides, previous);
-    if (count > moved) [best, moved] = [draw, count];
+    const other = draw((sides) => playersMoved(sides, previous) > 0);
+    if (!other) break;
+    const otherMoved = playersMoved(other, previous);
+    if (otherMoved > moved) [best, moved] = [other, otherMoved];
   }
-  const sides = moved > 0 ? best.sides : (anyOtherDraw(present, random, best) ?? best.sides);
-  return changingBibs(sides, previous) > playersMoved(sides, previous) ? relabelled(sides) : sides;
+  return inOldBibs(best, previous, present);
 }

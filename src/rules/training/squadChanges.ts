@@ -1,27 +1,43 @@
 import type { Player, TrainingSession } from '../../types';
 import { revised, without } from '../../utils';
+import { keepsGoal } from '../positions';
+import { hasLeft } from '../squad';
+import { isSplit, withSides } from './sides';
 
-/** The sessions once these players have been edited. `players` is the whole squad, as edited. */
-export const sessionsAfterEdit = (
+function withoutPlayer(session: TrainingSession, playerId: string): TrainingSession {
+  const { present, sides, standInKeepers } = session;
+  if (![present, ...sides, standInKeepers].some((ids) => ids.includes(playerId))) return session;
+  const left = sides.map((side) => without(side, playerId));
+  return {
+    ...session,
+    present: without(present, playerId),
+    sides: left.some(({ length }) => length > 0) ? left : [],
+    standInKeepers: without(standInKeepers, playerId),
+  };
+}
+
+/**
+ * The sessions once these players have been edited. From today on, those who have left drop out,
+ * and a new keeper relieves a stand-in. `players` is the whole squad, as edited.
+ */
+export function sessionsAfterEdit(
   sessions: TrainingSession[],
-  _edited: readonly Player[],
-  _players: readonly Player[],
-  _today: string,
-): TrainingSession[] => sessions;
+  edited: readonly Player[],
+  players: readonly Player[],
+  today: string,
+): TrainingSession[] {
+  const leavers = edited.filter(hasLeft).map(({ id }) => id);
+  return revised(sessions, (was) => {
+    if (was.date < today) return was;
+    const session = leavers.reduce(withoutPlayer, was);
+    if (!isSplit(session) || !edited.some(keepsGoal)) return session;
+    const settled = withSides(session, session.sides, players);
+    return settled.standInKeepers.length < session.standInKeepers.length ? settled : session;
+  });
+}
 
 /** The sessions with no trace of a deleted player. */
 export const sessionsAfterDelete = (
   sessions: TrainingSession[],
   playerId: string,
-): TrainingSession[] =>
-  revised(sessions, (session) =>
-    session.present.includes(playerId)
-      ? {
-          ...session,
-          present: without(session.present, playerId),
-          teamA: without(session.teamA, playerId),
-          teamB: without(session.teamB, playerId),
-          standInKeepers: without(session.standInKeepers, playerId),
-        }
-      : session,
-  );
+): TrainingSession[] => revised(sessions, (session) => withoutPlayer(session, playerId));

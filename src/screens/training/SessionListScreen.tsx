@@ -1,13 +1,14 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   ActionButton,
+  AddButton,
   EmptyState,
   IconAction,
   Page,
   AppList,
   RecordCard,
 } from '../../components/common';
-import { useTeam } from '../../hooks';
+import { useTeam, useToday } from '../../hooks';
 import { isSplit } from '../../rules';
 import { confirmDelete } from '../../services';
 import { appStore } from '../../store';
@@ -20,9 +21,16 @@ async function askToDelete({ id, date }: TrainingSession): Promise<void> {
 
 export function SessionListScreen({ navigation }: ScreenProps<'SessionList'>): ReactElement {
   const sessions = useTeam((document) => document.sessions);
-  const latestFirst = useMemo(() => earliestFirst(sessions).reverse(), [sessions]);
+  const latestFirst = earliestFirst(sessions).reverse();
+  const today = useToday();
 
-  function open({ id }: TrainingSession): void {
+  function startAnother(): void {
+    appStore.openBlankSession();
+    navigation.popTo('TeamHub');
+  }
+
+  function open({ id, date }: TrainingSession): void {
+    if (date < today) return navigation.navigate('PastSession', { sessionId: id });
     appStore.openSession(id);
     navigation.popTo('TeamHub');
   }
@@ -36,7 +44,7 @@ export function SessionListScreen({ navigation }: ScreenProps<'SessionList'>): R
             title={spellDay(item.date)}
             detail={dotted(
               `${item.present.length} present`,
-              isSplit(item) ? `${item.teamA.length} v ${item.teamB.length}` : 'Not split',
+              isSplit(item) ? item.sides.map(({ length }) => length).join(' v ') : 'Not split',
             )}
             onPress={() => open(item)}
           >
@@ -57,6 +65,7 @@ export function SessionListScreen({ navigation }: ScreenProps<'SessionList'>): R
           </EmptyState>
         }
       />
+      {sessions.length > 0 && <AddButton label="New session" onPress={startAnother} />}
     </Page>
   );
 }

@@ -3,16 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common';
 import { SharePreview } from '../../components/game';
 import { usePlayers, useRecord } from '../../hooks';
-import { byName, linesOfSide, SIDE_NAMES } from '../../rules';
-import { radii, palette, space } from '../../theme';
-import { SIDE_KEYS, type ScreenProps } from '../../types';
-import { spellDay } from '../../utils';
+import { byName, lineAtTraining, nameOf, sideName } from '../../rules';
+import { palette, radii, space } from '../../theme';
+import { BIBS } from '../../theme/bibs';
+import type { Player, ScreenProps } from '../../types';
+import { spellDay, withIds } from '../../utils';
 
 /** Names only, keeper first and then alphabetical, so nothing in it depends on a rating. */
 export function SidesImageScreen({ route }: ScreenProps<'SidesImage'>): ReactElement | null {
   const session = useRecord('sessions', route.params.sessionId);
   const players = usePlayers();
   if (!session) return null;
+  const isInGoal = (player: Player): boolean =>
+    lineAtTraining(player, session.standInKeepers) === 'keepers';
+  const isNarrow = session.sides.length === 3;
+
   return (
     <SharePreview
       headline="Training teams"
@@ -20,37 +25,47 @@ export function SidesImageScreen({ route }: ScreenProps<'SidesImage'>): ReactEle
       nameParts={['training', session.date]}
     >
       <View style={styles.sides}>
-        {SIDE_KEYS.map((side) => {
-          const [keepers = [], ...outfield] = linesOfSide(session, side, players).map(
-            (group) => group.players,
-          );
-          return (
-            <View key={side} style={styles.side}>
-              <AppText
-                kind="title"
-                centred
-                colour={palette.onDark}
-                maxScale={1}
-                style={[styles.bib, { backgroundColor: palette[side] }]}
-              >
-                {SIDE_NAMES[side]}
-              </AppText>
-              {[...keepers, ...outfield.flat().sort(byName)].map((player) => (
-                <AppText key={player.id} kind="plate" maxScale={1} style={styles.name}>
-                  {keepers.includes(player) ? `${player.nameEn} (GK)` : player.nameEn}
+        {session.sides.map((ids, side) => (
+          <View key={side} style={isNarrow ? styles.third : styles.half}>
+            <AppText
+              kind="title"
+              centred
+              colour={BIBS[side]!.ink}
+              maxScale={1}
+              style={[styles.bib, { backgroundColor: BIBS[side]!.fill }]}
+            >
+              {sideName(side)}
+            </AppText>
+            {withIds(players, ids)
+              .sort((one, other) => +isInGoal(other) - +isInGoal(one) || byName(one, other))
+              .map((player) => (
+                <AppText
+                  key={player.id}
+                  kind="plate"
+                  maxScale={1}
+                  style={[styles.name, !isNarrow && styles.roomy]}
+                >
+                  {`${nameOf(player, players)}${isInGoal(player) ? ' (GK)' : ''}`}
                 </AppText>
               ))}
-            </View>
-          );
-        })}
+          </View>
+        ))}
       </View>
     </SharePreview>
   );
 }
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', gap: space.m, padding: space.m },
-  side: { flex: 1 },
+  sides: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.l,
+    padding: space.m,
+  },
+  half: { width: '48%' },
+  third: { width: '32%' },
   bib: { overflow: 'hidden', padding: 6, borderRadius: radii.tag },
-  name: { fontSize: 16, padding: space.xs, borderBottomWidth: 1, borderColor: palette.line },
+  name: { padding: space.xs, borderBottomWidth: 1, borderColor: palette.line },
+  roomy: { fontSize: 16 },
 });

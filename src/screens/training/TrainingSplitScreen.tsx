@@ -1,51 +1,54 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { ActionButton, EmptyState, type IconActionProps } from '../../components/common';
 import { HubPage } from '../../components/game';
-import { useTeam, useToday } from '../../hooks';
+import { useAppStore, useBackStep, useTeam } from '../../hooks';
 import { isSplit } from '../../rules';
-import { appStore, NEW_SESSION, shownSession } from '../../store';
+import { appStore, storedSession } from '../../store';
+import { useLargeText } from '../../theme';
+import { spellDay } from '../../utils';
 import { Attendance } from './components/Attendance';
 import { AttendanceTools } from './components/AttendanceTools';
+import { OtherSessionBar } from './components/OtherSessionBar';
 import { SidesTools } from './components/SidesTools';
 import { SidesView } from './components/SidesView';
-import { OpenSessionProvider } from './OpenSession';
+import { useFromSession, useShownTarget } from './useSession';
 
 export function TrainingSplitScreen(): ReactElement {
   const navigation = useNavigation();
-  const today = useToday();
-  // On a new day the last session is put away, so that tonight's ticks do not rewrite it.
-  useEffect(() => appStore.openSession(null), [today]);
+  const isLarge = useLargeText();
+  const target = useShownTarget();
   const hasPlayers = useTeam(({ players }) => players.length > 0);
-  const isStored = useTeam((document, state) => shownSession(state, document, today) !== undefined);
-  const splitId = useTeam((document, state) => {
-    const session = shownSession(state, document, today);
+  const date = useFromSession(target, (session) => session.date);
+  const splitId = useTeam((document) => {
+    const session = storedSession(document, target);
     return session && isSplit(session) ? session.id : null;
   });
-  /** The split session whose attendance is being changed. */
-  const [amending, setAmending] = useState<string | null>(null);
+  const isAmending = useAppStore((state) => state.isAmending) && splitId !== null;
+  const showsSides = splitId !== null && !isAmending;
+  useBackStep(isAmending ? () => appStore.setAmending(target, false) : null);
 
-  const actions: IconActionProps[] = [
-    {
-      label: 'Earlier sessions',
-      icon: 'history',
-      onPress: () => navigation.navigate('SessionList'),
-    },
-    {
-      label: 'New session',
-      icon: 'plus',
-      disabled: !isStored,
-      onPress: () => appStore.openSession(NEW_SESSION),
-    },
-  ];
+  // A preview or the list of sessions over the tab is not leaving it.
+  const isCurrentTab = useNavigationState(
+    ({ routes, index }) => routes[index]?.name === 'Training',
+  );
+  useEffect(() => {
+    if (!isCurrentTab) appStore.leaveTraining();
+  }, [isCurrentTab]);
+
+  const history: IconActionProps = {
+    label: 'Earlier sessions',
+    icon: 'history',
+    onPress: () => navigation.navigate('SessionList'),
+  };
 
   if (!hasPlayers) {
     return (
-      <HubPage title="Training" actions={actions}>
+      <HubPage title="Training" actions={[history]}>
         <EmptyState
           icon="whistle"
           title="Nobody to split yet"
-          line="Add your squad, then make two fair sides in one tap."
+          line="Add your squad, then make fair sides in one tap."
         >
           <ActionButton
             label="Add player"
@@ -57,26 +60,30 @@ export function TrainingSplitScreen(): ReactElement {
     );
   }
 
-  const showsSides = splitId !== null && amending !== splitId;
+  const share: IconActionProps[] = showsSides
+    ? [
+        {
+          label: 'Share',
+          icon: 'share-variant',
+          onPress: () => navigation.navigate('SidesImage', { sessionId: splitId }),
+        },
+      ]
+    : [];
+
   return (
-    <OpenSessionProvider today={today}>
-      <HubPage
-        title="Training"
-        actions={actions}
-        scrolls={false}
-        pinned={
-          showsSides ? (
-            <SidesTools
-              onAttendance={() => setAmending(splitId)}
-              onShare={() => navigation.navigate('SidesImage', { sessionId: splitId })}
-            />
-          ) : (
-            <AttendanceTools onDone={() => setAmending(null)} />
-          )
-        }
-      >
-        {showsSides ? <SidesView /> : <Attendance />}
-      </HubPage>
-    </OpenSessionProvider>
+    <HubPage
+      title="Training"
+      subtitle={showsSides && !isLarge && date === target.day ? spellDay(date) : undefined}
+      actions={[...share, history]}
+      scrolls={false}
+      pinned={showsSides ? <SidesTools target={target} /> : <AttendanceTools target={target} />}
+    >
+      <OtherSessionBar target={target} />
+      {showsSides ? (
+        <SidesView target={target} />
+      ) : (
+        <Attendance key={target.day} target={target} isCurrentTab={isCurrentTab} />
+      )}
+    </HubPage>
   );
 }

@@ -1,4 +1,5 @@
 export type TrainingRoutes = {
   SessionList: undefined;
+  PastSession: { sessionId: string };
   SidesImage: { sessionId: string };
 };

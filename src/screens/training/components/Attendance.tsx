@@ -1,105 +1,90 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
-  Chip,
-  WrapRow,
+  AppList,
+  AppText,
   DayField,
   layout,
-  AppList,
   SearchField,
-  TickRow,
-  AppText,
+  WrapRow,
 } from '../../../components/common';
-import { STATUS_TAGS } from '../../../components/game';
 import { usePlayers } from '../../../hooks';
-import {
-  byName,
-  isAvailable,
-  isSplit,
-  keepsGoal,
-  searchSquad,
-  SIDE_NAMES,
-  sideOf,
-} from '../../../rules';
-import { appStore } from '../../../store';
-import type { Player } from '../../../types';
-import { dotted } from '../../../utils';
-import { useOpenSession } from '../OpenSession';
+import { byName, nameOf, searchSquad } from '../../../rules';
+import { appStore, type SessionTarget } from '../../../store';
+import { space } from '../../../theme';
+import { useColumns } from '../useColumns';
+import { useFromSession, useIsPast } from '../useSession';
+import { AttendanceRow } from './AttendanceRow';
+import { TickChips } from './TickChips';
 
-interface PlayerTickProps {
-  player: Player;
-  isHere: boolean;
-  /** The side they are on, once split. */
-  side: string | false;
+interface AttendanceProps {
+  target: SessionTarget;
+  /** The search is dropped when the tab is left. */
+  isCurrentTab: boolean;
 }
 
-const PlayerTick = memo(function PlayerTick({
-  player,
-  isHere,
-  side,
-}: PlayerTickProps): ReactElement {
-  const { id, nameEn, status } = player;
-  return (
-    <TickRow
-      title={nameEn}
-      detail={dotted(
-        side,
-        keepsGoal(player) && 'Keeper',
-        !isAvailable(player) && STATUS_TAGS[status].words,
-      )}
-      ticked={isHere}
-      onPress={() => appStore.toggleAttendance(id, `${nameEn} ${isHere ? 'left' : 'arrived'}`)}
+export function Attendance({ target, isCurrentTab }: AttendanceProps): ReactElement {
+  const players = usePlayers();
+  const date = useFromSession(target, (session) => session.date);
+  const isPast = useIsPast(target);
+  const panel = useFromSession(target, ({ present }, squad) =>
+    squad.filter(({ id, leftOn }) => !leftOn || (isPast && leftOn >= date) || present.includes(id)),
+  );
+  const columns = Math.min(2, useColumns());
+  const [query, setQuery] = useState('');
+  if (!isCurrentTab && query !== '') setQuery('');
+  const shown = [...searchSquad(panel, query)].sort(byName);
+
+  const day = (
+    <DayField
+      beside={columns > 1}
+      label="Date"
+      day={date}
+      onPick={(picked) => appStore.setSessionDate(target, picked)}
     />
   );
-});
+  const chips = <TickChips target={target} shown={shown} isSearching={query.trim() !== ''} />;
 
-/** Each row reads the session for itself, so a tick does not redraw the list. */
-function AttendanceRow({ player }: { player: Player }): ReactElement {
-  const { session } = useOpenSession();
-  const isHere = session.present.includes(player.id);
-  const side = isHere && isSplit(session) && SIDE_NAMES[sideOf(session, player.id)];
-  return <PlayerTick player={player} isHere={isHere} side={side} />;
-}
-
-const DrawnDay = memo(DayField);
-
-function SessionDay(): ReactElement {
-  const { date } = useOpenSession().session;
-  return <DrawnDay beside label="Date" day={date} onPick={appStore.setSessionDate} />;
-}
-
-export const Attendance = memo(function Attendance(): ReactElement {
-  const players = usePlayers();
-  const [query, setQuery] = useState('');
-  const shown = useMemo(() => searchSquad(players, query).sort(byName), [players, query]);
-
+  // With large text the names come first, and the rest follows them.
   return (
     <AppList
-      dense
+      key={columns}
+      contentContainerStyle={styles.list}
+      numColumns={columns}
       data={shown}
-      renderItem={({ item }) => <AttendanceRow player={item} />}
+      renderItem={({ item }) => (
+        <View style={{ width: `${100 / columns}%` }}>
+          <AttendanceRow
+            target={target}
+            player={item}
+            name={nameOf(item, players)}
+            showsStatus={!isPast}
+          />
+        </View>
+      )}
       ListEmptyComponent={<AppText centred>Nobody matches that name.</AppText>}
       ListHeaderComponent={
-        <View style={layout.stack}>
-          <SessionDay />
+        <View style={styles.head}>
+          {columns > 1 && day}
           <WrapRow>
             <SearchField query={query} onChange={setQuery} />
-            <Chip
-              label="Tick all"
-              onPress={() =>
-                appStore.setAttendance(
-                  players.map(({ id }) => id),
-                  'Everyone ticked',
-                )
-              }
-            />
-            <Chip
-              label="Tick none"
-              onPress={() => appStore.setAttendance([], 'Everyone unticked')}
-            />
           </WrapRow>
+          {columns > 1 && chips}
         </View>
+      }
+      ListFooterComponent={
+        columns > 1 ? null : (
+          <View style={layout.stack}>
+            {chips}
+            {day}
+          </View>
+        )
       }
     />
   );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.m, paddingVertical: space.s },
+  head: { gap: 6 },
 });

@@ -1,150 +1,173 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Afterwards, Touchable, AppText } from '../../../components/common';
-import { useScrolled } from '../../../hooks';
-import { LINE_NAMES, LINES, linesOfSide, otherSide, SIDE_NAMES, type Line } from '../../../rules';
-import { radii, palette, metrics, space, useLargeText } from '../../../theme';
-import { SIDE_KEYS, type Player, type SessionDetails, type SideKey } from '../../../types';
-import { useOpenSession } from '../OpenSession';
-import { COLUMNS, HALF, SideHeads } from './SideHeads';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { layout } from '../../../components/common';
+import { STATUS_TAGS } from '../../../components/game';
+import { usePlayers, useShowsRatings } from '../../../hooks';
+import {
+  LINE_NAMES,
+  linedOut,
+  lineAtTraining,
+  nameOf,
+  sideName,
+  sideTotal,
+  type Line,
+  type SplitDetails,
+} from '../../../rules';
+import { palette, space } from '../../../theme';
+import type { Player } from '../../../types';
+import { dotted, groupedBy, spoken } from '../../../utils';
+import { useColumns } from '../useColumns';
+import { Bib } from './Bib';
+import { SideHead } from './SideHead';
 
-/** The band, the heads, the first line's name, the tools and the tabs. */
-const OTHER_HEIGHT = 310;
-const STICKY_HEADS = [0];
-
-interface Pairing {
-  line: Line;
-  /** The row's place within its line. */
-  place: number;
-  teamA: Player | undefined;
-  teamB: Player | undefined;
+interface SideActions {
+  onPlayer(player: Player, side: number): void;
+  onStandIn(side: number): void;
 }
 
-/** The two sides level with each other, line by line. Goal always has a row, even if it is empty. */
-function pairings(session: SessionDetails, players: Player[]): Pairing[] {
-  const [a, b] = [linesOfSide(session, 'teamA', players), linesOfSide(session, 'teamB', players)];
-  return LINES.flatMap((line, at) => {
-    const [ofA, ofB] = [a[at]!.players, b[at]!.players];
-    const length = Math.max(ofA.length, ofB.length, line === 'keepers' ? 1 : 0);
-    return Array.from({ length }, (_, place) => ({
-      line,
-      place,
-      teamA: ofA[place],
-      teamB: ofB[place],
-    }));
-  });
-}
-
-interface BibProps {
+interface PlayerBibProps {
   player: Player;
-  side: SideKey;
+  name: string;
+  side: number;
+  sideCount: number;
   line: Line;
   isStandIn: boolean;
-  onMove(player: Player): void;
+  isPast: boolean;
+  onPlayer: SideActions['onPlayer'] | undefined;
 }
 
-const Bib = memo(function Bib({ player, side, line, isStandIn, onMove }: BibProps): ReactElement {
-  const role = isStandIn ? 'stand-in keeper' : LINE_NAMES[line].toLowerCase();
+function PlayerBib({
+  player,
+  name,
+  side,
+  sideCount,
+  line,
+  isStandIn,
+  isPast,
+  onPlayer,
+}: PlayerBibProps): ReactElement {
+  const role = isStandIn ? 'Stand-in keeper' : LINE_NAMES[line];
+  const status = isPast || player.status === 'available' ? null : STATUS_TAGS[player.status];
+  const facts = spoken(name, sideName(side), role.toLowerCase(), status?.words.toLowerCase());
   return (
-    <Touchable
-      label={`${player.nameEn}, ${SIDE_NAMES[side]}, ${role}. Move to ${SIDE_NAMES[otherSide(side)]}`}
-      onPress={() => onMove(player)}
-      style={[styles.bib, styles[side]]}
-    >
-      <AppText kind="plate" style={styles.name}>
-        {isStandIn ? `${player.nameEn} (stand-in)` : player.nameEn}
-      </AppText>
-    </Touchable>
+    <Bib
+      side={side}
+      title={name}
+      detail={dotted(status?.words, line !== 'unplaced' && role) || undefined}
+      tone={status?.tone}
+      label={`${facts}. Move to ${sideCount === 2 ? sideName(1 - side) : 'another team'}`}
+      onPress={onPlayer && (() => onPlayer(player, side))}
+    />
   );
-});
-
-const LineName = memo(function LineName({ line }: { line: Line }): ReactElement {
-  return (
-    <AppText kind="tag" role="heading" colour={palette.quiet} style={styles.line}>
-      {LINE_NAMES[line]}
-    </AppText>
-  );
-});
-
-interface SidesListProps {
-  onMove(player: Player): void;
-  onStandIn(side: SideKey): void;
 }
 
-export function SidesList({ onMove, onStandIn }: SidesListProps): ReactElement {
-  const { session, players } = useOpenSession();
-  const rows = useMemo(() => pairings(session, players), [session, players]);
-  const isLarge = useLargeText();
-  const [isScrolled, watching] = useScrolled();
-  const room = useWindowDimensions().height - OTHER_HEIGHT;
-  const inView = Math.max(1, Math.ceil(room / (metrics.target + space.xs)));
+interface SidesListProps extends Partial<SideActions> {
+  split: SplitDetails;
+  isPast: boolean;
+}
 
-  function cell(pairing: Pairing, side: SideKey): ReactElement {
-    const { line, place, [side]: player } = pairing;
-    const key = `${line} ${place} ${side}`;
-    if (player)
-      return (
+function Side({
+  side,
+  split,
+  isPast,
+  onPlayer,
+  onStandIn,
+}: SidesListProps & { side: number }): ReactElement {
+  const players = usePlayers();
+  const { sides, standInKeepers } = split;
+  const members = linedOut(split, side, players);
+  const [first] = members;
+  const hasKeeper = first && lineAtTraining(first, standInKeepers) === 'keepers';
+  const hasStandIn = members.some(({ id }) => standInKeepers.includes(id));
+  const chooseStandIn = onStandIn && (() => onStandIn(side));
+
+  return (
+    <View style={layout.fill}>
+      {!first && <Bib side={side} title="Nobody yet" label="Nobody yet" />}
+      {first && !hasKeeper && (
         <Bib
-          key={key}
-          player={player}
+          isWarning
           side={side}
-          line={line}
-          isStandIn={session.standInKeepers.includes(player.id)}
-          onMove={onMove}
+          title="No keeper"
+          detail={chooseStandIn && 'Name a stand-in'}
+          tone="caution"
+          label={`No keeper on ${sideName(side)}. Name a stand-in`}
+          onPress={chooseStandIn}
         />
-      );
-    if (line !== 'keepers' || place > 0) return <View key={key} style={HALF} />;
-    return (
-      <Touchable
-        key={key}
-        label={`No keeper on ${SIDE_NAMES[side]}. Name a stand-in`}
-        onPress={() => onStandIn(side)}
-        style={[styles.bib, styles.noKeeper]}
-      >
-        <AppText kind="label" colour={palette.caution}>
-          No keeper
-        </AppText>
-        <AppText kind="detail" colour={palette.ink}>
-          Name a stand-in
-        </AppText>
-      </Touchable>
-    );
-  }
+      )}
+      {members.map((player) => (
+        <PlayerBib
+          key={player.id}
+          player={player}
+          name={nameOf(player, players)}
+          side={side}
+          sideCount={sides.length}
+          line={lineAtTraining(player, standInKeepers)}
+          isStandIn={standInKeepers.includes(player.id)}
+          isPast={isPast}
+          onPlayer={onPlayer}
+        />
+      ))}
+      {hasStandIn && chooseStandIn && (
+        <Bib
+          isWarning
+          side={side}
+          title="Change stand-in"
+          label={`Change stand-in for ${sideName(side)}`}
+          onPress={chooseStandIn}
+        />
+      )}
+    </View>
+  );
+}
 
-  const draw = (row: Pairing): ReactElement[] => [
-    ...(row.place === 0 ? [<LineName key={row.line} line={row.line} />] : []),
-    ...SIDE_KEYS.map((side) => cell(row, side)),
-  ];
+/** The sides in columns, as many abreast as fit, under heads that stay in view. */
+export function SidesList(props: SidesListProps): ReactElement {
+  const { sides } = props.split;
+  const players = usePlayers();
+  const showsTotals = useShowsRatings() && !props.isPast;
+  const columns = useColumns();
+  const abreast = columns >= sides.length ? sides.length : Math.min(columns, 2);
+  const bands = [...groupedBy([...sides.keys()], (side) => Math.floor(side / abreast)).values()];
+  const filler = (band: number[]): ReactElement | false =>
+    band.length < abreast && <View style={layout.fill} />;
 
   return (
     <ScrollView
-      {...watching}
+      key={sides.length}
+      tabIndex={0}
       contentContainerStyle={styles.list}
-      stickyHeaderIndices={isLarge ? undefined : STICKY_HEADS}
+      stickyHeaderIndices={bands.map((_, at) => 2 * at)}
     >
-      <SideHeads />
-      <View style={styles.columns}>
-        {rows.slice(0, inView).flatMap(draw)}
-        <Afterwards isDue={isScrolled}>{rows.slice(inView).flatMap(draw)}</Afterwards>
-      </View>
+      {bands.flatMap((band, at) => [
+        // A phone moves a sticky view's own style to a wrapper, so the row is one level down.
+        <View key={`heads ${at}`}>
+          <View style={[styles.band, styles.heads]}>
+            {band.map((side) => (
+              <SideHead
+                key={side}
+                side={side}
+                size={sides[side]!.length}
+                total={showsTotals ? sideTotal(sides[side]!, players) : null}
+              />
+            ))}
+            {filler(band)}
+          </View>
+        </View>,
+        <View key={`sides ${at}`} style={[styles.band, styles.sides]}>
+          {band.map((side) => (
+            <Side key={side} side={side} {...props} />
+          ))}
+          {filler(band)}
+        </View>,
+      ])}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.m, paddingBottom: space.l },
-  columns: COLUMNS,
-  line: { width: '100%', paddingTop: space.xs },
-  bib: {
-    ...HALF,
-    paddingHorizontal: space.s,
-    paddingVertical: space.xs,
-    borderLeftWidth: 6,
-    borderRadius: radii.tag,
-    backgroundColor: palette.card,
-  },
-  name: { fontSize: 16 },
-  teamA: { borderColor: palette.teamA },
-  teamB: { borderColor: palette.teamB },
-  noKeeper: { borderColor: palette.caution, backgroundColor: palette.cautionWash },
+  list: { paddingHorizontal: space.s },
+  band: { flexDirection: 'row', gap: 6 },
+  heads: { paddingTop: 6, backgroundColor: palette.page },
+  sides: { paddingBottom: space.s },
 });

@@ -1,45 +1,76 @@
 import { useState, type ReactElement } from 'react';
-import { BottomSheet, MenuRow, AppText } from '../../../components/common';
-import { useSteady } from '../../../hooks';
-import { byName, otherSide, SIDE_NAMES, sideOf } from '../../../rules';
-import { appStore } from '../../../store';
-import type { Player, SideKey } from '../../../types';
-import { withIds } from '../../../utils';
-import { useOpenSession } from '../OpenSession';
+import { AppText, BottomSheet, ChoiceRow, MenuRow } from '../../../components/common';
+import { usePlayers } from '../../../hooks';
+import { byName, keepsGoal, nameOf, sideName } from '../../../rules';
+import { appStore, type SessionTarget } from '../../../store';
+import { BIBS } from '../../../theme/bibs';
+import type { Player } from '../../../types';
+import { counted, dotted, upperFirst, withIds } from '../../../utils';
+import { useFromSession, useIsPast } from '../useSession';
 import { SidesList } from './SidesList';
 
-export function SidesView(): ReactElement {
-  const { session, players } = useOpenSession();
-  const [needsKeeper, setNeedsKeeper] = useState<SideKey | null>(null);
+export function SidesView({ target }: { target: SessionTarget }): ReactElement {
+  const split = useFromSession(target, ({ sides, standInKeepers }) => ({ sides, standInKeepers }));
+  const sideCount = useFromSession(target, ({ sides }) => sides.length);
+  const isPast = useIsPast(target);
+  const players = usePlayers();
+  const [mover, setMover] = useState<Player | null>(null);
+  const [goal, setGoal] = useState<number | null>(null);
 
-  const move = useSteady(({ id, nameEn }: Player) =>
-    appStore.moveAcross([id], `${nameEn} to ${SIDE_NAMES[otherSide(sideOf(session, id))]}`),
-  );
-
-  function nameStandIn({ id, nameEn }: Player): void {
-    appStore.nameStandIn(id, `${nameEn} in goal`);
-    setNeedsKeeper(null);
+  function move(player: Player, to: number): void {
+    const label = `${nameOf(player, players)} to ${sideName(to)}`;
+    appStore.moveAcross(target, [{ playerId: player.id, to }], label);
+    setMover(null);
   }
 
+  function nameStandIn(side: number, player: Player | null): void {
+    const label = player ? `${nameOf(player, players)} in goal` : 'No stand-in';
+    appStore.nameStandIn(target, side, player?.id ?? null, label);
+    setGoal(null);
+  }
+
+  const goalSide = goal === null ? [] : (split.sides[goal] ?? []);
   return (
     <>
-      <SidesList onMove={move} onStandIn={setNeedsKeeper} />
-      {needsKeeper && (
-        <BottomSheet
-          title={`In goal for ${SIDE_NAMES[needsKeeper]}`}
-          onClose={() => setNeedsKeeper(null)}
-        >
+      <SidesList
+        split={split}
+        isPast={isPast}
+        onPlayer={(player, side) => (sideCount === 2 ? move(player, 1 - side) : setMover(player))}
+        onStandIn={setGoal}
+      />
+      {mover && (
+        <BottomSheet title={`Move ${nameOf(mover, players)}`} onClose={() => setMover(null)}>
+          {split.sides.map(
+            (ids, side) =>
+              !ids.includes(mover.id) && (
+                <MenuRow
+                  key={side}
+                  icon="arrow-right"
+                  title={`To ${sideName(side)}`}
+                  detail={dotted(upperFirst(BIBS[side]!.name), counted(ids.length, 'player'))}
+                  onPress={() => move(mover, side)}
+                />
+              ),
+          )}
+        </BottomSheet>
+      )}
+      {goal !== null && (
+        <BottomSheet title={`In goal for ${sideName(goal)}`} onClose={() => setGoal(null)}>
           <AppText kind="detail">For this session only.</AppText>
-          {withIds(players, session[needsKeeper])
+          {withIds(players, goalSide)
+            .filter((player) => !keepsGoal(player))
             .sort(byName)
             .map((player) => (
-              <MenuRow
+              <ChoiceRow
                 key={player.id}
-                icon="hand-back-right-outline"
-                title={player.nameEn}
-                onPress={() => nameStandIn(player)}
+                title={nameOf(player, players)}
+                chosen={split.standInKeepers.includes(player.id)}
+                onPress={() => nameStandIn(goal, player)}
               />
             ))}
+          {goalSide.some((id) => split.standInKeepers.includes(id)) && (
+            <ChoiceRow title="No stand-in" chosen={false} onPress={() => nameStandIn(goal, null)} />
+          )}
         </BottomSheet>
       )}
     </>
