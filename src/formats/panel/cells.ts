@@ -1,30 +1,20 @@
-import { upperFirst } from '../../utils';
+/** What people put in a cell to say that they have nothing to put in it. */
+export const isBlank = (cell: string): boolean =>
+  /^([-–—?._/ ]*|#?n\/a|n\.a\.?|none|nil|null|tb[acd]|unknown|not (sure|known)|don['’]?t know)$/i.test(
+    cell,
+  ) || cell === 'NA';
 
-/** 7, 07, 7.0 and #7 are all 7. Anything else, or outside 1–99, is null. */
+/** 7, 07, 7.0, 7. and #7 are all 7. Anything else, or outside 1–99, is null. */
 export function readNumber(cell: string): number | null {
-  const number = Number(/^(?:#|no\.?)? ?(\d+)(?:[.,]0*)?$/i.exec(cell.normalize('NFKC'))?.[1]);
+  const number = Number(/^(?:#|no\.?)? ?(\d+)(?:[.,]0*|\))?$/i.exec(cell.normalize('NFKC'))?.[1]);
   return number >= 1 && number <= 99 ? number : null;
 }
 
-/** Parts a typed list's "7. " or bullet from the name after it. */
-export function readListEntry(cell: string): { name: string; number: number | null } {
-  const [, digits = '', name = cell] =
-    /^(?:(\d{1,2})(?:[.):] ?| (?:[-–] )?)|[-–•*] )(\p{L}.*)$/u.exec(cell) ?? [];
-  return { name, number: readNumber(digits) };
-}
-
-function wordCase(word: string): string {
-  if (word === 'de') return word;
-  if (/^[acdjmpt]j$/.test(word)) return word.toUpperCase();
-  return word.replace(
-    /^(mc|\p{L}['’])?(.*)$/u,
-    (_, prefix = '', rest: string) => upperFirst(prefix) + upperFirst(rest),
-  );
-}
-
-/** A name typed all in capitals or all in small letters gets its usual capitals. Others are kept. */
-export function nameCase(name: string): string {
-  const lower = name.toLowerCase();
-  const isOneCase = name === lower || name === name.toUpperCase();
-  return isOneCase && /^[\p{L} '’.-]+$/u.test(name) ? lower.replace(/[^ .-]+/g, wordCase) : name;
+/** 4, 4/5, "4 stars" and four stars are all 4. Anything else, or outside 1–5, is null. */
+export function readRating(cell: string): number | null {
+  const stars = cell.replace(/[☆\uFE0F ]/g, '');
+  const rating = /^[*★⭐]+$/.test(stars)
+    ? stars.length
+    : readNumber(stars.replace(/(\/5|stars?)$/i, ''));
+  return rating !== null && rating <= 5 ? rating : null;
 }

@@ -4,54 +4,72 @@ import '@kayahr/text-encoding/encodings/utf-16be';
 import '@kayahr/text-encoding/encodings/utf-16le';
 import '@kayahr/text-encoding/encodings/windows-1252';
 import { analyse } from 'chardet';
-import { MOST_ROWS, notATable, tooManyRows } from './limits';
+import { parse } from 'papaparse';
+import { notATable, tooMuch, unreadable } from './limits';
+import { addRow, type Sheet, type TableRow } from './tableRow';
 
-/** chardet is slow, and only the bytes from the first accent or mark on tell it anything. */
-function decode(bytes: Uint8Array): string {
-  const from = Math.max(
-    0,
-    bytes.findIndex((byte) => byte > 0x7f),
-  );
-  const unicode = analyse(bytes.subarray(from, from + 1024)).find(
-    ({ name, confidence }) => /^UTF-(8|16)/.test(name) && confidence >= 80,
-  );
-  return new TextDecoder(unicode?.name ?? 'windows-1252').decode(bytes);
-}
+const MOST_TEXT_BYTES = 2 * 1024 * 1024;
+const MOST_LINES = 50_000;
 
-/** Refuses a far too long file before the work of decoding it. A cell may span a few lines. */
-function refuseManyLines(bytes: Uint8Array): void {
-  let lines = 0;
-  let hasText = false;
-  for (let at = 0; at < bytes.length; at++) {
-    const byte = bytes[at]!;
-    if (byte > 0x40) hasText = true;
-    else if (hasText && (byte === 0x0a || byte === 0x0d)) {
-      hasText = false;
-      if (++lines > MOST_ROWS * 8) throw tooManyRows();
-    }
-  }
-}
-
-/** The separator that most lines have. A count of marks is misled by "RCB, FB, LCB" in a cell. */
-function separatorOf(text: string): string {
-  const lines = text
-    .slice(0, 8192)
-    .replace(/"[^"]*"/g, '')
-    .split(/[\r\n]+/);
-  const linesWith = (mark: string): number => lines.filter((line) => line.includes(mark)).length;
-  return ['\t', ';', ','].reduce((best, mark) => (linesWith(mark) > linesWith(best) ? mark : best));
-}
+/** All that there is in the empty rows that Excel can save below a table. */
+const PADDING = new Set([...'\0\t\n\r ,;'].map((mark) => mark.charCodeAt(0)));
 
 /** Control characters, or the opening of a PDF, a web page, JSON or rich text. */
 const NOT_DELIMITED =
   /[\x00-\x08\x0e-\x19]|^\s*(%PDF|<(\?xml|!doctype|html|table|svg)|\{\\rtf|[{[]\s*["{])/i;
 
-/** The file as text under a `sep=` line, which also stops SheetJS guessing at other formats. */
-export function delimitedText(bytes: Uint8Array): string {
+/** chardet is slow, and only the bytes from the first accent or mark on tell it anything. */
+function decode(bytes: Uint8Array): string {
+  const from = bytes.findIndex((byte) => byte > 0x7f);
+  const matches = analyse(bytes.subarray(Math.max(0, from), from + 1025));
+  const unicode = matches.find((one) => /^UTF-(8|16)/.test(one.name) && one.confidence >= 80);
+  return new TextDecoder(unicode?.name ?? 'windows-1252').decode(bytes);
+}
+
+/** The separator that most lines have. A count of marks is misled by "RCB, FB, LCB" in a cell. */
+function separatorOf(top: string): string {
+  const lines = top.replace(/"[^"]*"/g, '').split('\n');
+  const linesWith = (mark: string): number => lines.filter((line) => line.includes(mark)).length;
+  // A tie goes to the mark that is least likely inside a cell.
+  return ['\t', ';', ',', '|'].reduce((best, mark) =>
+    linesWith(mark) > linesWith(best) ? mark : best,
+  );
+}
+
+/** Two stray quotation marks make one cell of the rows between them, and break no rule of CSV. */
+function swallowed(cells: string[], separator: string): string | undefined {
+  const [first, ...later] = cells.join(separator).split('\n', 20);
+  const isRow = (line = ''): boolean => line.split(separator).length === cells.length;
+  return later.length > 0 && cells.length > 1 && isRow(first) && later.every(isRow)
+    ? `Quotation marks may have hidden other rows in this one: ${later.join(' ').slice(0, 200)}`
+    : undefined;
+}
+
+export function readText(file: Uint8Array): Sheet {
+  // The end is rounded to a whole character of UTF-16.
+  const bytes = file.subarray(0, (file.findLastIndex((byte) => !PADDING.has(byte)) + 2) & ~1);
   if (NOT_DELIMITED.test(decode(bytes.subarray(0, 1024)))) throw notATable();
-  refuseManyLines(bytes);
-  const text = decode(bytes);
-  const declared = /^"?sep=(.)"?[,;\t]*(?:\r\n?|\n)/i.exec(text);
-  const body = text.slice(declared?.[0].length ?? 0).replace(/([,;\t\n])[ \u00A0]+"/g, '$1"');
-  return `sep=${declared?.[1] ?? separatorOf(body)}\n${body}\n`;
+  if (bytes.length > MOST_TEXT_BYTES) throw tooMuch('It holds over 2 MB of text');
+  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  const [declaration = '', declared] = /^"?sep=(.)"?[,;\t]*(?=\n)/i.exec(text) ?? [];
+  const separator = declared ?? separatorOf(text.slice(0, 8192));
+  // People type a space before a quoted cell, and open a plain one with a "nickname".
+  const body = text
+    .slice(declaration.length && declaration.length + 1)
+    .replace(/([,;\t\n])[ \u00A0]+"(?=[^\s",;])/g, '$1"')
+    .replace(/(^|[,;\t\n])"(\p{L}[^"\n]*)"(?= *[^\s",;|])/gu, '$1“$2”');
+
+  const rows: TableRow[] = [];
+  let row = 0;
+  parse<string[]>(body, {
+    delimiter: separator,
+    newline: '\n',
+    fastMode: false,
+    step: ({ data, errors }) => {
+      if (++row > MOST_LINES) throw tooMuch('It runs on for over 50,000 lines');
+      if (errors.length > 0) throw unreadable(`A quotation mark on row ${row} is never closed.`);
+      addRow(rows, row, data, swallowed(data, separator));
+    },
+  });
+  return { name: '', separator, rows };
 }

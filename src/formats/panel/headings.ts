@@ -1,105 +1,126 @@
 import { fold } from '../../utils';
+import { labelOf } from './labels';
 import { HEADING_DEPTH } from './limits';
-import type { TableRow } from './table';
+import { filledCells, type TableRow } from './tableRow';
 
-const FIRST = '(first|fore|given|christian) ?names?|first';
-const LAST = '(sur|last|family|second) ?names?|last';
-const WHOLE = '(full ?)?names?';
-const IRISH = '(in )?irish|(as |i n)?gaeilge|gaelic|ga';
-const inIrish = (words: string): string => `(${IRISH}) ?(${words})|(${words}) ?(${IRISH})`;
+// Headings are matched without their spaces, so "Player Number" and "PLAYERNUMBER" are one.
+const FIRST = '(first|fore|given|christian)names?|first|fname';
+const LAST = '(sur|last|family|second)names?|last|lname';
+const WHOLE =
+  '(full)?names?|first(name)?(and)?(last|sur)name|name(and)?surname|(sur|last)name(first|fore)name';
+const IRISH = '(in)?irish|(as|in)?gaeilge|gaelic|ga';
+const inIrish = (words: string): string => `(${IRISH})(${words})|(${words})(${IRISH})`;
 
 /** Whole headings only, so "Parent name" and "Phone number" are not taken for the player's. */
 const PATTERNS = {
-  whole: `${WHOLE}|players?|members?|child(ren)?|athletes?|imreoir(i)?|bearla`,
+  whole: `${WHOLE}|imreoir(i)?|bearla|ainm(as)?bearla|english`,
   first: FIRST,
   last: LAST,
-  ainm: 'ainm(neacha)?( iomlan| an imreora)?|cead ?ainm|ainm baiste',
+  ainm: 'ainm(neacha)?(iomlan|animreora|anphaiste)?|ceadainm|ainmbaiste',
   sloinne: 'sloinne',
-  irish: `${inIrish(`${WHOLE}|${FIRST}|ainm|cead ?ainm`)}|${IRISH}`,
+  irishFirst: inIrish(`${FIRST}|ceadainm`),
+  irish: `${inIrish(`${WHOLE}|ainm`)}|${IRISH}`,
   irishLast: inIrish(`${LAST}|sloinne`),
-  jersey: '(jersey|shirt|squad|panel|geansai) ?(number|no|num|nr|#)?|uimhir (geansai|scuaid)',
+  jersey: '(jersey|shirt|squad|panel|geansai)(number|no|num|nr|#)?|uimhir(geansai|scuaid)',
   number: 'numbers?|no|num|nr|#|uimhir|uimh',
   position:
-    '((preferred|main|best|usual|playing) )?(positions?|pos|posn)( 1)?|plays|ionad( imeartha)?|suiomh|ait',
-  other:
-    '(.* )?(id|identifier|rating|stars|age|dob|birth|born|year|gender|sex|e ?mail|phone|mobile|tel|contact|' +
-    'address|eircode|parent|guardian|mother|father|mum|mam|dad|kin|emergency|coach|manager|school|' +
-    'notes?|comments?|status|paid|team|club|membership|aois|fon|guthan|seoladh|tuismitheo(ir|ra)|data)s?( .*)?',
+    '(pref(erred)?|favou?rite|main|best|usual|playing|primary|secondary|first|second|third|1st|2nd|3rd|other|alt(ernat(iv)?e)?|backup)?' +
+    '(choice)?(positions?|pos|posn)(played)?|(also)?plays|ionad(imeartha)?|suiomh|ait',
+  rating: '(overall|star|skill|ability)?(ratings?|level)(outof)?|stars?(outof)?|ability|ratail',
 };
 
-export type Heading = keyof typeof PATTERNS;
+/** `filler` is whoever filled in a form, and `group` a column of players such as "Subs". */
+export type Heading = keyof typeof PATTERNS | 'filler' | 'group' | 'other';
 
 const MATCHERS = Object.entries(PATTERNS).map(([heading, pattern]) => ({
   heading: heading as Heading,
   pattern: new RegExp(`^(${pattern})$`),
 }));
 
-export function headingOf(cell: string): Heading | null {
-  const words = fold(cell)
+const ADULT =
+  /parent|guardian|mother|father|\b(mum|mam|dad|kin)\b|emergency|coach|manager|mentor|tuismitheo/;
+
+const OTHER = new RegExp(
+  '\\b(id|identifier|age|dob|birth|born|year|gender|sex|e ?mail|phone|mobile|tel|contact|timestamp|size|' +
+    'address|eircode|school|class|notes?|comments?|status|paid|team|club|member(ship)?|medical|consent|' +
+    'aois|fon|guthan|seoladh|data|date)s?\\b',
+);
+
+const PLAYER =
+  /\b(player|child(ren)?|daughter|son|girl|boy|athlete|participant|pupil|student|kid)s?(?=\b|name|first|fore|sur|last|full|n[uo]|pos|irish|rat)/g;
+const FILLER =
+  /\b(what|is|are|the|of|your|please|enter|or|their|his|her|member(?= (\w+ )?\w*name)|in english|english(?=.)|en$)\b/g;
+
+const wordsOf = (cell: string): string =>
+  fold(cell.slice(0, 120).replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
     .replace(/'s\b|\(s\)/g, '')
+    .replace(
+      /\((?!(in |as )?(irish|gaeilge|english|first|last|parent|child|player|ga\b|en\b))[^()]*\)/g,
+      '',
+    )
     .replace(/[^a-z\d#]+/g, ' ')
-    .trim()
-    .replace(/^(players?|member|child) (?=.)| of (player|child)$/g, '')
-    .replace(/^english ?(?=.)| (in )?english$| en$/g, '')
-    .replace(/^(ainm (as )?bearla|english)$/, 'name');
-  return MATCHERS.find(({ pattern }) => pattern.test(words))?.heading ?? null;
+    .trim();
+
+/** A heading without its count, so that "Child 1 name" and "Child 2 name" match. */
+export const headingKey = (cell: string): string =>
+  wordsOf(cell).replace(/\d+(?!st|nd|rd)|\s/g, '');
+
+/** Whether a heading says that its column is about the player, as "Daughter's name" does. */
+export const isAboutPlayer = (cell: string): boolean => wordsOf(cell).search(PLAYER) >= 0;
+
+export function headingOf(cell: string): Heading | null {
+  const words = wordsOf(cell);
+  if (!words) return null;
+  if (ADULT.test(words)) return 'other';
+  const core = words
+    .replace(PLAYER, ' ')
+    .replace(FILLER, ' ')
+    .replace(/\d+(?!st|nd|rd)|\s/g, '');
+  const isPlayers = isAboutPlayer(cell);
+  if ((isPlayers && !core && !/^(boy|girl)$/.test(words)) || /^members?$/.test(words))
+    return 'whole';
+  const found = MATCHERS.find(({ pattern }) => pattern.test(core))?.heading;
+  if (found === 'whole' && !isPlayers && /\byour\b/.test(words)) return 'filler';
+  if (found) return found;
+  if (OTHER.test(words) && !/^team \w$|^\w team$/.test(words)) return 'other';
+  if (isPlayers && /\bname\b/.test(words)) return /irish|gaeilge/.test(words) ? 'irish' : 'whole';
+  return labelOf(cell)?.kind === 'players' || /^u ?\d\d?s?$/.test(words) ? 'group' : null;
 }
 
-const NAMING: (Heading | null)[] = ['whole', 'first', 'last', 'ainm', 'sloinne', 'irish'];
-
-const filledCount = ({ cells }: TableRow): number => cells.filter(Boolean).length;
+export const NAMING: readonly (Heading | null)[] = [
+  ...(['whole', 'first', 'last', 'ainm', 'sloinne'] as const),
+  ...(['irish', 'irishFirst', 'filler'] as const),
+];
 
 /** How many headings a row has, or 0 if it reads as a player or a title. */
-function headingCount({ cells }: TableRow, rows: TableRow[]): number {
+function headingCount(row: TableRow, rows: TableRow[]): number {
+  const { cells } = row;
   // A column that says "Player" or "No" in rows that otherwise differ is data.
-  const others = rows.filter((row) => row.cells.join() !== cells.join() && filledCount(row) > 1);
+  const others = rows.filter(
+    (one) => one.cells.join() !== cells.join() && filledCells(one).length > 1,
+  );
   const isData = (cell: string, at: number): boolean =>
-    others.some((row) => row.cells[at] === cell);
-  const found = cells.flatMap((cell, at) => (cell && !isData(cell, at) && headingOf(cell)) || []);
+    others.some((one) => one.cells[at] === cell);
+  const all = cells.flatMap((cell, at) => (cell && !isData(cell, at) && headingOf(cell)) || []);
+  const found = all.length === filledCells(row).length ? all : all.filter((one) => one !== 'group');
   const isHeader =
     found.some((heading) => NAMING.includes(heading)) ||
     (found.length >= 2 &&
       found.some((heading) => heading !== 'other') &&
       !cells.some((cell) => /^\d/.test(cell)));
-  return isHeader ? found.length : 0;
+  // "Players: Aoife Brannock, Niamh Corrigan" and "Subs, Players" are lines of a list.
+  return isHeader && !cells.some((cell) => /: ?\p{Lu}\S+ \p{Lu}/u.test(cell)) ? found.length : 0;
 }
 
-const TITLE_WORDS =
-  /\b(panel|squad|team|list|players|gaa|clg|club|football|hurling|camogie|u\d+|(19|20)\d\d)\b|:$/i;
-
-interface Layout {
-  /** Rows above the table. */
-  titles: TableRow[];
-  headings: string[] | null;
-  body: TableRow[];
-}
-
-/** A ruled line, a code fence or a `# comment`, as come with text that is pasted or exported. */
-const DECORATION = /^(`{3}\w*|[-–—=_*~]{3,}|# .*:.*)$/;
-
-export function findLayout(table: TableRow[]): Layout {
-  const rows = table.filter(({ cells }) => !DECORATION.test(cells.join('')));
+/** Which row holds the headings of a table with several columns, or -1. */
+export function findHeader(rows: TableRow[]): number {
   const top = rows.slice(0, HEADING_DEPTH);
-  const counts = top.map((row) => headingCount(row, top));
+  // A lone heading needs a table under it. Otherwise it is one more line of a list.
+  const isWide = (row: TableRow): boolean => filledCells(row).length > 1;
+  const counts = top.map((row) => (isWide(row) ? headingCount(row, top) : 0));
   let header = counts.findIndex((count) => count > 0);
-  // A title such as "Players" also reads as a heading, so a header just below it wins.
-  for (let at = header + 1; header >= 0 && at < Math.min(header + 4, counts.length); at++) {
-    const follows = at === header + 1 && filledCount(rows[header]!) === 1;
-    if (counts[at]! > counts[header]! || (follows && counts[at]! > 0)) header = at;
-  }
-  if (header >= 0) {
-    return {
-      titles: rows.slice(0, header),
-      headings: rows[header]!.cells,
-      body: rows.slice(header + 1),
-    };
-  }
-  const start = rows.findIndex(
-    (row) => filledCount(row) > 1 || !TITLE_WORDS.test(row.cells.join('')),
-  );
-  return {
-    titles: rows.slice(0, Math.max(0, start)),
-    headings: null,
-    body: rows.slice(Math.max(0, start)),
-  };
+  // "Player, Parent" above the real headings also reads as a header, so a fuller one below it wins.
+  for (let at = header + 1; header >= 0 && at < Math.min(header + 4, counts.length); at++)
+    if (counts[at]! > counts[header]!) header = at;
+  return header;
 }

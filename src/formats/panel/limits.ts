@@ -8,13 +8,14 @@ export const HEADING_DEPTH = 20;
 
 export const unreadable = (cause: string): Refusal => new Refusal("Couldn't read this file", cause);
 
-export const tooManyRows = (): Refusal =>
-  unreadable(`It has more than ${MOST_ROWS} rows. Copy this team's rows to a new file.`);
+export const tooMuch = (cause: string): Refusal =>
+  unreadable(`${cause}. Copy this team's rows to a new file.`);
+
+export const tooManyRows = (): Refusal => tooMuch(`It has more than ${MOST_ROWS} rows`);
 
 export const notATable = (): Refusal =>
-  unreadable('It is not a table. Choose a .csv or .xlsx file.');
+  unreadable('It is not a table that this app reads. Choose a .csv or .xlsx file.');
 
 export function refuseLargePanel(bytes: number): void {
-  if (bytes > MOST_FILE_BYTES)
-    throw unreadable("It is over 5 MB. Copy this team's rows to a new file.");
+  if (bytes > MOST_FILE_BYTES) throw tooMuch('It is over 5 MB');
 }

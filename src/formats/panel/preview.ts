@@ -1,151 +1,186 @@
+import { hasLeft, nameOf, preferredPositions } from '../../rules';
 import { MAX_NAME, type Player } from '../../types';
-import { nameKey } from '../../utils';
-import { nameCase, readListEntry, readNumber } from './cells';
-import { findLayout } from './headings';
-import { MOST_ROWS, tooManyRows, unreadable } from './limits';
-import { guessMapping, type Column, type ColumnMapping } from './mapping';
-import { readPositions } from './positionWords';
-import { readTable, type TableRow } from './table';
+import { groupedBy, memoizeWeak, nameKey } from '../../utils';
+import type { Candidate, ImportedPlayer } from './candidate';
+import { differBySlip, twinKey } from './twins';
 
-export type ImportedPlayer = Pick<Player, 'nameEn' | 'nameGa' | 'number' | 'positions'>;
+export type Update = Partial<Pick<Player, 'nameGa' | 'number' | 'positions'>>;
 
-/** A file, read once. It can then be previewed under any mapping. */
-export interface Panel {
-  titles: string[];
-  /** In a bare list, a first line that stands apart. It may be a title, or the goalkeeper. */
-  doubtfulTitle: string | null;
-  columns: Column[];
-  headings: string[] | null;
-  body: TableRow[];
-  guess: ColumnMapping;
-}
-
-export interface ValidRow {
-  row: number;
-  player: ImportedPlayer;
-  /** What could not be read, and was left empty. */
-  flags: string[];
+export interface PreviewRow extends Candidate {
+  /** Its place among the candidates. Names on one line share a row number. */
+  id: number;
+  /** Why it starts unticked, or null if it starts ticked. */
+  reason: string | null;
+  /** False until it has a name that can be stored. */
+  canTick: boolean;
+  /** True if the squad has a player of that very name. */
+  isKnown: boolean;
+  /** What ticking it changes, where it updates a player and adds nobody. */
+  update?: { of: Player; changes: Update };
 }
 
 export interface SkippedRow {
   row: number;
+  name: string;
   reason: string;
 }
 
-export interface ImportPreview {
+export interface ImportPlan {
   added: ImportedPlayer[];
-  /** The same players as `added`, with where each came from. */
-  valid: ValidRow[];
+  /** By player id. */
+  updated: Map<string, Update>;
   skipped: SkippedRow[];
 }
 
-const lineApart = ([first, second, third]: TableRow[]): string | null =>
-  first && second && third && second.row > first.row + 1 && third.row === second.row + 1
-    ? first.cells.join('')
-    : null;
+const keysOf = memoizeWeak(({ nameEn, nameGa }: ImportedPlayer) => ({
+  exact: nameKey(nameEn),
+  twin: twinKey(nameEn),
+  irishTwin: nameGa && twinKey(nameGa),
+}));
 
-export function readPanel(bytes: Uint8Array): Panel {
-  const { titles, headings, body } = findLayout(readTable(bytes));
-  if (body.length > MOST_ROWS) throw tooManyRows();
-  if (body.length === 0)
-    throw unreadable(headings ? 'It has headings, but no players.' : 'It is empty.');
-  const columns = Array.from(
-    { length: Math.max(...body.map(({ cells }) => cells.length)) },
-    (_, index) => ({
-      index,
-      heading: headings?.[index] ?? '',
-      values: body.map(({ cells }) => cells[index] ?? '').filter(Boolean),
-    }),
-  ).filter(({ values }) => values.length > 0);
+/** What is new in a row. A blank erases nothing, and "Backs" does not replace "Full back". */
+function changesTo(player: Player, { player: read, hasLineOnly }: Candidate): Update {
+  const positions = preferredPositions(player);
+  const saysNothingNew = hasLineOnly
+    ? positions.some((position) => read.positions.includes(position))
+    : positions.join() === read.positions.join();
   return {
-    titles: titles.map(({ cells }) => cells.filter(Boolean).join(' ')),
-    doubtfulTitle: headings === null && columns.length === 1 ? lineApart(body) : null,
-    columns,
-    headings,
-    body,
-    guess: guessMapping(columns, headings !== null),
+    ...(read.nameGa !== null && read.nameGa !== player.nameGa && { nameGa: read.nameGa }),
+    ...(read.number !== null && read.number !== player.number && { number: read.number }),
+    ...(read.positions.length > 0 && !saysNothingNew && { positions: read.positions }),
   };
 }
 
-/** A whole name beside a surname column is not given the surname twice. */
-const joined = (first: string, last: string): string =>
-  nameCase(
-    last && nameKey(first).endsWith(` ${nameKey(last)}`) ? first : `${first} ${last}`.trim(),
+type Verdict = Pick<PreviewRow, 'reason' | 'update'>;
+
+function againstNamesakes(candidate: Candidate, namesakes: Player[], updates: boolean): Verdict {
+  const { nameEn, number } = candidate.player;
+  const matches = namesakes.filter(
+    (one) => namesakes.length === 1 || (number !== null && one.number === number),
   );
-
-function readRow({ row, cells }: TableRow, mapping: ColumnMapping): ValidRow {
-  const cell = (field: keyof ColumnMapping): string => cells[mapping[field] ?? -1] ?? '';
-  const entry = readListEntry(cell('name'));
-  const nameEn = joined(entry.name, cell('surname'));
-
-  const [firstWord = '', ...laterWords] = nameEn.split(' ');
-  const [englishFirst, englishLast] = cell('surname')
-    ? [nameCase(entry.name), nameCase(cell('surname'))]
-    : [firstWord, laterWords.join(' ')];
-  const [irishFirst, irishLast] = [nameCase(cell('irishName')), nameCase(cell('irishSurname'))];
-  const isHalf =
-    mapping.irishSurname !== null || (mapping.surname !== null && !irishFirst.includes(' '));
-  const nameGa =
-    irishFirst || irishLast
-      ? joined(irishFirst || englishFirst, irishLast || (isHalf ? englishLast : ''))
-      : '';
-
-  const number = readNumber(cell('number'));
-  const { positions, unread } = readPositions(cell('position'));
-  const flags = [
-    ...(cell('number') && number === null
-      ? [`"${cell('number')}" is not a number from 1 to 99`]
-      : []),
-    ...unread.map((words) => `"${words}" is not a position`),
-    ...(nameGa.length > MAX_NAME ? [`The Irish name is over ${MAX_NAME} characters`] : []),
-  ];
-  return {
-    row,
-    flags,
-    player: {
-      nameEn,
-      nameGa: nameGa && nameGa.length <= MAX_NAME ? nameGa : null,
-      number: mapping.number === null ? entry.number : number,
-      positions,
-    },
-  };
+  const known = `${nameEn} is already in the squad`;
+  const left = namesakes.every(hasLeft) ? ', among those who have left' : '';
+  if (!updates) return { reason: known + left };
+  if (matches.length !== 1)
+    return {
+      reason: `The squad has ${namesakes.length} players named ${nameEn}. Edit the right one by hand`,
+    };
+  const changes = changesTo(matches[0]!, candidate);
+  return Object.keys(changes).length === 0
+    ? { reason: `${known}${left}, with nothing new` }
+    : {
+        reason: candidate.doubt ?? (left ? known + left : null),
+        update: { of: matches[0]!, changes },
+      };
 }
 
-export function previewPanel(
-  panel: Panel,
+/** Decides which rows start ticked, and gives every other row its reason. */
+export function judgeRows(
+  candidates: readonly Candidate[],
   squad: readonly Player[],
-  mapping: ColumnMapping,
-): ImportPreview {
-  const taken = new Map(squad.map(({ nameEn }) => [nameKey(nameEn), 'is already in the squad']));
-  const headings = panel.headings?.join();
-  const valid: ValidRow[] = [];
-  const skipped: SkippedRow[] = [];
-  for (const line of panel.body) {
-    const read = readRow(line, mapping);
-    const { nameEn } = read.player;
-    const key = nameKey(nameEn);
-    const reason = [
-      !nameEn && 'No name',
-      /^((grand |sub ?)?totals?|iomlán)( players)?:?( \d+)?$/.test(key) && 'A total, not a player',
-      line.cells.join() === headings && 'Repeats the headings',
-      nameEn.length > MAX_NAME && `The name is over ${MAX_NAME} characters`,
-      taken.has(key) && `${nameEn} ${taken.get(key)}`,
-    ].find(Boolean);
-    if (reason) skipped.push({ row: line.row, reason });
-    else {
-      valid.push(read);
-      taken.set(key, `is a duplicate of row ${line.row}`);
+  updates = false,
+): PreviewRow[] {
+  const byName = groupedBy(squad, (player) => keysOf(player).exact);
+  const known = squad.map((player) => ({ player, ...keysOf(player) }));
+  const earlier = new Map<string, Candidate>();
+  const updated = new Map<Player, number>();
+
+  function verdict(candidate: Candidate): Verdict {
+    const { player, doubt, row } = candidate;
+    const { exact, twin } = keysOf(player);
+    const namesakes = byName.get(exact);
+    if (namesakes) {
+      const found = againstNamesakes(candidate, namesakes, updates);
+      if (!found.update) return found;
+      const first = updated.get(found.update.of);
+      if (first !== undefined) return { reason: `${player.nameEn} is a duplicate of row ${first}` };
+      updated.set(found.update.of, row);
+      return found;
     }
+    if (doubt) return { reason: doubt };
+    // Namesakes in a squad are known to be two players.
+    const before = candidate.shownAs === undefined ? earlier.get(twin) : undefined;
+    if (before && keysOf(before.player).exact === exact)
+      return { reason: `${player.nameEn} is a duplicate of row ${before.row}` };
+    if (before)
+      return {
+        reason: `${player.nameEn} is very like ${before.player.nameEn}, on row ${before.row}`,
+      };
+    const like = known.find(
+      (one) => one.twin === twin || one.irishTwin === twin || differBySlip(one.twin, twin),
+    );
+    if (like) {
+      const where = hasLeft(like.player) ? 'who has left' : 'who is in the squad';
+      return { reason: `${player.nameEn} may be ${nameOf(like.player, squad)}, ${where}` };
+    }
+    earlier.set(twin, candidate);
+    return { reason: null };
   }
-  return { added: valid.map(({ player }) => player), valid, skipped };
+
+  return candidates.map((candidate, id) => {
+    const { nameEn } = candidate.player;
+    const fault = !nameEn
+      ? (candidate.doubt ?? 'No name')
+      : nameEn.length > MAX_NAME && (candidate.doubt ?? `The name is over ${MAX_NAME} characters`);
+    return {
+      ...candidate,
+      id,
+      canTick: !fault,
+      isKnown: byName.has(keysOf(candidate.player).exact),
+      ...(fault ? { reason: fault } : verdict(candidate)),
+    };
+  });
 }
 
-/** What importing a file would do. It throws "Couldn't read this file", with the cause. */
-export function previewImport(
-  bytes: Uint8Array,
+/** The manager's own ticks, by row id. Other rows are as they started. */
+export type Ticks = ReadonlyMap<number, boolean>;
+
+export const isTicked = (row: PreviewRow, ticks?: Ticks): boolean =>
+  row.canTick && (ticks?.get(row.id) ?? row.reason === null);
+
+/** What a tap on Import would do. */
+export function planImport(rows: readonly PreviewRow[], ticks?: Ticks): ImportPlan {
+  const plan: ImportPlan = { added: [], updated: new Map(), skipped: [] };
+  for (const one of rows) {
+    const { row, player, update, reason } = one;
+    if (!isTicked(one, ticks)) {
+      if (!one.isTitle)
+        plan.skipped.push({
+          row,
+          name: player.nameEn,
+          reason: withName(player.nameEn, reason ?? 'Unticked'),
+        });
+    } else if (update) plan.updated.set(update.of.id, update.changes);
+    else plan.added.push(player);
+  }
+  return plan;
+}
+
+const withName = (name: string, reason: string): string =>
+  reason.includes(name) ? reason : `${name}. ${reason}`;
+
+/** For each ticked row whose number someone else would also wear, who that is. By row id. */
+export function wornNumbers(
+  rows: readonly PreviewRow[],
   squad: readonly Player[],
-  mapping?: ColumnMapping,
-): ImportPreview {
-  const panel = readPanel(bytes);
-  return previewPanel(panel, squad, mapping ?? panel.guess);
+  ticks?: Ticks,
+): Map<number, string> {
+  const ticked = rows.filter((row) => isTicked(row, ticks));
+  const renumbered = new Set(
+    ticked.flatMap(({ update }) => (update?.changes.number ? update.of : [])),
+  );
+  const wearers = new Map(
+    squad
+      .filter((player) => !hasLeft(player) && !renumbered.has(player))
+      .map((player) => [player.number, nameOf(player, squad)]),
+  );
+  const worn = new Map<number, string>();
+  for (const { id, player, update } of ticked) {
+    const number = update ? update.changes.number : player.number;
+    if (!number) continue;
+    const wearer = wearers.get(number);
+    if (wearer) worn.set(id, `Number ${number} is already worn by ${wearer}`);
+    else wearers.set(number, player.nameEn);
+  }
+  return worn;
 }

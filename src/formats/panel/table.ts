@@ -1,97 +1,72 @@
-import { unzipSync } from 'fflate';
-import type { CellObject, ParsingOptions, WorkSheet } from 'xlsx';
-import { Refusal, tidy } from '../../utils';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import type { CellObject } from 'xlsx';
+import { Refusal } from '../../utils';
 import { loadSheetJs } from '../loadSheetJs';
-import { delimitedText } from './delimitedText';
-import {
-  HEADING_DEPTH,
-  MOST_ROWS,
-  notATable,
-  refuseLargePanel,
-  tooManyRows,
-  unreadable,
-} from './limits';
-
-export interface TableRow {
-  /** The row's number as a spreadsheet shows it. */
-  row: number;
-  cells: string[];
-}
+import { readText } from './delimitedText';
+import { MOST_ROWS, notATable, refuseLargePanel, tooMuch, unreadable } from './limits';
+import { addRow, type Sheet, type TableRow } from './tableRow';
 
 const MOST_UNPACKED_BYTES = 12 * 1024 * 1024;
-const MOST_COLUMNS = 200;
 const FIRST_LOOK_ROWS = MOST_ROWS + 100;
+const LAST_ROW = 1_048_576;
 
-// prettier-ignore
-const READING: ParsingOptions = {
-  dense: true, sheets: 0, raw: true, cellFormula: false, cellHTML: false,
-};
+const EMPTY_CELL = '<c r="[^<>]*(?:/>|><f[^<>]*(?:/>|>[^<>]*</f>)<v(?:/>|></v>)</c>)';
 
-function textOf(cell: CellObject | undefined, row: number): string {
-  if (!cell || cell.t === 'e') return '';
-  const text = cell.w ?? String(cell.v ?? '');
-  if (/^"[^"]*\n[^"]*$/.test(text))
-    throw unreadable(`A quotation mark on row ${row} is never closed.`);
-  return tidy(text).replace(/^"(.*)"$/, '$1');
+/**
+ * Links, and rows with only formatting or blank formulas. SheetJS makes a cell for every address that a
+ * link covers, and one link can cover a whole sheet.
+ */
+
+const NOT_CONTENT = new RegExp(
+  `<(?:\\w+:)?hyperlink [^<>]*>|<row r="[^<>]*(?:/>|>(?:${EMPTY_CELL})*</row>)`,
+  'g',
+);
+
+/** A workbook cut down to its content. Its listing is checked before anything is unpacked. */
+function contentOf(archive: Uint8Array): Uint8Array {
+  let size = 0;
+  const isWanted = (name: string): boolean =>
+    /^(xl\/|_rels\/|docProps\/|\[Content_Types\])/i.test(name) && /\.(xml|rels|vml)$/i.test(name);
+  unzipSync(archive, { filter: (part) => !(size += isWanted(part.name) ? part.originalSize : 1) });
+  if (size > MOST_UNPACKED_BYTES) throw tooMuch('Its cells and formatting unpack to over 12 MB');
+  const parts = unzipSync(archive, { filter: ({ name }) => isWanted(name) });
+  if (!parts['xl/workbook.xml']) throw notATable();
+  for (const [name, bytes] of Object.entries(parts))
+    parts[name] = strToU8(strFromU8(bytes, true).replace(NOT_CONTENT, ' '), true);
+  return zipSync(parts, { level: 0 });
 }
 
-function filledRows(sheet: WorkSheet): TableRow[] {
-  const rows: TableRow[] = [];
-  (sheet['!data'] ?? []).forEach((line: CellObject[], at: number) => {
-    const cells = Array.from(line.slice(0, MOST_COLUMNS), (cell) => textOf(cell, at + 1));
-    if (cells.some(Boolean)) rows.push({ row: at + 1, cells });
-    if (rows.length > MOST_ROWS + HEADING_DEPTH) throw tooManyRows();
-  });
-  return rows;
-}
+const textOf = (cell?: CellObject): string =>
+  !cell || cell.t === 'e' ? '' : (cell.w ?? String(cell.v ?? ''));
 
-function firstSheet(data: Uint8Array | string, options: ParsingOptions): WorkSheet {
-  const book = loadSheetJs().read(data, { ...READING, ...options });
-  const sheet = book.Sheets[book.SheetNames[0] ?? ''];
-  if (!sheet) throw new Error('No sheet');
-  return sheet;
-}
-
-/** Reads only the archive's listing, so that a small file cannot unpack into a huge one. */
-function checkArchive(bytes: Uint8Array): void {
-  let unpacked = 0;
-  let isWorkbook = false;
-  unzipSync(bytes, {
-    filter: ({ name, originalSize }) => {
-      unpacked += originalSize;
-      isWorkbook ||= /^(xl\/|content\.xml)/i.test(name);
-      return false;
-    },
-  });
-  if (!isWorkbook) throw notATable();
-  if (unpacked > MOST_UNPACKED_BYTES) {
-    throw unreadable(
-      `It holds far more than ${MOST_ROWS} rows. Copy this team's rows to a new file.`,
+function readSheets(data: Uint8Array, sheets: number[], sheetRows: number): Sheet[] {
+  const options = { sheets, sheetRows, dense: true, cellFormula: false, cellHTML: false };
+  const book = loadSheetJs().read(data, options);
+  return Object.entries(book.Sheets).flatMap(([name, sheet]) => {
+    // The top of a sheet is enough to refuse one that is too long, so the rest is read only after.
+    const rows: TableRow[] = [];
+    sheet['!data']?.forEach((line: CellObject[], at: number) =>
+      addRow(rows, at + 1, Array.from(line.slice(0, 200), textOf)),
     );
-  }
+    return sheetRows === FIRST_LOOK_ROWS && sheet['!fullref']
+      ? readSheets(data, sheets, LAST_ROW)
+      : { name, separator: '\t', rows };
+  });
 }
 
-/** The top of the sheet is read first, which is enough to refuse one that is too long. */
-function workbookRows(bytes: Uint8Array): TableRow[] {
-  const top = firstSheet(bytes, { type: 'array', sheetRows: FIRST_LOOK_ROWS });
-  const rows = filledRows(top);
-  const claimed = Number(/\d+$/.exec(top['!fullref'] ?? top['!ref'] ?? '')?.[0] ?? 0);
-  if (claimed >= 1_000_000) throw tooManyRows();
-  return claimed < FIRST_LOOK_ROWS ? rows : filledRows(firstSheet(bytes, { type: 'array' }));
-}
-
-/** The rows that hold anything, from a workbook's first sheet or from delimited text. */
-export function readTable(bytes: Uint8Array): TableRow[] {
+/** The first sheet of a workbook, or delimited text. `later` reads the tops of the next sheets. */
+export function readTable(bytes: Uint8Array): { first: Sheet; later(): Sheet[] } {
   refuseLargePanel(bytes.length);
   const opensWith = (...mark: number[]): boolean => mark.every((byte, at) => bytes[at] === byte);
+  const isArchive = opensWith(0x50, 0x4b, 0x03, 0x04);
+  // Excel keeps password-protected workbooks, like .xls files, in a compound file.
+  if (!isArchive && !opensWith(0xd0, 0xcf, 0x11, 0xe0))
+    return { first: readText(bytes), later: () => [] };
   try {
-    // Excel keeps password-protected workbooks, like .xls files, in a compound file.
-    if (opensWith(0xd0, 0xcf, 0x11, 0xe0)) return workbookRows(bytes);
-    if (!opensWith(0x50, 0x4b, 0x03, 0x04)) {
-      return filledRows(firstSheet(delimitedText(bytes), { type: 'string' }));
-    }
-    checkArchive(bytes);
-    return workbookRows(bytes);
+    const data = isArchive ? contentOf(bytes) : bytes;
+    const [first] = readSheets(data, [0], FIRST_LOOK_ROWS);
+    if (!first) throw new Error('No sheet');
+    return { first, later: () => readSheets(data, [1, 2, 3, 4, 5, 6, 7, 8, 9], 40) };
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw unreadable(

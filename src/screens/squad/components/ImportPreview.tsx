@@ -1,134 +1,237 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
+  AppList,
+  AppText,
   Chip,
-  WrapRow,
   layout,
   Notice,
   Page,
-  AppList,
+  Surface,
   TickRow,
-  AppText,
+  WrapRow,
 } from '../../../components/common';
-import { previewPanel, type Panel, type SkippedRow, type ValidRow } from '../../../formats';
-import { usePlayers } from '../../../hooks';
-import { POSITION_FACTS } from '../../../rules';
+import {
+  corrected,
+  isTicked,
+  judgeRows,
+  planImport,
+  readCandidates,
+  squadCandidates,
+  wornNumbers,
+  type Candidate,
+  type ColumnMapping,
+  type Correction,
+  type ImportPlan,
+  type Panel,
+  type PreviewRow,
+  type Ticks,
+} from '../../../formats';
+import { useBackStep, usePlayers, useShowsRatings } from '../../../hooks';
+import { dialogs } from '../../../services';
 import { appStore } from '../../../store';
-import { counted, dotted, toggled } from '../../../utils';
+import { space } from '../../../theme';
+import type { Player, TeamDocument } from '../../../types';
+import { counted } from '../../../utils';
 import { ColumnMapper } from './ColumnMapper';
+import { ImportCorrection } from './ImportCorrection';
+import { ImportRow } from './ImportRow';
+import type { ImportOutcome } from './ImportSummary';
 
-export interface ImportOutcome {
-  added: number;
-  skipped: SkippedRow[];
+export type ImportOrigin = { panel: Panel; team?: never } | { team: TeamDocument; panel?: never };
+
+/** A corrected row keeps the place that it had in the list. By row id. */
+type Corrections = ReadonlyMap<number, Correction & { place: number }>;
+
+const DISCARD = {
+  title: 'Discard your changes?',
+  message: 'Nobody has been imported yet.',
+  yes: 'Discard',
+  no: 'Keep editing',
+};
+
+/** Rows that need a look come first, and those that need none last. */
+function placeOf({ isTitle, isKnown, reason, update }: PreviewRow): number {
+  if (isTitle) return 3;
+  if (isKnown && !update) return 2;
+  return reason === null ? 1 : 0;
 }
 
+function useCandidates({ panel, team }: ImportOrigin, mapping?: ColumnMapping): Candidate[] {
+  return panel ? readCandidates(panel, mapping ?? panel.guess) : squadCandidates(team.players);
+}
+
+/** The rows in the source's order, and in the order that they are shown. */
+function useRows(
+  candidates: Candidate[],
+  corrections: Corrections,
+  squad: Player[],
+  updates: boolean,
+): [PreviewRow[], PreviewRow[]] {
+  const rows = judgeRows(
+    candidates.map((one, id) => (corrections.has(id) ? corrected(one, corrections.get(id)!) : one)),
+    squad,
+    updates,
+  );
+  const place = (row: PreviewRow): number => corrections.get(row.id)?.place ?? placeOf(row);
+  return [rows, [...rows].sort((one, other) => place(one) - place(other))];
+}
+
+function actionLabel({ added, updated }: ImportPlan): string {
+  if (updated.size === 0) return `Import ${counted(added.length, 'player')}`;
+  return added.length === 0
+    ? `Update ${counted(updated.size, 'player')}`
+    : `Import ${added.length} and update ${updated.size}`;
+}
+
+const reticked = (ticks: Ticks, rows: PreviewRow[], ticked: boolean): Ticks =>
+  new Map([...ticks, ...rows.map(({ id }) => [id, ticked] as const)]);
+
+const forgotten = (ticks: Ticks, rows: PreviewRow[]): Ticks =>
+  new Map([...ticks].filter(([id]) => !rows.some((row) => row.id === id)));
+
 interface ImportPreviewProps {
-  panel: Panel;
+  origin: ImportOrigin;
   onBack(): void;
   onImported(outcome: ImportOutcome): void;
 }
 
-export const spellSkipped = ({ row, reason }: SkippedRow): string => `Row ${row}: ${reason}`;
-
-const reading = ({ nameGa, number, positions }: ValidRow['player']): string =>
-  dotted(
-    nameGa,
-    number !== null && `Number ${number}`,
-    positions.map((one) => POSITION_FACTS[one].en).join(', '),
-  );
-
-export function ImportPreview({ panel, onBack, onImported }: ImportPreviewProps): ReactElement {
+export function ImportPreview({ origin, onBack, onImported }: ImportPreviewProps): ReactElement {
+  const { panel, team } = origin;
   const squad = usePlayers();
-  const [mapping, setMapping] = useState(panel.guess);
-  const [unticked, setUnticked] = useState<number[]>([]);
+  const showsRatings = useShowsRatings() && !team?.team.hidesRatings;
+  const [mapping, setMapping] = useState(panel?.guess);
+  const [updates, setUpdates] = useState(false);
+  const [corrections, setCorrections] = useState<Corrections>(new Map());
+  const [correcting, setCorrecting] = useState<PreviewRow | null>(null);
+  // A few players are picked from a whole team, so its rows start unticked.
+  const [opening] = useState<Ticks>(() => new Map(team?.players.map((_, id) => [id, false])));
+  const [ticks, setTicks] = useState(opening);
   const isDone = useRef(false);
-  const { valid, skipped } = useMemo(
-    () => previewPanel(panel, squad, mapping),
-    [panel, squad, mapping],
-  );
-  const ticked = valid.filter(({ row }) => !unticked.includes(row));
+
+  const candidates = useCandidates(origin, mapping);
+  const [rows, shown] = useRows(candidates, corrections, squad, updates);
+  const plan = planImport(rows, ticks);
+  const worn = wornNumbers(rows, squad, ticks);
+  const tickedCount = plan.added.length + plan.updated.size;
+  const doubtCount = rows.filter((row) => placeOf(row) === 0 && !isTicked(row, ticks)).length;
+
+  const hasEdits = corrections.size > 0 || ticks !== opening || mapping !== panel?.guess;
+  useBackStep(async () => {
+    if (!hasEdits || (await dialogs.confirm(DISCARD))) onBack();
+  });
+
+  const tick = (row: PreviewRow, ticked: boolean): void =>
+    setTicks((before) => reticked(before, [row], ticked));
+
+  function correct(row: PreviewRow, correction: Correction | null): void {
+    setCorrecting(null);
+    if (!correction) return;
+    const place = corrections.get(row.id)?.place ?? placeOf(row);
+    setCorrections(new Map(corrections).set(row.id, { ...correction, place }));
+    // A new name is judged afresh, since it may be someone's in the squad. A kept one is meant.
+    const isKept = correction.nameEn === row.player.nameEn && !row.isKnown;
+    setTicks(isKept ? reticked(ticks, [row], true) : forgotten(ticks, [row]));
+  }
+
+  function toggleUpdates(): void {
+    setUpdates(!updates);
+    // A tick that meant "update her" must not come to mean "add her again".
+    const known = rows.filter((row) => row.isKnown && ticks.has(row.id));
+    if (known.length > 0) setTicks(forgotten(ticks, known));
+  }
 
   function importTicked(): void {
-    if (isDone.current || !appStore.addPlayers(ticked.map(({ player }) => player))) return;
+    const addedIds = isDone.current ? null : appStore.importPlayers(plan.added, plan.updated);
+    if (!addedIds) return;
     isDone.current = true;
-    const passedOver = valid.flatMap(({ row, player }) =>
-      unticked.includes(row) ? [{ row, reason: `${player.nameEn} was unticked` }] : [],
-    );
-    onImported({ added: ticked.length, skipped: [...skipped, ...passedOver] });
+    onImported({ ...plan, addedIds, skipped: team ? [] : plan.skipped });
   }
 
   const head = (
-    <View style={layout.stack}>
-      <ColumnMapper columns={panel.columns} mapping={mapping} onChange={setMapping} />
-      {panel.titles.length > 0 && (
-        <Notice headline="Read as a title, not as players" detail={panel.titles.join('\n')} />
+    <View style={[layout.stack, styles.head]}>
+      {panel && mapping && panel.columns.length > 0 && (
+        <ColumnMapper columns={panel.columns} mapping={mapping} onChange={setMapping} />
       )}
-      {panel.doubtfulTitle !== null && (
-        <Notice
-          tone="caution"
-          headline={`Is "${panel.doubtfulTitle}" a player?`}
-          detail="It stands apart from the list. Untick it if it is a title."
-        />
+      {panel && rows.some(({ isKnown }) => isKnown) && (
+        <Surface>
+          <TickRow
+            title="Update players already in the squad"
+            detail="Takes new Irish names, numbers and positions. A blank erases nothing."
+            ticked={updates}
+            onPress={toggleUpdates}
+          />
+        </Surface>
       )}
-      {mapping.name === null && mapping.surname === null ? (
-        <Notice
-          tone="caution"
-          headline="Choose the column that holds the names"
-          detail="If none does, move the squad to the workbook's first sheet. Only that one is read."
-        />
+      {mapping?.name === null && mapping.surname === null ? (
+        <Notice tone="caution" headline="Choose the column that holds the names" />
       ) : (
-        skipped.length > 0 && (
+        doubtCount > 0 && (
           <Notice
             tone="caution"
-            headline={`${counted(skipped.length, 'row')} will be skipped`}
-            detail={skipped.map(spellSkipped).join('\n')}
+            headline={`${counted(doubtCount, 'row needs', 'rows need')} a look`}
+            detail="Only ticked names are imported. Tick a name that is right, or correct it."
           />
         )
       )}
       <WrapRow>
-        <AppText
-          kind="strong"
-          role="heading"
-        >{`${ticked.length} of ${valid.length} ticked`}</AppText>
-        <Chip label="Tick all" onPress={() => setUnticked([])} />
-        <Chip label="Tick none" onPress={() => setUnticked(valid.map(({ row }) => row))} />
+        <AppText kind="strong" role="heading">
+          {`${tickedCount} of ${tickedCount + plan.skipped.length} ticked`}
+        </AppText>
+        <Chip
+          label="Tick all"
+          onPress={() =>
+            setTicks(
+              reticked(
+                ticks,
+                rows.filter(({ reason }) => reason === null),
+                true,
+              ),
+            )
+          }
+        />
+        <Chip label="Tick none" onPress={() => setTicks(reticked(ticks, rows, false))} />
       </WrapRow>
     </View>
   );
 
   return (
     <Page
-      title="Check the list"
+      title={team ? `From ${team.team.name}` : 'Check the list'}
       scrolls={false}
-      back={{ label: 'Back', icon: 'arrow-left', onPress: onBack }}
       pinned={
         <ActionButton
-          label={`Import ${counted(ticked.length, 'player')}`}
-          disabled={ticked.length === 0}
+          label={actionLabel(plan)}
+          disabled={tickedCount === 0}
           onPress={importTicked}
         />
       }
     >
       <AppList
-        data={valid}
+        data={shown}
         dense
-        keyExtractor={({ row }) => String(row)}
+        keyExtractor={({ id }) => String(id)}
         ListHeaderComponent={head}
-        renderItem={({ item: { row, player, flags } }) => (
-          <>
-            <TickRow
-              title={player.nameEn}
-              detail={reading(player)}
-              ticked={!unticked.includes(row)}
-              onPress={() => setUnticked(toggled(unticked, row))}
-            />
-            {flags.length > 0 && (
-              <Notice tone="caution" headline={`Left empty: ${flags.join('; ')}`} />
-            )}
-          </>
+        renderItem={({ item }) => (
+          <ImportRow
+            row={item}
+            ticked={isTicked(item, ticks)}
+            worn={worn.get(item.id)}
+            showsRating={showsRatings}
+            onTick={tick}
+            onCorrect={setCorrecting}
+          />
         )}
       />
+      {correcting && (
+        <ImportCorrection
+          row={correcting}
+          onDone={(correction) => correct(correcting, correction)}
+        />
+      )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ head: { paddingBottom: space.s } });

@@ -2,46 +2,63 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   ActionButton,
+  AppText,
   layout,
+  MenuRow,
   Notice,
   Page,
   Surface,
   TextField,
-  AppText,
 } from '../../../components/common';
-import { readPanel, refuseLargePanel, type Panel } from '../../../formats';
-import { useAsyncTask } from '../../../hooks';
+import { EXAMPLE_PANEL, readPanel, refuseLargePanel } from '../../../formats';
+import { useAppStore, useAsyncTask } from '../../../hooks';
+import { panelOf } from '../../../rules';
 import { files } from '../../../services';
-import { radii, palette, space } from '../../../theme';
+import { palette, radii, space } from '../../../theme';
+import { counted, dotted } from '../../../utils';
+import type { ImportOrigin } from './ImportPreview';
 
-const EXAMPLE = [
-  'Name, Irish name, Number, Position',
-  'Aoife Brannock, Aoife Bhreathnach, 1, Goalie',
-  'Niamh Corrigan, , 2, Corner back',
-];
 const FROM_FILE = "Couldn't read this file";
 const FROM_LIST = "Couldn't read this list";
 
 interface ImportSourceProps {
   pasted: string;
   onPaste(text: string): void;
-  onRead(panel: Panel): void;
+  onRead(origin: ImportOrigin): void;
 }
 
-/** The first step of an import: a file, or a pasted list. */
+/** The first step of an import: a pasted list, a file, or the other team. */
 export function ImportSource({ pasted, onPaste, onRead }: ImportSourceProps): ReactElement {
   const task = useAsyncTask();
+  const other = useAppStore(({ teams, openTeamId }) =>
+    teams.find(({ team }) => team.id !== openTeamId),
+  );
+  const otherCount = other ? panelOf(other.players).length : 0;
+  const hasList = pasted.trim() !== '';
 
   const pick = (): void =>
     task.run(FROM_FILE, () =>
       files.pick(async (file) => {
         refuseLargePanel(file.size);
-        onRead(readPanel(await file.bytes()));
+        onRead({ panel: readPanel(await file.bytes()) });
       }),
     );
 
   const readPasted = (): void =>
-    task.run(FROM_LIST, async () => onRead(readPanel(new TextEncoder().encode(pasted))));
+    // The byte order mark says that this is UTF-8, which one fada in a short list may not.
+    task.run(FROM_LIST, async () =>
+      onRead({ panel: readPanel(new TextEncoder().encode(`\uFEFF${pasted}`)) }),
+    );
+
+  const chooseFile = (
+    <ActionButton
+      kind={hasList ? 'outlined' : 'filled'}
+      label="Choose a file"
+      icon="file-upload-outline"
+      busy={task.running === FROM_FILE}
+      onPress={pick}
+    />
+  );
 
   return (
     <Page
@@ -49,44 +66,52 @@ export function ImportSource({ pasted, onPaste, onRead }: ImportSourceProps): Re
       pinned={
         <>
           {task.fault && <Notice tone="bad" {...task.fault} />}
-          <ActionButton
-            label="Choose a file"
-            icon="file-upload-outline"
-            busy={task.running === FROM_FILE}
-            onPress={pick}
-          />
+          {hasList ? (
+            <ActionButton
+              label="Preview the list"
+              busy={task.running === FROM_LIST}
+              onPress={readPasted}
+            />
+          ) : (
+            chooseFile
+          )}
         </>
       }
     >
-      <Surface heading="From a spreadsheet">
+      {/* First on the page, where no keyboard reaches. */}
+      <Surface>
+        <TextField
+          label="Paste a list of names"
+          placeholder="From a group chat, a note or an email"
+          multiline
+          value={pasted}
+          onChangeText={onPaste}
+        />
+      </Surface>
+      <Surface heading="Or use a spreadsheet">
         <AppText>
           Choose a .csv or .xlsx file of up to 500 rows. Only names are needed, and you check it
           before anyone is added.
         </AppText>
         <View style={[layout.tight, styles.example]}>
-          {EXAMPLE.map((line, at) => (
+          {EXAMPLE_PANEL.map((line, at) => (
             <AppText key={line} kind={at === 0 ? 'label' : 'detail'}>
               {line}
             </AppText>
           ))}
         </View>
+        {hasList && chooseFile}
       </Surface>
-      <Surface>
-        <TextField
-          label="Or paste a list of names"
-          placeholder="One player on each line"
-          multiline
-          value={pasted}
-          onChangeText={onPaste}
-        />
-        <ActionButton
-          kind="outlined"
-          label="Preview the list"
-          disabled={pasted.trim() === ''}
-          busy={task.running === FROM_LIST}
-          onPress={readPasted}
-        />
-      </Surface>
+      {other && otherCount > 0 && (
+        <Surface>
+          <MenuRow
+            icon="account-multiple-plus-outline"
+            title="From my other team"
+            detail={dotted(other.team.name, counted(otherCount, 'player'))}
+            onPress={() => onRead({ team: other })}
+          />
+        </Surface>
+      )}
     </Page>
   );
 }

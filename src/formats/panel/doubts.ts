@@ -1,0 +1,46 @@
+import { isTitle, labelOf, MAY_BE_TITLE, mayBeTitle } from './labels';
+import { isFirstName, partCount } from './nameWords';
+
+const GARBLED = 'Some letters look garbled. Correct them, or save the file as CSV UTF-8';
+
+/**
+ * What no name has, and what fadas become in Excel's Macintosh and MS-DOS CSV: Se‡n, SinŽad, Ois’n,
+ * çine, R¢is¡n, and a no-break space for á.
+ */
+const ODD_LETTERS = [
+  /[\u0080-\u009F\uFFFD¡¢£¤¥§¨ª«¬®¯°±µ¶º»¼½¾¿‚ƒ„†‡ˆ‰‹›˜™œ]|\p{L}[?—…]\p{L}/u,
+  /\p{L}[ŽÕ](?!\p{Lu}{2})|\p{Ll}[ŽÕÃÂÖ]|\p{L}Ã(?!\p{Lu})/u,
+  /(^|\s)[çêîòàé](\p{L}*\s+\p{Lu}|\p{Ll}+$)/u,
+  /(\p{L}\p{Ll}|(^|\s)[^OoDd\s])’(?!\p{Lu}|s\b)/u,
+  /\p{Lu}\p{Ll}{0,12}\u00A0(?!(de|an|van|der)\s)\p{Ll}/u,
+];
+
+/** Looks at a cell as it was typed, since tidying turns some of the signs into spaces. */
+export function doubtAboutLetters(typed: string): string | null {
+  const cell = typed.trim().slice(0, 300).normalize('NFC');
+  const hasCapitals = cell !== cell.toLowerCase();
+  return /[^ -~]|\?/.test(cell) &&
+    ODD_LETTERS.some((odd, at) => (hasCapitals || at === 0) && odd.test(cell))
+    ? GARBLED
+    : null;
+}
+
+export function doubtAboutCharacters(name: string): string | null {
+  const [odd] = /[^\p{L}\p{M} '’‘`´.()"“”-]/u.exec(name) ?? [];
+  if (odd === undefined) return /\p{L}/u.test(name) ? null : 'It has no letters';
+  if (/[,&/+]/.test(odd)) return 'This may be more than one name';
+  return `A name has no "${odd}" in it`;
+}
+
+/** `isHeaded` is for a column of names, where a line is seldom anything else. */
+export function doubtAboutWords(name: string, isHeaded: boolean): string | null {
+  if (labelOf(name) || (isHeaded ? isTitle(name) : mayBeTitle(name))) return MAY_BE_TITLE;
+  const [, second = '', third = '', fourth] = name.split(' ');
+  const isTwo =
+    fourth !== undefined && isFirstName(third) && !isFirstName(second) && partCount(name) > 3;
+  return isTwo ||
+    / (and|agus|or) /i.test(name) ||
+    (!/\d/.test(name) && partCount(name) > (isHeaded ? 6 : 4))
+    ? 'This may be more than one name'
+    : null;
+}

@@ -1,0 +1,177 @@
+import { blocksOf } from './blocks';
+import { fieldOf, UNMAPPED, type ColumnMapping } from './columnMapping';
+import {
+  areFamilies,
+  columnsOf,
+  holdsNames,
+  holdsPositions,
+  holdsWholeNames,
+  share,
+  variety,
+  type Column,
+} from './columns';
+import { isWholeEntry, looksLikeName, nameIn, undecorated } from './entry';
+import { guessMapping, namesByContent } from './guessMapping';
+import { findHeader, headingOf } from './headings';
+
+import { labelOf, mayBeTitle } from './labels';
+import { entriesOn, listRows } from './listLines';
+import { opensWithFirstName } from './nameWords';
+import { underLabels, withoutTitles } from './sections';
+import { filledCells, type Sheet, type TableRow } from './tableRow';
+
+/** A file, read once. It can then be previewed under any mapping. */
+export interface Panel {
+  /** Titles, and headings such as "Subs:". */
+  titles: TableRow[];
+  headings: string[] | null;
+  /** None for a typed list, which has nothing to map. */
+  columns: Column[];
+  body: TableRow[];
+  /** Names that lie outside the table's columns, a row of one cell for each. */
+  strays: TableRow[];
+  guess: ColumnMapping;
+}
+
+export const LIST_MAPPING: ColumnMapping = { ...UNMAPPED, name: 0 };
+
+/** A ruled line, a code fence or a `# comment`, as come with text that is pasted or exported. */
+const DECORATION = /^(`{3}\w*|[-–—=_*~:]{3,}|# .*:.*)$/;
+
+const isLone = (row: TableRow): boolean => filledCells(row).length === 1;
+
+/** A title, a heading or a sentence, which says nothing about the shape of the rest. */
+function isAside(row: TableRow): boolean {
+  const [first = ''] = filledCells(row);
+  const [opening = ''] = undecorated(first).split(':');
+  return isLone(row) || first.includes(':')
+    ? labelOf(opening) !== null || mayBeTitle(opening)
+    : mayBeTitle(nameIn(first)) && !row.cells.some((cell) => looksLikeName(nameIn(cell)));
+}
+
+/** The whole names in a cell that holds several. */
+function severalNames(typed: string): string[] | null {
+  const entries = typed.length < 300 ? entriesOn(typed.trim()) : [];
+  return entries.length > 1 && entries.every(isWholeEntry) ? entries : null;
+}
+
+/** Whether rows without headings hold one player each, with her details in columns. */
+function isTable(all: TableRow[], isTyped: boolean): boolean {
+  const rows = all.slice(0, 40).filter((row) => !isAside(row));
+  const wide = rows.filter(({ cells }) => cells.length > 1);
+  if (wide.length === 0 || wide.length * 2 < rows.length) return false;
+  const columns = columnsOf(wide, null);
+  const named = columns.filter(holdsNames);
+  const [first, second] = named;
+  const { surname, irishName } = namesByContent(named, wide);
+  const hasIrish = irishName !== null;
+  const wholeCount = named.filter(holdsWholeNames).length - (hasIrish ? 1 : 0);
+  const isRunOn = wide.some(({ typed }) => typed.slice(0, 20).some(severalNames));
+  if (
+    columns.length < 2 ||
+    isRunOn ||
+    (wholeCount > (isTyped && wide.length > 1 ? 2 : 1) && (isTyped || wide.length === 1))
+  )
+    return false;
+  if (!first || !second || named.length < columns.length)
+    return named.length > 0 || wide.length > 1;
+
+  // Every column holds names: the halves of one, its two languages, or simply many names.
+  if (surname === null)
+    return (
+      hasIrish || !isTyped || (named.length === 2 && areFamilies(wide, first.index, second.index))
+    );
+  const areFirstNames = [first, second].every((one) => share(one, opensWithFirstName) >= 0.5);
+  const arePairs = wide.every((row) => filledCells(row).length === 2);
+  return !areFirstNames && (arePairs || (wide.length > 1 && !isTyped));
+}
+
+const asRow = (row: number, typed: string, doubt: string): TableRow => ({
+  row,
+  cells: [nameIn(typed)],
+  typed: [typed],
+  doubt,
+});
+
+/** Names in columns that have no heading and no use. A column of parents or clubs is plainly that. */
+function namesBeside(body: TableRow[], columns: Column[], guess: ColumnMapping): TableRow[] {
+  const unused = columns.filter(
+    (column) =>
+      !column.heading &&
+      fieldOf(guess, column.index) === null &&
+      variety(column) > 0.5 &&
+      !areFamilies(body, guess.name ?? -1, column.index),
+  );
+  return unused
+    .slice(0, 20)
+    .flatMap(({ index }) =>
+      body.flatMap(({ row, cells, typed }) =>
+        /^\p{L}.* \p{Lu}/u.test(cells[index] ?? '') && isWholeEntry(cells[index]!)
+          ? asRow(row, typed[index]!, `It is in column ${index + 1}, which is not imported`)
+          : [],
+      ),
+    );
+}
+
+/** A row for each of the names that share one cell, as twins may in a form. */
+function oneNameEach(row: TableRow, { name, surname }: ColumnMapping): TableRow[] {
+  const names = name !== null && surname === null && severalNames(row.typed[name] ?? '');
+  if (!names) return [row];
+  return names.map((one) => {
+    const put = (cells: string[]): string[] => cells.map((cell, at) => (at === name ? one : cell));
+    return { ...row, cells: put(row.cells), typed: put(row.typed) };
+  });
+}
+
+function asTable(rows: TableRow[], header: number, isTyped: boolean): Panel {
+  const headings = rows[header]?.cells ?? null;
+  const above = rows.slice(0, Math.max(0, header));
+  const below = rows.slice(header + 1);
+  const guessFor = (columns: Column[]): ColumnMapping =>
+    guessMapping(columns, below, headings !== null, isTyped);
+  const allColumns = columnsOf(
+    below.filter((row) => !isLone(row) || !isAside(row)),
+    headings,
+  );
+  const blocks = blocksOf(below, allColumns, guessFor(allColumns), above.at(-1)?.cells ?? []);
+
+  // A position with no name beside it is a row that lacks its name, and not a heading.
+  const positionColumns = [
+    ...allColumns.filter(holdsPositions).map(({ index }) => index),
+    ...(headings ?? []).flatMap((one, at) => (headingOf(one) === 'position' ? at : [])),
+  ];
+  const mayBeLabel = (row: TableRow): boolean =>
+    isLone(row) && positionColumns.every((index) => index === 0 || !row.cells[index]);
+  const parts = blocks.map((block) => underLabels(block.rows, mayBeLabel, block.heading));
+  const sections = {
+    titles: parts.flatMap(({ titles }) => titles),
+    body: parts.flatMap(({ body }) => body),
+  };
+  const { titles, body } = headings ? sections : withoutTitles(sections);
+  const columns = columnsOf(body, headings);
+  const guess = guessFor(columns);
+  const namesAbove = above.flatMap(({ row, cells }) =>
+    cells
+      .filter((cell) => opensWithFirstName(nameIn(cell)) && isWholeEntry(cell))
+      .map((cell) => asRow(row, cell, 'It stands above the headings')),
+  );
+  return {
+    titles: [...above.filter(({ row }) => !namesAbove.some((one) => one.row === row)), ...titles],
+    headings,
+    columns,
+    body: body.flatMap((row) => oneNameEach(row, guess)),
+    strays: [...namesAbove, ...namesBeside(body, columns, guess)],
+    guess,
+  };
+}
+
+/** Finds whether a sheet is a table or a typed list, and where its players are. */
+export function layOut(sheet: Sheet): Panel {
+  const rows = sheet.rows.filter(({ cells }) => !DECORATION.test(cells.join('')));
+  // People put a space after a comma, and programs do not.
+  const isTyped = rows.some(({ typed }) => /^\s/.test(typed[1] ?? ''));
+  const header = findHeader(rows);
+  if (header >= 0 || isTable(rows, isTyped)) return asTable(rows, header, isTyped);
+  const list = withoutTitles(underLabels(listRows({ ...sheet, rows }), () => true));
+  return { ...list, headings: null, columns: [], strays: [], guess: LIST_MAPPING };
+}

@@ -1,0 +1,109 @@
+import { MAX_NAME } from '../../types';
+import type { Candidate } from './candidate';
+import { isBlank, readNumber, readRating } from './cells';
+import { doubtAboutCharacters, doubtAboutLetters, doubtAboutWords } from './doubts';
+import { readEntry } from './entry';
+import { headingOf } from './headings';
+import { irishName, joined } from './irishName';
+import { LIST_MAPPING, type Panel } from './layout';
+import { positionColumns, type ColumnMapping } from './columnMapping';
+import { mayBeTitle } from './labels';
+import { nameCase } from './nameCase';
+import { readPositions } from './positionWords';
+import { filledCells, type TableRow } from './tableRow';
+
+const TOTAL = /^((grand |sub ?)?totals?|iomlán)( players)?:?( \d+)?$/i;
+
+function readRow(
+  line: TableRow,
+  mapping: ColumnMapping,
+  headings: string[] | null,
+  isIrishHalf: boolean,
+): Candidate {
+  const cell = (index?: number | null): string => {
+    const text = line.cells[index ?? -1] ?? '';
+    return isBlank(text) ? '' : text;
+  };
+  const entry = readEntry(cell(mapping.name));
+  const surname = readEntry(cell(mapping.surname));
+  const typedName = joined({ first: entry.name, last: surname.name });
+  // A sentence is shown as it was typed.
+  const isSentence =
+    / \p{Ll}/u.test(typedName) && /\p{Lu}/u.test(typedName) && mayBeTitle(typedName);
+  const nameEn = isSentence ? typedName : nameCase(typedName);
+
+  const last = nameCase(surname.name || entry.surname) || nameEn.split(' ').slice(1).join(' ');
+  const english = { first: nameEn.slice(0, nameEn.length - last.length).trim(), last };
+  const [irishFirst = '', irishLast = ''] = [mapping.irishName, mapping.irishSurname].map(
+    (index) =>
+      /^(no|same( as .*)?|x)$/i.test(cell(index)) ? '' : nameCase(readEntry(cell(index)).name),
+  );
+  const nameGa =
+    irishName({ first: irishFirst, last: irishLast }, english, isIrishHalf) ||
+    nameCase(entry.irishName);
+
+  const [number, rating] = [readNumber(cell(mapping.number)), readRating(cell(mapping.rating))];
+  const columns = positionColumns(mapping).map((index) => readPositions(cell(index)));
+  const own = [...new Set([...columns, entry, surname].flatMap(({ positions }) => positions))];
+  const flags = [
+    cell(mapping.number) &&
+      number === null &&
+      `"${cell(mapping.number)}" is not a number from 1 to 99`,
+    ...columns.flatMap(({ unread }) => unread.map((words) => `"${words}" is not a position`)),
+    cell(mapping.rating) && rating === null && 'The rating is not from 1 to 5',
+    nameGa.length > MAX_NAME && `The Irish name is over ${MAX_NAME} characters`,
+    ...[...entry.remarks, ...surname.remarks].map((words) => `"${words}" is left out`),
+  ];
+
+  const nameCells = [mapping.name, mapping.surname, mapping.irishName, mapping.irishSurname];
+  const doubts = [
+    headings &&
+      line.cells.every((text, at) => text === (headings[at] ?? '')) &&
+      'It repeats the headings',
+    TOTAL.test(nameEn) && 'A total, not a player',
+    ...nameCells.map((index) => doubtAboutLetters(line.typed[index ?? -1] ?? '')),
+    line.doubt,
+    doubtAboutWords(nameEn, headings !== null),
+    doubtAboutCharacters(nameEn),
+    nameGa && doubtAboutCharacters(nameGa),
+    entry.doubt,
+  ];
+  return {
+    row: line.row,
+    flags: flags.filter((flag) => typeof flag === 'string' && flag !== '') as string[],
+    doubt: nameEn ? doubts.find(Boolean) || null : strayText(line),
+    hasLineOnly: own.length === 0,
+    player: {
+      nameEn,
+      nameGa: nameGa && nameGa.length <= MAX_NAME ? nameGa : null,
+      number: number ?? (mapping.number === null ? (entry.number ?? surname.number) : null),
+      positions: own.length > 0 ? own : (line.positions ?? []),
+      ...(rating !== null && { rating }),
+    },
+  };
+}
+
+/** A name may have been typed into the wrong column, so a row without one shows what it has. */
+function strayText(line: TableRow): string | null {
+  const text = line.cells.find((cell) => /^\p{Lu}\S+ \p{Lu}/u.test(cell));
+  return text === undefined ? null : `No name, though the row has "${text}"`;
+}
+
+/** Every row of a panel, titles too, so that any of them can be corrected into a player. */
+export function readCandidates(panel: Panel, mapping: ColumnMapping): Candidate[] {
+  const { headings, titles, body, strays } = panel;
+  const isIrishHalf =
+    mapping.irishSurname !== null ||
+    headingOf(headings?.[mapping.irishName ?? -1] ?? '') === 'irishFirst';
+  return [
+    ...body.map((line) => readRow(line, mapping, headings, isIrishHalf)),
+    ...strays.map((line) => readRow(line, LIST_MAPPING, null, false)),
+    ...titles.map((line) => ({
+      row: line.row,
+      player: { nameEn: filledCells(line).join(' '), nameGa: null, number: null, positions: [] },
+      flags: [],
+      doubt: 'Read as a heading, not as a player',
+      isTitle: true,
+    })),
+  ];
+}
