@@ -1,5 +1,7 @@
 import type { Slot } from '../types';
 
+export type PitchSheet = 'options' | 'threeUp' | 'substitutions' | 'panelSize' | 'jersey';
+
 /** What the open pitch shows beyond its match. None of it is stored. */
 export interface PitchState {
   /** The selected player. */
@@ -9,6 +11,7 @@ export interface PitchState {
   /** What the last gesture did, and what else came of it. */
   note: string | null;
   detail: string | null;
+  sheet: PitchSheet | null;
 }
 
 export const INITIAL_PITCH_STATE: PitchState = {
@@ -16,4 +19,5 @@ export const INITIAL_PITCH_STATE: PitchState = {
   slot: null,
   note: null,
   detail: null,
+  sheet: null,
 };

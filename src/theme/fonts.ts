@@ -12,6 +12,7 @@ export function useAppFonts(): boolean {
     Barlow_600SemiBold,
     Barlow_700Bold,
     BarlowSemiCondensed_600SemiBold,
+    Jersey: require('../../assets/jersey.ttf'),
     ...MaterialCommunityIcons.font,
   });
   return loaded || error !== null;

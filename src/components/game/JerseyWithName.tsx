@@ -1,9 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppIcon, AppText, type IconName } from '../common';
-import { Jersey, JERSEY_SCALE, type JerseyKind } from './Jersey';
 import { palette, space } from '../../theme';
 import type { Player, Slot } from '../../types';
+import { AppIcon, AppText } from '../common';
+import { Jersey, JERSEY_SCALE, type JerseyKind } from './Jersey';
 
 export interface JerseyWithNameProps {
   plate: string;
@@ -12,45 +12,40 @@ export interface JerseyWithNameProps {
   jerseyHeight: number;
   staysUp?: boolean;
   isCaptain?: boolean;
-  /** A mark at the other shoulder from the three-up arrow. */
-  badge?: 'guess' | 'injured' | 'out' | 'suits';
+  isGuess?: boolean;
   /** For a shared image: fixed text, and a long name wraps instead of being cut. */
   isFixed?: boolean;
 }
 
-const BADGES: Record<'injured' | 'out' | 'suits', [IconName, string]> = {
-  injured: ['medical-bag', palette.bad],
-  out: ['close-thick', palette.caution],
-  suits: ['check-bold', palette.good],
-};
+const BADGE = 20;
 
 export const starterKind = (slot: Slot, player: Player | null): JerseyKind =>
   player ? (slot === 'GK' ? 'keeper' : 'outfield') : 'vacant';
 
 /** A jersey over a name plate, from the top of the view that holds it. */
-export const JerseyWithName = memo(function JerseyWithName({
+export function JerseyWithName({
   plate,
   number,
   kind,
   jerseyHeight,
   staysUp,
-  badge,
+  isCaptain,
+  isGuess,
   isFixed,
 }: JerseyWithNameProps): ReactElement {
-  const maxScale = isFixed ? 1 : JERSEY_SCALE;
   const shoulder = jerseyHeight * 0.55;
-  const remark = [styles.badge, styles.remark, { marginLeft: shoulder }];
   return (
     <>
-      <Jersey number={number} kind={kind} height={jerseyHeight} maxScale={maxScale} />
+      <Jersey number={number} kind={kind} height={jerseyHeight} />
       <AppText
         kind="plate"
         centred
         numberOfLines={isFixed ? 2 : 1}
-        maxScale={maxScale}
+        maxScale={isFixed ? 1 : JERSEY_SCALE}
         style={[
           styles.plate,
           kind === 'vacant' && styles.vacant,
+          kind === 'unused' && styles.unused,
           isFixed && (plate.length > 16 ? styles.long : styles.short),
         ]}
       >
@@ -64,20 +59,27 @@ export const JerseyWithName = memo(function JerseyWithName({
           style={[styles.badge, styles.arrow, { marginRight: shoulder }]}
         />
       )}
-      {badge === 'guess' ? (
-        <AppText kind="label" maxScale={1} style={[remark, styles.guess]}>
+      {isCaptain && (
+        <AppText
+          kind="label"
+          maxScale={1}
+          style={[styles.badge, styles.captain, { marginLeft: shoulder, top: isGuess ? BADGE : 0 }]}
+        >
+          C
+        </AppText>
+      )}
+      {isGuess && (
+        <AppText
+          kind="label"
+          maxScale={1}
+          style={[styles.badge, styles.guess, { marginLeft: shoulder }]}
+        >
           ?
         </AppText>
-      ) : (
-        badge && (
-          <AppIcon name={BADGES[badge][0]} size={14} colour={BADGES[badge][1]} style={remark} />
-        )
       )}
     </>
   );
-});
-
-const BADGE = 20;
+}
 
 const styles = StyleSheet.create({
   plate: {
@@ -91,6 +93,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
   },
   vacant: { color: palette.onDark, backgroundColor: palette.emptyPlate },
+  unused: { color: palette.onDark, backgroundColor: palette.grass },
   short: { fontSize: 13 },
   long: { fontSize: 11 },
   badge: {
@@ -103,6 +106,6 @@ const styles = StyleSheet.create({
     borderRadius: BADGE / 2,
   },
   arrow: { right: '50%', backgroundColor: palette.ink },
-  remark: { left: '50%', backgroundColor: palette.card },
-  guess: { backgroundColor: palette.spotlight },
+  captain: { left: '50%', backgroundColor: palette.card },
+  guess: { left: '50%', backgroundColor: palette.spotlight },
 });

@@ -1,31 +1,32 @@
 import type { ReactElement } from 'react';
-import { BottomSheet, TickRow, AppText } from '../../../components/common';
+import { AppText, BottomSheet, TickRow } from '../../../components/common';
 import { useNotify } from '../../../contexts';
-import { slotName, threeUpTicks } from '../../../rules';
+import { placesIn, slotName, threeUpTicks } from '../../../rules';
 import { appStore } from '../../../store';
 import type { Player } from '../../../types';
-import { useOpenPitch } from '../OpenPitch';
+import type { OpenPitch } from './openPitch';
+import { closeSheet } from './teamGestures';
 
-export function ThreeUpSheet({ onClose }: { onClose(): void }): ReactElement {
-  const { match, named, taps } = useOpenPitch();
+export function ThreeUpSheet({ pitch }: { pitch: OpenPitch }): ReactElement {
+  const { match, field, name } = pitch;
   const notify = useNotify();
   const ticks = threeUpTicks(match);
-  const forwardsFirst = named.starters
-    .flatMap(({ slot, player }) => (player ? [{ slot, player }] : []))
+  const forwardsFirst = placesIn(field)
+    .flatMap((slot) => {
+      const player = pitch.player(field[slot]);
+      return player ? [{ slot, player }] : [];
+    })
     .reverse();
 
-  function close(): void {
-    onClose();
-    taps.finish(null);
+  function tick(player: Player): void {
+    const label = `${name(player)} ${ticks.includes(player.id) ? 'unticked' : 'ticked'} for three up`;
+    const refusal = appStore.tickThreeUp(match.id, player.id, label);
+    notify(refusal === null ? null : { headline: refusal });
   }
 
-  function tick({ id, nameEn }: Player): void {
-    const refusal = appStore.tickThreeUp(
-      match.id,
-      id,
-      `${nameEn} ${ticks.includes(id) ? 'unticked' : 'ticked'} for three up`,
-    );
-    notify(refusal === null ? null : { headline: refusal });
+  function close(): void {
+    notify(null);
+    closeSheet();
   }
 
   return (
@@ -38,7 +39,7 @@ export function ThreeUpSheet({ onClose }: { onClose(): void }): ReactElement {
       {forwardsFirst.map(({ slot, player }) => (
         <TickRow
           key={slot}
-          title={player.nameEn}
+          title={name(player)}
           detail={slot === 'GK' ? 'Goalkeeper, cannot stay up' : slotName(slot)}
           ticked={ticks.includes(player.id)}
           disabled={slot === 'GK'}
