@@ -1,5 +1,6 @@
 import { textScale } from './textScale';
 
+export * from './bibs';
 export * from './clubPalette';
 export * from './fonts';
 export * from './tokens';

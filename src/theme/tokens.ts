@@ -23,8 +23,6 @@ export const palette = {
   chalk: 'rgba(255, 255, 255, 0.6)',
   chalkWash: 'rgba(255, 255, 255, 0.3)',
   emptyPlate: '#14492A',
-  teamA: '#B93E06',
-  teamB: '#1B4BC4',
 } as const;
 
 export const space = { hair: 2, xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;

@@ -1,7 +1,10 @@
+/** `normalize` is a call into Java on Android, and most names have nothing for it to do. */
+const normalised = (text: string, form: 'NFC' | 'NFD'): string =>
+  /[^ -~]/.test(text) ? text.normalize(form) : text;
+
 /** Text as it is stored: composed accents, single spaces, nothing invisible. */
 export const tidy = (text: string): string =>
-  text
-    .normalize('NFC')
+  normalised(text, 'NFC')
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
@@ -13,7 +16,7 @@ export const nameKey = (text: string): string =>
     .replace(/[‘’`´]/g, "'");
 
 const withoutFadas = (text: string): string =>
-  text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+  normalised(text, 'NFD').replace(/[\u0300-\u036f]/g, '');
 
 /** For searching and matching words: fadas do not count either. */
 export const fold = (text: string): string => withoutFadas(nameKey(text));
