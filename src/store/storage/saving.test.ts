@@ -17,6 +17,7 @@ import { FULL_AT_BYTES, MOST_BYTES, storedBytes } from '../../formats';
 import { BLANK_PLAYER, scoreOf } from '../../rules';
 import { INDEX_KEY, teamKey } from './keys';
 import { hasRoomForTeam } from '../teamActions';
+import { shownTarget } from '../trainingActions';
 
 jest.useFakeTimers();
 afterEach(jest.clearAllTimers);
@@ -167,7 +168,7 @@ test('a final review refuses changes', async () => {
 describe('ten seasons', () => {
   const teams = ['Seniors', 'Minors'].map((name, at) => seasons(name, TEN_SEASONS, seeded(at)));
 
-  test("two such teams are stored and reloaded within Android's limits", async () => {
+  test("two such teams are stored and reloaded, with room to spare, within Android's limits", async () => {
     const { appStore, storage } = await launchWith();
     await appStore.restore(teams);
     for (const document of teams) {
@@ -184,8 +185,8 @@ describe('ten seasons', () => {
     expect(appStore.addPlayers(Array(400).fill(wordy))).toBe(false);
     while (appStore.addPlayers([wordy]));
     const full = open();
-    appStore.openSession('new');
-    appStore.split();
+    appStore.openBlankSession();
+    appStore.split(shownTarget(state()));
     expect([appStore.createReview(), appStore.createMatch(full.matches[0]!), open()]).toEqual([
       null,
       null,
