@@ -1,6 +1,8 @@
+import { writeBackup } from '../src/formats/backup';
 import { autoFill, emptyLineup } from '../src/rules';
 import { aDocument, aMatch, aTeam, CREST, exactSquad, seeded } from '../tests/builders';
 import { frozen } from '../tests/frozenSamples';
+import { oddTeam } from '../tests/oddTeam';
 import { ONE_SEASON, seasons } from '../tests/seasons';
 import { expect, journey } from './support/journey';
 
@@ -74,4 +76,27 @@ journey('a version 1 backup with a review made on 31 June opens in Review', asyn
   await manager.answer('Replace all');
   await manager.openTeam('Sample Juniors', 'Review');
   await expect(manager.text(/Wed 1 Jul 2026/)).toBeVisible();
+});
+
+journey('the oddest values that a backup may hold crash no screen', async ({ manager }) => {
+  await manager.start();
+  const file = Buffer.from(writeBackup([oddTeam()], new Date()));
+  await manager.pickFile('Restore a backup', 'backup.json', file);
+  await manager.answer('Replace all');
+  await manager.openTeam();
+  for (const [tab, rows] of [
+    ['Squad', /^constructor/],
+    ['Match Day', /^v Kilmorna, /],
+    ['Review', /^Mid-season, /],
+  ] as const) {
+    await manager.tab(tab);
+    await manager.button(rows).first().waitFor();
+    for (const row of await manager.button(rows).all()) {
+      await manager.press(row);
+      await manager.tap('Back');
+    }
+  }
+  await manager.tab('Training');
+  await manager.tap('Earlier sessions');
+  await expect(manager.text(/31 Dec 9999/)).toBeVisible();
 });

@@ -1,5 +1,11 @@
 import * as v from 'valibot';
-import { BLANK_PLAYER, emptyLineup, matchesAfterDelete, sessionsAfterDelete } from '../rules';
+import {
+  BLANK_PLAYER,
+  emptyLineup,
+  matchesAfterDelete,
+  sessionsAfterDelete,
+  withSkills,
+} from '../rules';
 import {
   isJsonObject,
   lineupSchema,
@@ -78,6 +84,14 @@ const REPAIRS: { [Kind in RecordKind]: Repair<RecordOf<Kind>> } = {
   reviews: {
     name: ({ title }) => named('the review ', title, 'a review'),
     blanks: { title: 'Untitled review', createdAt: LONG_AGO, reportText: null },
+    simplify: ({ comparison: _, ...review }) => [
+      'stray scores',
+      withSkills(
+        review,
+        review.skills.map((name) => ({ name, was: name })),
+        [],
+      ),
+    ],
   },
 };
 
@@ -111,8 +125,9 @@ function readFields<Subject>(
   json: JsonObject,
   blanks: object,
 ): { record: Subject | null; badFields: string[] } {
-  const issues = v.safeParse(schema, json).issues ?? [];
-  const badFields = issues.map(({ path }) => String(path?.[0].key));
+  const whole = v.safeParse(schema, json);
+  if (whole.success) return { record: whole.output, badFields: [] };
+  const badFields = whole.issues.map(({ path }) => String(path?.[0].key));
   const mended = v.safeParse(schema, { ...blanks, ...withoutFields(json, badFields) });
   return { record: mended.success ? mended.output : null, badFields };
 }

@@ -55,6 +55,7 @@ test.each([
   ['players.1.positions', ['FB', 'FB'], 'the positions of Niamh Corrigan'],
   ['matches.0.subs', ['p1'], 'the team of the match against Kilmorna'],
   ['reviews.0.createdAt', '2026-06-31T10:00:00Z', 'the date of the review Mid-season'],
+  ['reviews.0.scores.p1.Pace', 4, 'the stray scores of the review Mid-season'],
   ['team.primaryColour', 'navy', 'a detail of the team'],
 ])('a bad %s costs only that part', async (path, value, loss) => {
   const { teams, damaged } = (await launch(damagedAt(path, value))).state();
