@@ -4,6 +4,8 @@ import { createServer } from 'node:http';
 import { extname, join } from 'node:path';
 import { ROOT } from './run.mjs';
 
+const [, , port, folder = 'dist/web'] = process.argv;
+
 const TYPES = {
   '.html': 'text/html',
   '.js': 'text/javascript',
@@ -14,9 +16,9 @@ const TYPES = {
 createServer(async (request, response) => {
   const { pathname } = new URL(request.url, 'http://127.0.0.1');
   const path = pathname === '/' ? '/index.html' : pathname;
-  const body = await readFile(join(ROOT, 'dist/web', path)).catch(() => null);
+  const body = await readFile(join(ROOT, folder, path)).catch(() => null);
   response.writeHead(body ? 200 : 404, {
     'content-type': TYPES[extname(path)] ?? 'application/octet-stream',
   });
   response.end(body);
-}).listen(Number(process.argv[2]), '127.0.0.1');
+}).listen(Number(port), '127.0.0.1');
