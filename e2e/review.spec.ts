@@ -114,6 +114,26 @@ journey(
   },
 );
 
+journey(
+  'the count of those scored stays on one line with the views, so the grid does not move',
+  async ({ manager }) => {
+    const confirmed = exactSquad(19).map(({ id }) => id);
+    await manager.startIn(
+      aDocument({ players: exactSquad(40), reviews: [aReview({ confirmed })] }),
+      'Review',
+    );
+    await manager.tap(/^Mid-season, /);
+    await manager.press(
+      manager
+        .find('checkbox', / scored$/)
+        .and(manager.page.getByRole('checkbox', { checked: false }))
+        .first(),
+    );
+    const chip = await boxOf(manager.find('checkbox', 'Scored 20 of 40'));
+    expect(chip.y).toBe((await boxOf(manager.find('radio', 'Grid'))).y);
+  },
+);
+
 journey('namesakes are told apart, and a deleted player cannot be scored', async ({ manager }) => {
   const twoSeans = [7, 12].map((number, at) => aPlayer(at, { nameEn: 'Seán Murphy', number }));
   const reviews = [aReview({ scores: { gone: { Catching: 5 } } })];

@@ -19,8 +19,14 @@ interface Tracks {
 /** Offsets are rounded to this, so that a scroll redraws once a step and not once a frame. */
 const STEP = 48;
 
-/** One direction of the grid. A track is `least` long until it has been measured as longer. */
-export function useTracks(count: number, least: number, inView: number): Tracks {
+/** How much is drawn out of sight, ready to be scrolled to. */
+export const SPARE = 2 * STEP;
+
+/**
+ * One direction of the grid, drawn as far as `reach` from where it is scrolled to. A track is `least`
+ * long until it has been measured as longer.
+ */
+export function useTracks(count: number, least: number, reach: number): Tracks {
   const [sizes, setSizes] = useState<Record<number, number>>({});
   const [from, setFrom] = useState(0);
 
@@ -32,7 +38,7 @@ export function useTracks(count: number, least: number, inView: number): Tracks 
     length += size;
   }
 
-  const [near, far] = [from - 2 * STEP, from + inView + 2 * STEP];
+  const [near, far] = [from - SPARE, from + reach];
   return {
     drawn: all.filter(({ start, size }) => start + size > near && start < far),
     length,

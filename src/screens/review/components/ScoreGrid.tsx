@@ -12,7 +12,7 @@ import {
 import { AppText } from '../../../components/common';
 import { metrics, palette, space, useFontScale } from '../../../theme';
 import type { PlayerProps, ScoringProps } from '../useScore';
-import { useTracks, type Track } from '../useTracks';
+import { SPARE, useTracks, type Track } from '../useTracks';
 import { NameCell } from './NameCell';
 import { ScoreCell } from './ScoreCell';
 
@@ -74,8 +74,9 @@ export function ScoreGrid({ reviewId, roster, skills, isFinal }: ScoringProps): 
   const gridWidth = Math.min(screen.width, metrics.widestPage);
   const leastColumn = 2 * metrics.target + 30 * scale;
   const nameWidth = Math.min(30 + 86 * scale, Math.max(gridWidth / 2, gridWidth - leastColumn));
+  // The header and the tools take some of the screen's height, which leaves rows to spare.
   const rows = useTracks(roster.length, LEAST_ROW, screen.height);
-  const columns = useTracks(skills.length, leastColumn, gridWidth - nameWidth);
+  const columns = useTracks(skills.length, leastColumn, gridWidth - nameWidth + SPARE);
 
   const onScrollAcross = Animated.event([{ nativeEvent: { contentOffset: { x: across } } }], {
     useNativeDriver: Platform.OS !== 'web',
