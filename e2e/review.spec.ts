@@ -117,18 +117,12 @@ journey(
 journey(
   'the count of those scored stays on one line with the views, so the grid does not move',
   async ({ manager }) => {
-    const confirmed = exactSquad(19).map(({ id }) => id);
+    const scores = Object.fromEntries(exactSquad(20).map(({ id }) => [id, { Catching: 4 }]));
     await manager.startIn(
-      aDocument({ players: exactSquad(40), reviews: [aReview({ confirmed })] }),
+      aDocument({ players: exactSquad(40), reviews: [aReview({ scores })] }),
       'Review',
     );
     await manager.tap(/^Mid-season, /);
-    await manager.press(
-      manager
-        .find('checkbox', / scored$/)
-        .and(manager.page.getByRole('checkbox', { checked: false }))
-        .first(),
-    );
     const chip = await boxOf(manager.find('checkbox', 'Scored 20 of 40'));
     expect(chip.y).toBe((await boxOf(manager.find('radio', 'Grid'))).y);
   },
