@@ -105,7 +105,7 @@ journey(
     await manager.tap('Share');
     const card = page.getByTestId('share-card');
     await expect(card).toContainText(
-      /7 a side.*10:30.*Neutral.*Páirc Mhuire.*Meet at the club at 10.*Aoife Brannock \(C\).*Mary Quinn #2.*Mary Quinn #4/,
+      /7 a side.*10:30.*Neutral.*Páirc Mhuire.*Meet at the club at 10.*Aoife BrannockC.*Mary Quinn #2.*Mary Quinn #4.*Captain: Aoife Brannock/,
     );
     await expect(card.getByText(/^\d+$/)).toHaveText('1 2 3 4 5 6 8 9 10'.split(' '));
     await expect(manager.text('1 position is empty.')).toBeVisible();

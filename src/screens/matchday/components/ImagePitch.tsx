@@ -46,8 +46,7 @@ export function ImagePitch({ lineup, starters }: ImagePitchProps): ReactElement 
 
   function plateOf(player: Player): string {
     const name = nameOf(player, squad);
-    const fitted = name.length <= FULL_NAME ? name : plateNames(squad).get(player.id)!;
-    return player.id === lineup.captain ? `${fitted} (C)` : fitted;
+    return name.length <= FULL_NAME ? name : plateNames(squad).get(player.id)!;
   }
 
   return (
@@ -62,6 +61,7 @@ export function ImagePitch({ lineup, starters }: ImagePitchProps): ReactElement 
               number={number}
               kind={starterKind(slot, player)}
               jerseyHeight={jerseyHeight}
+              isCaptain={player.id === lineup.captain}
               staysUp={lineup.threeUp.includes(player.id)}
             />
           </View>

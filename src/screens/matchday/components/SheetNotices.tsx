@@ -49,7 +49,15 @@ export function JerseysNotice({ match }: { match: Match }): ReactElement {
   const notify = useNotify();
 
   function renumber(): void {
-    if (appStore.renumber(match.id)) notify({ headline: 'Jerseys renumbered', offersUndo: true });
+    notify(
+      appStore.renumber(match.id)
+        ? {
+            headline: 'Jerseys renumbered',
+            detail: 'Any sheet already printed may now differ.',
+            offersUndo: true,
+          }
+        : { headline: 'The jerseys are in order already' },
+    );
   }
 
   return areJerseysFixed(match) ? (
