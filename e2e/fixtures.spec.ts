@@ -47,7 +47,7 @@ journey('a player is away for one of two coming matches', async ({ manager }) =>
   const later = aMatch({ id: 'match002', opponent: 'Glenroe', date: daysFromNow(24) });
   await manager.startIn(aDocument({ players, matches: [aMatch(), later] }), 'Match Day');
   await manager.tap("Who can't make it, v Glenroe");
-  await manager.tick('Orla Devane');
+  await manager.tick(/^Orla Devane/);
   await manager.tap('Done');
   await manager.reopen('Match Day');
   await expect(manager.button("1 can't make it, v Glenroe")).toBeVisible();

@@ -12,7 +12,7 @@ export const fixturesTour: Tour = async ({ manager, visit, look }) => {
   await manager.field('Note for the team').fill('Meet at the club at 6. Bring both jerseys.');
   await look('match-details');
   await manager.tap('Save match', /^Who can't make it/);
-  await manager.tick('Ciara Fallon');
+  await manager.tick(/^Ciara Fallon/);
   await look('who-is-away');
   await visit('matches', 'Done');
 
