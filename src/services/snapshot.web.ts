@@ -7,8 +7,7 @@ const STYLES =
   `display position top right bottom left z-index width height box-sizing margin padding
   flex flex-direction flex-wrap align-items align-self justify-content gap overflow border-width
   border-style border-color border-radius background-color color font-family font-size font-weight
-  line-height text-align white-space overflow-wrap object-fit opacity letter-spacing text-transform
-  text-overflow`.split(/\s+/);
+  line-height text-align white-space overflow-wrap object-fit`.split(/\s+/);
 
 /** view-shot's web build draws at the screen's own density, which is too blurred to share. */
 export const snapshot = {
@@ -16,7 +15,7 @@ export const snapshot = {
     const uri = await domToPng(view as unknown as HTMLElement, {
       ...size,
       scale: SHARPNESS,
-      features: { copyScrollbar: false },
+      features: { copyScrollbar: false, removeAbnormalAttributes: false },
       includeStyleProperties: STYLES,
     });
     return uri.slice(PNG_URI_PREFIX.length);

@@ -87,7 +87,7 @@ export function SharePreview({
                 {headline}
               </AppText>
               {detail !== '' && (
-                <AppText kind="detail" colour={onPrimary} maxScale={1}>
+                <AppText kind="label" colour={onPrimary} maxScale={1}>
                   {detail}
                 </AppText>
               )}

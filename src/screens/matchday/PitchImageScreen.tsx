@@ -108,7 +108,7 @@ export function PitchImageScreen({ route }: ScreenProps<'PitchImage'>): ReactEle
         <View style={styles.section}>
           {named.subs.length > 0 && <Subs subs={named.subs} />}
           {key.length > 0 && (
-            <AppText kind="detail" maxScale={1}>
+            <AppText kind="label" colour={palette.quiet} maxScale={1}>
               {key.join('\n')}
             </AppText>
           )}
