@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import {
+  FlatList,
+  InteractionManager,
+  Platform,
+  StyleSheet,
+  type FlatListProps,
+} from 'react-native';
 import { metrics, space } from '../../theme';
+
+// In a browser a list otherwise waits for an idle moment to draw more rows, and can stop short.
+if (Platform.OS === 'web') InteractionManager.setDeadline(1);
 
 interface AppListProps<Item> extends FlatListProps<Item> {
   /** Rows that touch, in place of cards set apart. */
