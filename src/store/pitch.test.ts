@@ -2,22 +2,32 @@ import * as fc from 'fast-check';
 import {
   aDocument,
   aMatch,
+  aTeam,
   daysFromNow,
   exactSquad,
+  pick,
   randomSquad,
   seeded,
 } from '../../tests/builders';
 import { launchWith } from '../../tests/launch';
-import { pitchAction } from '../../tests/actions/pitch';
-import { inconsistencyIn } from '../formats/consistency';
+import { pitchAction, SIZES } from '../../tests/actions/pitch';
 import {
   autoFill,
+  benchOf,
+  bestFitOffer,
+  canPlay,
+  fieldOf,
+  jerseysWorn,
+  playersIn,
+  renumber,
   emptyLineup,
   END_OF_BENCH,
   restOfSquad,
   startersOf,
   threeUpTicks,
 } from '../rules';
+import type { Match, TeamDocument } from '../types';
+import { repeats, withIds } from '../utils';
 
 jest.useFakeTimers();
 
@@ -33,40 +43,125 @@ const threeMatches = () =>
     ],
   });
 
-test('no run of gestures loses or doubles a player, and undoing them all restores the start', async () => {
-  await fc.assert(
-    fc.asyncProperty(fc.nat(), fc.integer({ min: 1, max: 40 }), async (seed, size) => {
-      const random = seeded(seed);
-      const squad = randomSquad(size, random);
-      const start = aDocument({
-        players: squad,
-        matches: [
-          aMatch({ id: 'open' }),
-          aMatch({ id: 'other', ...autoFill(emptyLineup(), squad) }),
-        ],
-      });
-      const app = await launchWith(start);
-      for (let gesture = 0; gesture < 25; gesture++) {
-        pitchAction(app, 'open', random);
-        const document = app.open();
-        const match = document.matches[0]!;
-        const { unselected, unavailable } = restOfSquad(match, document.players);
-        const everyone = [
-          ...startersOf(match),
-          ...match.subs,
-          ...[...unselected, ...unavailable].map(({ id }) => id),
-        ];
-        expect(everyone.sort()).toEqual(squad.map(({ id }) => id).sort());
-        expect(app.state().refusal).toBeNull();
-        expect([0, 3]).toContain(match.threeUp.length);
-        expect(match.guessed.every((slot) => match.slots[slot])).toBe(true);
-        expect(inconsistencyIn(document)).toBeNull();
-      }
-      while (app.appStore.undo());
-      expect(app.open().matches[0]!.slots).toEqual(start.matches[0]!.slots);
-    }),
-    { numRuns: 60 },
+/** What must hold of a match after any gesture, given what it was before. */
+function expectSound(was: Match, match: Match, { players: squad, team }: TeamDocument): void {
+  const { unselected, unavailable } = restOfSquad(match, squad);
+  const rest = [...unselected, ...unavailable].map(({ id }) => id);
+  const playing = playersIn(fieldOf(match));
+  expect([...playing, ...benchOf(match), ...rest].sort()).toEqual(squad.map(({ id }) => id).sort());
+  expect(withIds(squad, playing).every((player) => canPlay(match, player))).toBe(true);
+  expect([...match.guessed, ...(match.autoPlaced ?? [])].every((slot) => match.slots[slot])).toBe(
+    true,
   );
+  const numbers = jerseysWorn(match, squad, team.numbering);
+  expect(repeats(Object.values(numbers))).toEqual([]);
+  expect(Object.keys(numbers)).toHaveLength(startersOf(match).length + match.subs.length);
+  if (was.play && match.play)
+    expect([match.slots, match.threeUp]).toEqual([was.slots, was.threeUp]);
+}
+
+test.each(SIZES)(
+  'at %i a side no run of gestures loses or doubles a player or a number, and all can be undone',
+  async (size) => {
+    await fc.assert(
+      fc.asyncProperty(fc.nat(), fc.integer({ min: 1, max: 40 }), async (seed, many) => {
+        const random = seeded(seed);
+        const squad = randomSquad(many, random);
+        const start = aDocument({
+          team: aTeam({ numbering: pick(['position', 'squad'], random) }),
+          players: squad,
+          matches: [
+            aMatch({ id: 'other', ...autoFill(emptyLineup(), squad) }),
+            aMatch({ id: 'open', ...autoFill(emptyLineup(size), squad) }),
+          ],
+        });
+        const app = await launchWith(start);
+        for (let gesture = 0; gesture < 45; gesture++) {
+          const was = app.open().matches[1]!;
+          pitchAction(app, 'open', random);
+          expect(app.state().refusal).toBeNull();
+          expectSound(was, app.open().matches[1]!, app.open());
+        }
+        while (app.appStore.undo());
+        // Printing is no step, so its numbers outlast the undoing.
+        const [other, open] = app.open().matches;
+        const { updatedAt } = start.matches[1]!;
+        expect({ ...app.open(), matches: [other, { ...renumber(open!), updatedAt }] }).toEqual(
+          start,
+        );
+      }),
+      { numRuns: 8, seed: size },
+    );
+  },
+);
+
+test('after printing, moves and fills renumber nobody, and Undo keeps the printed numbers', async () => {
+  const squad = exactSquad(24);
+  const { appStore, open } = await launchWith(
+    aDocument({
+      players: squad,
+      matches: [aMatch(autoFill({ ...emptyLineup(), panelSize: 22 }, squad))],
+    }),
+  );
+  const match = () => open().matches[0]!;
+  const worn = () => jerseysWorn(match(), squad, 'position');
+  appStore.movePlayers('match001', [['p18', { kind: 'slot', slot: 'MF1' }]], 'swap');
+  const printed = worn();
+  appStore.fixJerseys('match001');
+  expect([appStore.undo(), match().slots.MF1, worn()]).toEqual(['swap', 'p8', printed]);
+
+  appStore.setAway('match001', 'p2', true, 'away');
+  appStore.fill('match001', 'auto');
+  const newcomers = Object.entries(worn()).filter(([id, number]) => printed[id] !== number);
+  expect(newcomers).toEqual([[match().subs.at(-1), 23]]);
+  appStore.renumber('match001');
+  expect(worn()[match().slots.FB!]).toBe(3);
+});
+
+test("an injury spares the day's earlier games and any that were thrown in", async () => {
+  const game = (time: string) => aMatch({ id: time, date: daysFromNow(0), time, ...full });
+  const { appStore, open } = await launchWith(
+    aDocument({ players, matches: ['12:00', '10:00', '13:00', '11:00'].map(game) }),
+  );
+  appStore.throwIn('13:00');
+  const edit = appStore.editPlayers(new Map([['p1', { status: 'injured' }]]), 'injury', '11:00');
+  expect(edit?.dropped.map(({ id }) => id)).toEqual(['12:00', '11:00']);
+  expect(open().matches.map((match) => fieldOf(match).RCB)).toEqual([null, 'p1', 'p1', null]);
+});
+
+test('a guess loses its mark once the player is given that position', async () => {
+  const squad = players
+    .slice(0, 15)
+    .map((one) => (one.id === 'p2' ? { ...one, positions: [] } : one));
+  const { appStore, open } = await launchWith(
+    aDocument({ players: squad, matches: [aMatch(autoFill(emptyLineup(), squad))] }),
+  );
+  expect(open().matches[0]!.guessed).toEqual(['FB']);
+  appStore.editPlayer('p2', { positions: ['FB'] });
+  expect(open().matches[0]!.guessed).toEqual([]);
+});
+
+test('Best fit never starts a player who was injured while it was on offer', async () => {
+  const squad = exactSquad(16);
+  Object.assign(squad[2]!, { positions: ['FB', 'CB'] });
+  Object.assign(squad[5]!, { positions: [] });
+  Object.assign(squad[15]!, { positions: ['FB'], isKeeper: false });
+  const { appStore, open } = await launchWith(aDocument({ players: squad, matches: [aMatch()] }));
+  appStore.fill('match001', 'auto');
+  expect(bestFitOffer(open().matches[0]!, squad)?.lineup.slots.FB).toBe('p15');
+  appStore.editPlayer('p15', { status: 'injured' });
+  expect(appStore.takeBestFit('match001')).toBe(false);
+});
+
+test('taking back a throw-in lets go of the jerseys that it fixed', async () => {
+  const { appStore, open } = await launchWith(threeMatches());
+  appStore.setJersey('next', 'p2', 40, 'number');
+  const before = open().matches[2]!;
+  appStore.throwIn('next');
+  appStore.movePlayers('next', [['p16', { kind: 'slot', slot: 'FF' }]], 'sub');
+  appStore.takeBackThrowIn('next');
+  expect(open().matches[2]).toMatchObject({ slots: before.slots, play: undefined });
+  expect(open().matches[2]!.jerseys).toEqual({ p2: 40 });
 });
 
 test('the history is 50 deep, and redo replays it', async () => {

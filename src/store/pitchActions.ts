@@ -2,10 +2,12 @@ import {
   acceptGuesses,
   autoFill,
   bestFitOffer,
+  canMove,
   clearPitch,
   fairTurns,
   jerseysWorn,
   movePlayer,
+  occupantOf,
   renumber,
   throwIn,
   tickThreeUp,
@@ -24,7 +26,7 @@ import {
   type Place,
 } from '../rules';
 import type { Lineup, Match, Slot, Team, TeamDocument } from '../types';
-import { byId, revised, withId } from '../utils';
+import { byId, revised, withId, withIds } from '../utils';
 import type { Editor, EditOptions } from './editor';
 import { INITIAL_PITCH_STATE, type PitchState } from './pitchState';
 
@@ -89,8 +91,11 @@ export function pitchActions(editor: Editor): PitchActions {
     showOnPitch: (shown) => editor.store.setState({ pitch: { ...INITIAL_PITCH_STATE, ...shown } }),
 
     movePlayers: (matchId, moves, label) =>
-      edit(matchId, { label }, (match) =>
-        moves.reduce<Lineup>((lineup, [id, to]) => movePlayer(lineup, id, to), match),
+      edit(matchId, { label }, (match, { players }) =>
+        moves.reduce<Lineup>((lineup, [id, to]) => {
+          const movers = withIds(players, [id, occupantOf(lineup, to) ?? id]);
+          return movers.every((one) => canMove(lineup, one)) ? movePlayer(lineup, id, to) : lineup;
+        }, match),
       ),
 
     acceptGuesses: (matchId, slots, label) =>
