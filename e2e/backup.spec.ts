@@ -85,7 +85,7 @@ journey('the oddest values that a backup may hold crash no screen', async ({ man
   await manager.answer('Replace all');
   await manager.openTeam();
   for (const [tab, rows] of [
-    ['Squad', /^constructor/],
+    ['Squad', /^\$& /],
     ['Match Day', /^v Kilmorna, /],
     ['Review', /^Mid-season, /],
   ] as const) {

@@ -39,19 +39,29 @@ const utf8 = new TextEncoder();
 const withoutCrest = (key: string, value: unknown): unknown =>
   key === 'crestUri' ? undefined : value;
 
-/** Each record is written out once, so a save costs little more than what has changed. */
-const written = memoizeWeak((record: object) =>
-  JSON.stringify(record, 'crestUri' in record ? withoutCrest : undefined),
-);
+const plainJson = (record: object): string =>
+  JSON.stringify(record, 'crestUri' in record ? withoutCrest : undefined);
+
+const escaped = (character: string): string =>
+  `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/**
+ * A record's JSON in ASCII, and the bytes of its plain JSON. Each is written out once, so a save
+ * costs little more than what has changed. One fada or curly apostrophe left in would make the
+ * engine hold the whole team's text at two bytes a character, which is slower to store.
+ */
+const written = memoizeWeak((record: object) => {
+  const plain = plainJson(record);
+  const ascii = plain.replace(/[\u0080-\uffff]/g, escaped);
+  return { ascii, bytes: ascii === plain ? plain.length : utf8.encode(plain).length };
+});
 
 /** The bytes of the records that are not in the same place in the other document. */
 function bytesApart(document: TeamDocument, other?: TeamDocument): number {
   const bytesIn = (records: object[], others: object[] = []): number =>
     records === others
       ? 0
-      : sumOf(records, (record, at) =>
-          record === others[at] ? 0 : utf8.encode(written(record)).length + 1,
-        );
+      : sumOf(records, (record, at) => (record === others[at] ? 0 : written(record).bytes + 1));
   return (
     bytesIn([document.team], other && [other.team]) +
     sumOf(RECORD_KINDS, (kind) => bytesIn(document[kind], other?.[kind]))
@@ -61,7 +71,7 @@ function bytesApart(document: TeamDocument, other?: TeamDocument): number {
 const sizes = new WeakMap<TeamDocument, number>();
 
 /**
- * The size of a team's stored document in UTF-8, rounded up. Given the document that it was edited
+ * The size of a team's stored document in plain UTF-8, rounded up. Given the document that it was edited
  * from, only the difference is measured, since every tap asks.
  */
 export function storedBytes(document: TeamDocument, earlier?: TeamDocument): number {
@@ -75,9 +85,13 @@ export function storedBytes(document: TeamDocument, earlier?: TeamDocument): num
 
 /** The crest is left out. It is stored under `crestKey`. */
 export function writeStoredTeam(document: TeamDocument, crestKey: string | null): string {
-  const lists = RECORD_KINDS.map((kind) => `"${kind}":[${document[kind].map(written).join(',')}]`);
-  const head = `"version":${DATA_VERSION},"crestKey":${JSON.stringify(crestKey)}`;
-  return `{${head},"team":${written(document.team)},${lists.join(',')}}`;
+  function joined(write: (record: object) => string): string {
+    const lists = RECORD_KINDS.map((kind) => `"${kind}":[${document[kind].map(write).join(',')}]`);
+    const head = `"version":${DATA_VERSION},"crestKey":${JSON.stringify(crestKey)}`;
+    return `{${head},"team":${write(document.team)},${lists.join(',')}}`;
+  }
+  const text = joined((record) => written(record).ascii);
+  return text.length + ENVELOPE_BYTES <= MOST_BYTES ? text : joined(plainJson);
 }
 
 export interface TeamReading extends Salvage {
@@ -101,9 +115,9 @@ export function readStoredTeam(text: string, teamId: string): TeamReading {
   const json = parseOr(v.pipe(v.string(), v.parseJson()), text, () => damaged('It is cut short.'));
   if (isFromNewerApp(json)) throw new Error('It was saved by a newer version of the app.');
   const stored = parseOr(envelopeSchema, upgrade(json), damaged);
-  const { crestKey } = stored;
   const document = wholeTeam(stored, teamId);
-  if (!document) return { ...salvage(stored, teamId), crestKey };
-  sizes.set(document, utf8.encode(text).length + ENVELOPE_BYTES);
-  return { document, crestKey, losses: [] };
+  const reading = document ? { document, losses: [] } : salvage(stored, teamId);
+  // Measuring writes out every record, which the first tap and the first save are then spared.
+  storedBytes(reading.document);
+  return { ...reading, crestKey: stored.crestKey };
 }

@@ -1,6 +1,7 @@
 import { aTeam, CREST, pick } from '../builders';
 import type { Launched } from '../launch';
 import { fixtureChoices } from './fixtures';
+import { importChoices } from './import';
 import { pitchChoices } from './pitch';
 import { reviewChoices } from './review';
 import { squadChoices } from './squad';
@@ -11,6 +12,7 @@ const AREAS = [
   pitchChoices,
   fixtureChoices,
   squadChoices,
+  importChoices,
   trainingChoices,
   reviewChoices,
 ];
