@@ -37,6 +37,6 @@ export const trainingTour: Tour = async ({ manager, visit, look }) => {
   await look('four-sides');
   await visit('sessions', 'Earlier sessions');
   await visit('past-unsplit', /Not split$/);
-  await visit('past', 'Back', /3 v 3$/);
+  await visit('past', 'Back', /3\sv\s3$/);
   await visit('past-edit', 'Edit');
 };

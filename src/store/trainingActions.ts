@@ -41,7 +41,7 @@ export interface TrainingActions {
 
 type SessionChange = (session: TrainingSession, players: Player[], team: Team) => TrainingSession;
 
-/** A session that is on show at midnight stays there, if the app notices before this hour. */
+/** From the start of a day to four the next morning. */
 const END_OF_NIGHT_MS = 28 * 60 * 60 * 1000;
 
 export const sideCountOf = (team: Team): number => team.sideCount ?? FEWEST_SIDES;
@@ -52,6 +52,7 @@ const isSameJson = (one: unknown, other: unknown): boolean =>
 export function trainingActions(editor: Editor): TrainingActions {
   const { store } = editor;
 
+  // A session in use at midnight stays on the tab. An app that wakes on a later day starts afresh.
   store.subscribe((state, before) => {
     if (state.today === before.today) return;
     const document = openTeamOf(state);
@@ -93,7 +94,8 @@ export function trainingActions(editor: Editor): TrainingActions {
       const present = change(session.present, players);
       if (isSameJson([...present].sort(), [...session.present].sort())) return session;
       const { isAmending, beforeTicks } = store.getState();
-      const from = isAmending && beforeTicks?.id === session.id ? beforeTicks : session;
+      const isVisit = isAmending && isSplit(session) && beforeTicks?.id === session.id;
+      const from = isVisit ? beforeTicks : session;
       return { ...withAttendance(from, present, players), date: session.date };
     });
   }

@@ -44,7 +44,9 @@ export function SessionListScreen({ navigation }: ScreenProps<'SessionList'>): R
             title={spellDay(item.date)}
             detail={dotted(
               `${item.present.length} present`,
-              isSplit(item) ? item.sides.map(({ length }) => length).join(' v ') : 'Not split',
+              isSplit(item)
+                ? item.sides.map(({ length }) => length).join('\u00A0v\u00A0')
+                : 'Not split',
             )}
             onPress={() => open(item)}
           >

@@ -12,6 +12,8 @@ interface BibProps {
   tone?: Tone;
   /** Sets it apart from the players, as something that needs seeing to. */
   isWarning?: boolean;
+  /** In one of three or four columns. */
+  isNarrow?: boolean;
   /** What a screen reader says. */
   label: string;
   /** Left out in a record that is only read. */
@@ -25,13 +27,14 @@ export function Bib({
   detail,
   tone = 'plain',
   isWarning,
+  isNarrow,
   label,
   onPress,
 }: BibProps): ReactElement {
   const style = [styles.bib, { borderLeftColor: BIBS[side]!.fill }, isWarning && styles.warning];
   const words = (
     <>
-      <AppText kind="plate" style={styles.title}>
+      <AppText kind="plate" style={!isNarrow && styles.roomy}>
         {title}
       </AppText>
       {detail !== undefined && (
@@ -63,6 +66,6 @@ const styles = StyleSheet.create({
     borderBottomColor: palette.line,
     backgroundColor: palette.card,
   },
-  title: { fontSize: 16 },
+  roomy: { fontSize: 16 },
   warning: { backgroundColor: palette.cautionWash },
 });

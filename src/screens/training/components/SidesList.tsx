@@ -1,128 +1,16 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { layout } from '../../../components/common';
-import { STATUS_TAGS } from '../../../components/game';
 import { usePlayers, useShowsRatings } from '../../../hooks';
-import {
-  LINE_NAMES,
-  linedOut,
-  lineAtTraining,
-  nameOf,
-  sideName,
-  sideTotal,
-  type Line,
-  type SplitDetails,
-} from '../../../rules';
+import { sideTotal } from '../../../rules';
 import { palette, space } from '../../../theme';
-import type { Player } from '../../../types';
-import { dotted, groupedBy, spoken } from '../../../utils';
+import { groupedBy } from '../../../utils';
 import { useColumns } from '../useColumns';
-import { Bib } from './Bib';
+import { Side, type SidesProps } from './Side';
 import { SideHead } from './SideHead';
 
-interface SideActions {
-  onPlayer(player: Player, side: number): void;
-  onStandIn(side: number): void;
-}
-
-interface PlayerBibProps {
-  player: Player;
-  name: string;
-  side: number;
-  sideCount: number;
-  line: Line;
-  isStandIn: boolean;
-  isPast: boolean;
-  onPlayer: SideActions['onPlayer'] | undefined;
-}
-
-function PlayerBib({
-  player,
-  name,
-  side,
-  sideCount,
-  line,
-  isStandIn,
-  isPast,
-  onPlayer,
-}: PlayerBibProps): ReactElement {
-  const role = isStandIn ? 'Stand-in keeper' : LINE_NAMES[line];
-  const status = isPast || player.status === 'available' ? null : STATUS_TAGS[player.status];
-  const facts = spoken(name, sideName(side), role.toLowerCase(), status?.words.toLowerCase());
-  return (
-    <Bib
-      side={side}
-      title={name}
-      detail={dotted(status?.words, line !== 'unplaced' && role) || undefined}
-      tone={status?.tone}
-      label={`${facts}. Move to ${sideCount === 2 ? sideName(1 - side) : 'another team'}`}
-      onPress={onPlayer && (() => onPlayer(player, side))}
-    />
-  );
-}
-
-interface SidesListProps extends Partial<SideActions> {
-  split: SplitDetails;
-  isPast: boolean;
-}
-
-function Side({
-  side,
-  split,
-  isPast,
-  onPlayer,
-  onStandIn,
-}: SidesListProps & { side: number }): ReactElement {
-  const players = usePlayers();
-  const { sides, standInKeepers } = split;
-  const members = linedOut(split, side, players);
-  const [first] = members;
-  const hasKeeper = first && lineAtTraining(first, standInKeepers) === 'keepers';
-  const hasStandIn = members.some(({ id }) => standInKeepers.includes(id));
-  const chooseStandIn = onStandIn && (() => onStandIn(side));
-
-  return (
-    <View style={layout.fill}>
-      {!first && <Bib side={side} title="Nobody yet" label="Nobody yet" />}
-      {first && !hasKeeper && (
-        <Bib
-          isWarning
-          side={side}
-          title="No keeper"
-          detail={chooseStandIn && 'Name a stand-in'}
-          tone="caution"
-          label={`No keeper on ${sideName(side)}. Name a stand-in`}
-          onPress={chooseStandIn}
-        />
-      )}
-      {members.map((player) => (
-        <PlayerBib
-          key={player.id}
-          player={player}
-          name={nameOf(player, players)}
-          side={side}
-          sideCount={sides.length}
-          line={lineAtTraining(player, standInKeepers)}
-          isStandIn={standInKeepers.includes(player.id)}
-          isPast={isPast}
-          onPlayer={onPlayer}
-        />
-      ))}
-      {hasStandIn && chooseStandIn && (
-        <Bib
-          isWarning
-          side={side}
-          title="Change stand-in"
-          label={`Change stand-in for ${sideName(side)}`}
-          onPress={chooseStandIn}
-        />
-      )}
-    </View>
-  );
-}
-
 /** The sides in columns, as many abreast as fit, under heads that stay in view. */
-export function SidesList(props: SidesListProps): ReactElement {
+export function SidesList(props: SidesProps): ReactElement {
   const { sides } = props.split;
   const players = usePlayers();
   const showsTotals = useShowsRatings() && !props.isPast;
@@ -156,7 +44,7 @@ export function SidesList(props: SidesListProps): ReactElement {
         </View>,
         <View key={`sides ${at}`} style={[styles.band, styles.sides]}>
           {band.map((side) => (
-            <Side key={side} side={side} {...props} />
+            <Side key={side} side={side} isNarrow={abreast > 2} {...props} />
           ))}
           {filler(band)}
         </View>,
