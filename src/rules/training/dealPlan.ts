@@ -36,13 +36,16 @@ export const holds = (totals: bigint, total: number): boolean =>
 
 function turnsOf(lines: readonly number[][], count: number): Turn[] {
   const turns: Turn[] = [];
-  let [laterShare, laterPlaces, laterExtras] = [0, 0, [0, 0, 0]];
+  let laterShare = 0;
+  let laterPlaces = 0;
+  let laterExtras = [0, 0, 0];
   for (const line of [...lines].reverse()) {
-    const [each, extras] = [Math.floor(line.length / count), line.length % count];
+    const each = Math.floor(line.length / count);
+    const extras = line.length % count;
     let total = 0;
     for (let dealt = 0; dealt < line.length; dealt++) {
       const rating = line[line.length - 1 - dealt]!;
-      const alike = line[line.length - dealt] === rating ? turns.at(-1)!.alike + 1 : 0;
+      const alike = line[line.length - dealt] === rating ? turns[turns.length - 1]!.alike + 1 : 0;
       turns.push({ rating, alike, meanLeft: total / (dealt || 1), laterPlaces, opens: undefined });
       total += rating;
     }

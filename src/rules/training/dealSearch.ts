@@ -1,4 +1,3 @@
-import { spread } from './spread';
 import { holds, type DealPlan, type LineShares } from './dealPlan';
 
 /** Where one side stands, part of the way through a deal. */
@@ -50,7 +49,10 @@ interface LineStart {
 
 /** How much of a side's shortfall a line tries to make up. The rest keeps the line itself even. */
 const CATCH_UP = 0.45;
+/** A search that has taken more steps than this is backing up a lot. */
 const STEPS_TO_TROUBLE = 60;
+
+const spread = (values: number[]): number => Math.max(...values) - Math.min(...values);
 
 const hasRoom = ({ room }: Hand): boolean => room > 0;
 
@@ -59,32 +61,40 @@ function takeExtra(side: Side, extras: number): void {
   side.owed -= extras;
 }
 
+/** A side packs into 17 bits, so three fit in a number. */
+const SPAN = 2 ** 17;
+/** Room to sort a number for each side. */
+const sorted = new Int32Array(4);
+
 /** One number for where the sides stand, whichever is which. The highest follows from the rest. */
 function standing(sides: readonly Side[]): number {
-  const each = new Int32Array(sides.length);
-  for (const { at, room, owed, need } of sides) each[at] = (need << 9) | (room << 3) | owed;
-  each.sort();
-  let key = 0;
-  for (let at = 0; at < each.length - 1; at++) key = key * 2 ** 17 + each[at]!;
-  return key;
+  sorted.fill(0);
+  for (let at = 0; at < sides.length; at++) {
+    const side = sides[at]!;
+    sorted[at] = (side.need << 9) | (side.room << 3) | side.owed;
+  }
+  sorted.sort();
+  return (sorted[0]! * SPAN + sorted[1]!) * SPAN + sorted[2]!;
 }
 
 /** False if some of the sides are owed more extras than the later lines hold for them. */
 function canPayExtras(sides: readonly Side[], { laterExtras }: LineShares): boolean {
-  let owed = 0;
-  return sides
-    .map((side) => side.owed)
-    .sort((one, other) => other - one)
-    .every((extras, at) => (owed += extras) <= (laterExtras[at] ?? Infinity));
+  sorted.fill(0);
+  for (let at = 0; at < sides.length; at++) sorted[at] = sides[at]!.owed;
+  sorted.sort();
+  for (let at = 0, owed = 0; at < laterExtras.length; at++)
+    if ((owed += sorted[sorted.length - 1 - at]!) > laterExtras[at]!) return false;
+  return true;
 }
 
-/** Every way to choose some of these, those that favour the earlier ones first. */
-const choices = <Item>(items: readonly Item[], size: number): Item[][] =>
-  size === 0
-    ? [[]]
-    : items.flatMap((item, at) =>
-        choices(items.slice(at + 1), size - 1).map((rest) => [item, ...rest]),
-      );
+/** At `n`, every way to choose n of four places, those that favour the earlier ones first. */
+// prettier-ignore
+const CHOICES = [
+  [[]],
+  [[0], [1], [2], [3]],
+  [[0, 1], [0, 2], [1, 2], [0, 3], [1, 3], [2, 3]],
+  [[0, 1, 2], [0, 1, 3], [0, 2, 3], [1, 2, 3]],
+];
 
 /**
  * Deals one player at a time to the side that is furthest behind, and backs up when that fails. Two
@@ -140,21 +150,20 @@ export function searchOf({ turns, totals }: DealPlan, random: () => number): Sea
       const takers = sides
         .filter(({ owed }) => owed > 0)
         .sort((one, other) => other.need - aims[other.at]! - (one.need - aims[one.at]!));
-      for (const larger of choices(takers, line.extras)) {
-        for (const side of larger) takeExtra(side, 1);
+      for (const larger of CHOICES[line.extras]!) {
+        if (larger.some((place) => place >= takers.length)) break;
+        for (const place of larger) takeExtra(takers[place]!, 1);
         if (canPayExtras(sides, line) && give(turn)) return true;
-        for (const side of larger) takeExtra(side, -1);
+        for (const place of larger) takeExtra(takers[place]!, -1);
       }
       for (const side of sides) side.room = 0;
       lineStart = lastLine;
       return false;
     }
 
-    const canPass = (side: Side, turn: number): boolean =>
-      holds(
-        totals(side.waitsFor > turn ? side.waitsFor : turn + 1, side.room, side.owed),
-        side.need,
-      );
+    function canPass({ waitsFor, room, owed, need }: Side, turn: number): boolean {
+      return holds(totals(waitsFor > turn ? waitsFor : turn + 1, room, owed), need);
+    }
 
     /** The sides that might take this player, the furthest behind first. */
     function takersAt(turn: number): Side[] {

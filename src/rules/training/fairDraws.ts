@@ -27,9 +27,10 @@ type Bunches = Player[][];
 
 /** The split is exact up to this many players. Beyond it, some are always dealt without a search. */
 const MOST_SEARCHED = 64;
+/** The quick search gives up after this many steps. */
 const QUICK_STEPS = 100;
 /** For each side after the first, the players' worth of dealing that is spent on evening the lines. */
-const EVENING_EFFORT = 36;
+const EVENING_EFFORT = 26;
 
 const ratingOf = ({ rating }: Player): number => rating;
 
@@ -57,43 +58,48 @@ function pooledTest(turns: readonly Turn[], count: number): SearchOptions['isHop
 
 /** Searches over at most `kept` of each bunch. The rest go round the sides in whole rounds. */
 function dealerOf(lines: Bunches[], count: number, random: () => number, kept: number): Dealer {
-  const rounds: Player[] = [];
-  const searched = lines
-    .map((line) =>
-      line.flatMap((bunch) => {
-        const surplus = Math.max(0, Math.ceil((bunch.length - kept) / count) * count);
-        rounds.push(...bunch.slice(0, surplus));
-        return bunch.slice(surplus);
-      }),
-    )
-    .filter(({ length }) => length > 0);
-  const players = searched.flat();
-  const plan = planDeal(
-    searched.map((line) => line.map(ratingOf)),
-    count,
-  );
+  const rounds: string[] = [];
+  const ids: string[] = [];
+  let [givenRating, surePlaces] = [0, 0];
+  const searched = lines.map((line) => {
+    const ratings: number[] = [];
+    for (const bunch of line) {
+      const { rating } = bunch[0]!;
+      const each = bunch.length > kept ? Math.ceil((bunch.length - kept) / count) : 0;
+      givenRating += each * rating;
+      for (let at = 0; at < bunch.length; at++) {
+        if (at < each * count) rounds.push(bunch[at]!.id);
+        else {
+          ids.push(bunch[at]!.id);
+          ratings.push(rating);
+        }
+      }
+    }
+    surePlaces += Math.floor(ratings.length / count);
+    return ratings;
+  });
+  const plan = planDeal(searched, count);
   const search = searchOf(plan, random);
   const isHopeless = pooledTest(plan.turns, count);
-  const surePlaces = sumOf(searched, ({ length }) => Math.floor(length / count));
-  const [given, givenRating] = [rounds.length / count, sumOf(rounds, ratingOf) / count];
 
   function sidesOf(takers: number[]): string[][] {
     const sides = Array.from({ length: count }, (): string[] => []);
-    takers.forEach((side, at) => sides[side]!.push(players[at]!.id));
-    rounds.forEach(({ id }, at) => sides[at % count]!.push(id));
+    takers.forEach((side, at) => sides[side]!.push(ids[at]!));
+    rounds.forEach((id, at) => sides[at % count]!.push(id));
     return sides;
   }
 
-  return (quotas, { isWanted, ...limits }) => {
+  return (quotas, { isWanted, toBeat, mostSteps }) => {
     const hands = quotas.map(({ size, total }) => ({
       room: 0,
-      owed: size - given - surePlaces,
+      owed: size - rounds.length / count - surePlaces,
       need: total - givenRating,
     }));
     const deal = search(hands, {
-      ...limits,
+      toBeat,
+      mostSteps,
       isWanted: isWanted && ((takers) => isWanted(sidesOf(takers))),
-      isHopeless: limits.mostSteps ? undefined : isHopeless,
+      isHopeless: mostSteps ? undefined : isHopeless,
     });
     return deal && { sides: sidesOf(deal.takers), lineGaps: deal.lineGaps };
   };
@@ -116,8 +122,8 @@ function oddestFirst(lines: Bunches[]): Bunches[] {
 }
 
 /** The most of each bunch that can be searched over. */
-function mostKept(lines: Bunches[], count: number): number {
-  const sizes = lines.flat().map(({ length }) => length);
+function mostKept(bunches: Bunches, count: number): number {
+  const sizes = bunches.map(({ length }) => length);
   let kept = MOST_SEARCHED;
   while (kept > count && sumOf(sizes, (size) => Math.min(size, kept)) > MOST_SEARCHED) kept--;
   return kept;
@@ -137,22 +143,32 @@ export function fairDraws(present: readonly Player[], count: number, random: () 
         (one, other) => other[0]!.rating - one[0]!.rating,
       ),
     );
-  const ratings = present.map(ratingOf);
+  const bunches = lines.flat();
+  const sums = {
+    players: present.length,
+    total: sumOf(bunches, (bunch) => bunch.length * ratingOf(bunch[0]!)),
+    ratings: [...new Set(bunches.map((bunch) => ratingOf(bunch[0]!)))],
+  };
   const quick = dealerOf(lines, count, random, count + 1);
   let full: Dealer | undefined;
   let gap = 0;
-  let choices = quotasWithGap(gap, ratings, count);
+  let choices = quotasWithGap(gap, sums, count);
 
   function anyFair(isWanted?: IsWanted): Split | null {
     let isPossible = false;
-    const noting = isWanted && ((sides: string[][]) => (isPossible = true) && isWanted(sides));
-    for (; ; choices = quotasWithGap(++gap, ratings, count)) {
+    const noting =
+      isWanted &&
+      ((sides: string[][]): boolean => {
+        isPossible = true;
+        return isWanted(sides);
+      });
+    for (; ; choices = quotasWithGap(++gap, sums, count)) {
       for (const quotas of choices) {
         const split = quick(quotas, { isWanted: noting, mostSteps: QUICK_STEPS });
         if (split) return split;
       }
       for (const quotas of choices) {
-        full ??= dealerOf(oddestFirst(lines), count, random, mostKept(lines, count));
+        full ??= dealerOf(oddestFirst(lines), count, random, mostKept(bunches, count));
         const split = full(quotas, { isWanted: noting });
         if (split) return split;
       }
@@ -163,6 +179,7 @@ export function fairDraws(present: readonly Player[], count: number, random: () 
   return (isWanted) => {
     let best = anyFair(isWanted);
     if (!best) return null;
+    // Fresh deals at the same gap may have evener lines. Small squads gain most, and cost least.
     const tries = Math.floor((EVENING_EFFORT * (count - 1)) / present.length);
     for (let done = 0; done < Math.min(tries, 2 * count - 3) && best.lineGaps > gap; done++) {
       const limits: Limits = {

@@ -9,13 +9,24 @@ export interface Quota {
 const commonFactor = (one: number, other: number): number =>
   other === 0 ? one : commonFactor(other, one % other);
 
+/** What arithmetic needs to know of a squad. */
+export interface Sums {
+  players: number;
+  total: number;
+  /** The ratings that occur. */
+  ratings: number[];
+}
+
 /**
- * Every way to share out these ratings with sizes within one and exactly this gap, as far as
- * arithmetic can tell. The most even come first, and then those that give more to the larger sides.
+ * Every way to share out a squad with sizes within one and exactly this gap, as far as arithmetic
+ * can tell. The most even come first, and then those that give more to the larger sides.
  */
-export function quotasWithGap(gap: number, ratings: readonly number[], count: number): Quota[][] {
-  const total = sumOf(ratings, (rating) => rating);
-  const [base = 0] = ratings;
+export function quotasWithGap(
+  gap: number,
+  { players, total, ratings }: Sums,
+  count: number,
+): Quota[][] {
+  const base = ratings[0] ?? 0;
   // Swapping players changes a total only in steps of this.
   const step = ratings.reduce((all, rating) => commonFactor(all, Math.abs(rating - base)), 0);
   const isInStep = ({ size, total }: Quota): boolean =>
@@ -29,7 +40,7 @@ export function quotasWithGap(gap: number, ratings: readonly number[], count: nu
       if (totals.includes(least) && totals.includes(least + gap)) found.push(quotas);
       return;
     }
-    const size = Math.floor((ratings.length + later) / count);
+    const size = Math.floor((players + later) / count);
     const last = quotas.at(-1);
     // Sides of one size are interchangeable, so their totals need only be tried in one order.
     const most = Math.min(last?.size === size ? last.total : least + gap, left - later * least);
