@@ -2,9 +2,6 @@
 export interface LineShares {
   each: number;
   extras: number;
-  /** A side's even share of the line's ratings, and of the ratings of the lines after it. */
-  share: number;
-  laterShare: number;
   /** At `n`, the most extras that the later lines can give to n + 1 sides between them. */
   laterExtras: number[];
 }
@@ -36,7 +33,6 @@ export const holds = (totals: bigint, total: number): boolean =>
 
 function turnsOf(lines: readonly number[][], count: number): Turn[] {
   const turns: Turn[] = [];
-  let laterShare = 0;
   let laterPlaces = 0;
   let laterExtras = [0, 0, 0];
   for (const line of [...lines].reverse()) {
@@ -49,8 +45,7 @@ function turnsOf(lines: readonly number[][], count: number): Turn[] {
       turns.push({ rating, alike, meanLeft: total / (dealt || 1), laterPlaces, opens: undefined });
       total += rating;
     }
-    turns.at(-1)!.opens = { each, extras, share: total / count, laterShare, laterExtras };
-    laterShare += total / count;
+    turns.at(-1)!.opens = { each, extras, laterExtras };
     laterPlaces += each;
     laterExtras = laterExtras.map((most, at) => most + Math.min(at + 1, extras));
   }

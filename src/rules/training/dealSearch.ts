@@ -10,17 +10,11 @@ export interface Hand {
   need: number;
 }
 
-export interface Deal {
-  /** The side of each player, in the order of the turns. */
-  takers: number[];
-  /** The lines' own rating gaps, summed. */
-  lineGaps: number;
-}
+/** The side of each player, in the order of the turns. */
+export type Deal = number[];
 
 export interface SearchOptions {
-  isWanted?(takers: number[]): boolean;
-  /** Looks only for a deal with smaller line gaps than these, and may miss one. */
-  toBeat?: number;
+  isWanted?(deal: Deal): boolean;
   /** Gives up after this many steps, which proves nothing. */
   mostSteps?: number;
   /** A dearer test for a dead end, asked only once the search is in trouble. */
@@ -38,21 +32,10 @@ interface Side extends Hand {
   behind: number;
 }
 
-/** How things stood when the line being dealt was opened. */
-interface LineStart {
-  needs: number[];
-  /** The earlier lines' gaps. */
-  gaps: number;
-  /** Each side is dealt toward its aim, as evenly as the line allows. This only steers the search. */
-  aims: number[];
-}
-
 /** How much of a side's shortfall a line tries to make up. The rest keeps the line itself even. */
 const CATCH_UP = 0.45;
 /** A search that has taken more steps than this is backing up a lot. */
 const STEPS_TO_TROUBLE = 60;
-
-const spread = (values: number[]): number => Math.max(...values) - Math.min(...values);
 
 const hasRoom = ({ room }: Hand): boolean => room > 0;
 
@@ -102,9 +85,9 @@ const CHOICES = [
  * entered twice.
  */
 export function searchOf({ turns, totals }: DealPlan, random: () => number): Search {
-  const provenDeadEnds: Set<number>[] = [];
+  const deadEnds: Set<number>[] = [];
 
-  return (hands, { isWanted, toBeat = Infinity, mostSteps = Infinity, isHopeless } = {}) => {
+  return (hands, { isWanted, mostSteps = Infinity, isHopeless } = {}) => {
     const sides = hands.map(({ room, owed, need }, at): Side => ({
       at,
       room,
@@ -113,9 +96,9 @@ export function searchOf({ turns, totals }: DealPlan, random: () => number): Sea
       waitsFor: 0,
       behind: 0,
     }));
-    const deadEnds = toBeat === Infinity ? provenDeadEnds : [];
-    const deal: Deal = { takers: [], lineGaps: 0 };
-    let lineStart: LineStart = { needs: hands.map(({ need }) => need), gaps: 0, aims: [] };
+    const deal: Deal = [];
+    /** What each side would ideally be left needing after this line, give or take a common amount. */
+    let aims: number[] = [];
     let steps = 0;
     /** Deals that were not wanted. They say nothing against a standing that led to them. */
     let unwanted = 0;
@@ -123,7 +106,7 @@ export function searchOf({ turns, totals }: DealPlan, random: () => number): Sea
     function visit(turn: number): boolean {
       const next = turns[turn];
       if (!next) {
-        if (!isWanted || isWanted(deal.takers)) return true;
+        if (!isWanted || isWanted(deal)) return true;
         unwanted++;
         return false;
       }
@@ -136,16 +119,8 @@ export function searchOf({ turns, totals }: DealPlan, random: () => number): Sea
     }
 
     function openLine(turn: number, line: LineShares): boolean {
-      const lastLine = lineStart;
-      const needs = sides.map(({ need }) => need);
-      const gaps = lastLine.gaps + spread(needs.map((need, at) => lastLine.needs[at]! - need));
-      // The lines to come must have gaps enough to cover what the sides still differ by.
-      deal.lineGaps = gaps + spread(needs);
-      if (deal.lineGaps >= toBeat) return false;
-      const aims = needs.map(
-        (need) => need - CATCH_UP * (need - line.share - line.laterShare) - random(),
-      );
-      lineStart = { needs, gaps, aims };
+      const lastAims = aims;
+      aims = sides.map(({ need }) => need - CATCH_UP * need - random());
       for (const side of sides) side.room = line.each;
       const takers = sides
         .filter(({ owed }) => owed > 0)
@@ -157,7 +132,7 @@ export function searchOf({ turns, totals }: DealPlan, random: () => number): Sea
         for (const place of larger) takeExtra(takers[place]!, -1);
       }
       for (const side of sides) side.room = 0;
-      lineStart = lastLine;
+      aims = lastAims;
       return false;
     }
 
@@ -178,7 +153,7 @@ export function searchOf({ turns, totals }: DealPlan, random: () => number): Sea
           if (forced || !canTake) return [];
           forced = side;
         } else if (canTake) {
-          side.behind = side.need - (lineStart.aims[at] ?? 0) - side.room * meanLeft;
+          side.behind = side.need - (aims[at] ?? 0) - side.room * meanLeft;
           let place = takers.length;
           for (; place > 0 && takers[place - 1]!.behind < side.behind; place--)
             takers[place] = takers[place - 1]!;
@@ -196,7 +171,7 @@ export function searchOf({ turns, totals }: DealPlan, random: () => number): Sea
         const unwantedBefore = unwanted;
         if (holds(totals(turn + 1, side.room - 1, side.owed), side.need - rating)) {
           if (++tries === 2 && steps > STEPS_TO_TROUBLE && isHopeless?.(turn, sides)) break;
-          deal.takers[turn] = side.at;
+          deal[turn] = side.at;
           side.room--;
           side.need -= rating;
           if (visit(turn + 1)) return true;

@@ -2,7 +2,8 @@ import type { Player } from '../../types';
 import { groupedBy, shuffled, sumOf } from '../../utils';
 import { lineOf } from '../positions';
 import { planDeal, type Turn } from './dealPlan';
-import { searchOf, type Search, type SearchOptions } from './dealSearch';
+import { searchOf, type Deal, type Search, type SearchOptions } from './dealSearch';
+import { evenLines, lineGap, type Part, type Parts } from './evenLines';
 import { quotasWithGap, type Quota } from './quotas';
 
 type IsWanted = (sides: string[][]) => boolean;
@@ -10,17 +11,8 @@ type IsWanted = (sides: string[][]) => boolean;
 /** Makes a fresh split with the smallest gap. Null if no such split is wanted. */
 export type Draw = (isWanted?: IsWanted) => string[][] | null;
 
-interface Limits extends Pick<SearchOptions, 'toBeat' | 'mostSteps'> {
-  isWanted?: IsWanted;
-}
-
-interface Split {
-  sides: string[][];
-  lineGaps: number;
-}
-
-/** Sides that meet these quotas, or null. */
-type Dealer = (quotas: Quota[], limits: Limits) => Split | null;
+/** A split that meets these quotas, or null. With no limit on its steps, null means there is none. */
+type Dealer = (quotas: Quota[], isWanted?: IsWanted, mostSteps?: number) => Parts | null;
 
 /** A line, as bunches of players of one rating, best first. A bunch's players are interchangeable. */
 type Bunches = Player[][];
@@ -29,10 +21,19 @@ type Bunches = Player[][];
 const MOST_SEARCHED = 64;
 /** The quick search gives up after this many steps. */
 const QUICK_STEPS = 100;
-/** For each side after the first, the players' worth of dealing that is spent on evening the lines. */
-const EVENING_EFFORT = 26;
+/** Up to this many players, three or four sides leave so little slack that a second deal pays. */
+const MOST_DEALT_TWICE = 32;
 
 const ratingOf = ({ rating }: Player): number => rating;
+
+const lineGapsOf = (parts: Parts): number => sumOf(parts, (line) => lineGap(line));
+
+function sidesOf(parts: Parts, count: number): string[][] {
+  const sides = Array.from({ length: count }, (): string[] => []);
+  for (const line of parts)
+    line.forEach(({ players }, side) => players.forEach(({ id }) => sides[side]!.push(id)));
+  return sides;
+}
 
 /**
  * Spots when the players left could not fill the hands even if lines did not matter. That is mostly
@@ -58,22 +59,20 @@ function pooledTest(turns: readonly Turn[], count: number): SearchOptions['isHop
 
 /** Searches over at most `kept` of each bunch. The rest go round the sides in whole rounds. */
 function dealerOf(lines: Bunches[], count: number, random: () => number, kept: number): Dealer {
-  const rounds: string[] = [];
-  const ids: string[] = [];
-  let [givenRating, surePlaces] = [0, 0];
+  /** How many of a bunch each side is given. */
+  const roundsOf = ({ length }: Player[]): number =>
+    length > kept ? Math.ceil((length - kept) / count) : 0;
+  // What every side is sure of: its rounds, and its share of each line that is searched.
+  let sureRating = 0;
+  let surePlaces = 0;
   const searched = lines.map((line) => {
     const ratings: number[] = [];
     for (const bunch of line) {
       const { rating } = bunch[0]!;
-      const each = bunch.length > kept ? Math.ceil((bunch.length - kept) / count) : 0;
-      givenRating += each * rating;
-      for (let at = 0; at < bunch.length; at++) {
-        if (at < each * count) rounds.push(bunch[at]!.id);
-        else {
-          ids.push(bunch[at]!.id);
-          ratings.push(rating);
-        }
-      }
+      const rounds = roundsOf(bunch);
+      sureRating += rounds * rating;
+      surePlaces += rounds;
+      for (let at = rounds * count; at < bunch.length; at++) ratings.push(rating);
     }
     surePlaces += Math.floor(ratings.length / count);
     return ratings;
@@ -82,26 +81,34 @@ function dealerOf(lines: Bunches[], count: number, random: () => number, kept: n
   const search = searchOf(plan, random);
   const isHopeless = pooledTest(plan.turns, count);
 
-  function sidesOf(takers: number[]): string[][] {
-    const sides = Array.from({ length: count }, (): string[] => []);
-    takers.forEach((side, at) => sides[side]!.push(ids[at]!));
-    rounds.forEach((id, at) => sides[at % count]!.push(id));
-    return sides;
+  function partsOf(deal: Deal, quotas: Quota[]): Parts {
+    let turn = 0;
+    return lines.map((line) => {
+      const parts = quotas.map((): Part => ({ players: [], total: 0 }));
+      for (const bunch of line) {
+        const inRounds = roundsOf(bunch) * count;
+        for (let at = 0; at < bunch.length; at++) {
+          const part = parts[at < inRounds ? at % count : deal[turn++]!]!;
+          part.players.push(bunch[at]!);
+          part.total += bunch[at]!.rating;
+        }
+      }
+      return parts;
+    });
   }
 
-  return (quotas, { isWanted, toBeat, mostSteps }) => {
+  return (quotas, isWanted, mostSteps) => {
     const hands = quotas.map(({ size, total }) => ({
       room: 0,
-      owed: size - rounds.length / count - surePlaces,
-      need: total - givenRating,
+      owed: size - surePlaces,
+      need: total - sureRating,
     }));
     const deal = search(hands, {
-      toBeat,
       mostSteps,
-      isWanted: isWanted && ((takers) => isWanted(sidesOf(takers))),
+      isWanted: isWanted && ((found) => isWanted(sidesOf(partsOf(found, quotas), count))),
       isHopeless: mostSteps ? undefined : isHopeless,
     });
-    return deal && { sides: sidesOf(deal.takers), lineGaps: deal.lineGaps };
+    return deal && partsOf(deal, quotas);
   };
 }
 
@@ -154,7 +161,7 @@ export function fairDraws(present: readonly Player[], count: number, random: () 
   let gap = 0;
   let choices = quotasWithGap(gap, sums, count);
 
-  function anyFair(isWanted?: IsWanted): Split | null {
+  function anyFair(isWanted?: IsWanted): Parts | null {
     let isPossible = false;
     const noting =
       isWanted &&
@@ -164,12 +171,12 @@ export function fairDraws(present: readonly Player[], count: number, random: () 
       });
     for (; ; choices = quotasWithGap(++gap, sums, count)) {
       for (const quotas of choices) {
-        const split = quick(quotas, { isWanted: noting, mostSteps: QUICK_STEPS });
+        const split = quick(quotas, noting, QUICK_STEPS);
         if (split) return split;
       }
       for (const quotas of choices) {
         full ??= dealerOf(oddestFirst(lines), count, random, mostKept(bunches, count));
-        const split = full(quotas, { isWanted: noting });
+        const split = full(quotas, noting);
         if (split) return split;
       }
       if (isPossible) return null;
@@ -179,16 +186,15 @@ export function fairDraws(present: readonly Player[], count: number, random: () 
   return (isWanted) => {
     let best = anyFair(isWanted);
     if (!best) return null;
-    // Fresh deals at the same gap may have evener lines. Small squads gain most, and cost least.
-    const tries = Math.floor((EVENING_EFFORT * (count - 1)) / present.length);
-    for (let done = 0; done < Math.min(tries, 2 * count - 3) && best.lineGaps > gap; done++) {
-      const limits: Limits = {
-        isWanted,
-        toBeat: best.lineGaps,
-        mostSteps: present.length + 4 * count,
-      };
-      best = quick(choices[(done + 1) % choices.length]!, limits) ?? best;
+    const asDealt = isWanted && sidesOf(best, count);
+    evenLines(best, count);
+    const dealsTwice = count > 2 && present.length <= MOST_DEALT_TWICE;
+    const second = dealsTwice && quick(choices[0]!, undefined, QUICK_STEPS);
+    if (second) {
+      evenLines(second, count);
+      if (lineGapsOf(second) < lineGapsOf(best)) best = second;
     }
-    return best.sides;
+    const sides = sidesOf(best, count);
+    return asDealt && !isWanted(sides) ? asDealt : sides;
   };
 }
