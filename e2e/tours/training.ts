@@ -22,7 +22,7 @@ export const trainingTour: Tour = async ({ manager, visit, look }) => {
   await manager.tap(/^Orla Devane/);
   // At the top, where the heads that stay in view lie over nothing.
   await manager.page.evaluate(() =>
-    document.querySelectorAll('div').forEach((one) => one.scrollTo(0, 0)),
+    document.querySelectorAll('div').forEach((one) => (one.scrollTop = 0)),
   );
   await look('sides-uneven');
   await visit('whos-here', "Who's here");

@@ -2,7 +2,16 @@ import type { Player, TrainingSession } from '../../types';
 import { withIds } from '../../utils';
 import { LINES, lineOf } from '../positions';
 import { isSplit, withSides } from './sides';
-import { enter, NO_WEIGHT, tallyOf, unfairness, weightOf, type Tally, type Weight } from './tally';
+import {
+  enter,
+  NO_WEIGHT,
+  tallyOf,
+  totalsIn,
+  unfairness,
+  weightOf,
+  type Tally,
+  type Weight,
+} from './tally';
 
 /** Enough to try every placing of six latecomers on four sides. A busload gets the best found. */
 const MOST_STEPS = 1400;
@@ -22,13 +31,13 @@ function fairestPlaces(tally: Tally, weights: Weight[]): number[] {
       return;
     }
     steps++;
-    const options = tally[0]!.map((_, side) => {
+    const options = totalsIn(tally).map((total, side) => {
       enter(tally, weight, side);
-      const [hope, now] = [unfairness(tally, toCome[places.length + 1]), unfairness(tally)];
+      const hope = unfairness(tally, toCome[places.length + 1]);
       enter(tally, weight, side, -1);
-      return { side, hope, now };
+      return { side, hope, total };
     });
-    options.sort((one, other) => one.hope - other.hope || one.now - other.now);
+    options.sort((one, other) => one.hope - other.hope || one.total - other.total);
     for (const { side, hope } of options) {
       if (hope >= best.rank || (steps > MOST_STEPS && best.rank < Infinity)) return;
       enter(tally, weight, side);

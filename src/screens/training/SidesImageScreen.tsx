@@ -4,8 +4,7 @@ import { AppText } from '../../components/common';
 import { SharePreview } from '../../components/game';
 import { usePlayers, useRecord } from '../../hooks';
 import { byName, lineAtTraining, nameOf, sideName } from '../../rules';
-import { palette, radii, space } from '../../theme';
-import { BIBS } from '../../theme/bibs';
+import { BIBS, palette, radii, space } from '../../theme';
 import type { Player, ScreenProps } from '../../types';
 import { spellDay, withIds } from '../../utils';
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Touchable } from '../../../components/common';
-import { metrics, palette, space, TONES, type Tone } from '../../../theme';
-import { BIBS } from '../../../theme/bibs';
+import { BIBS, metrics, palette, space, TONES, type Tone } from '../../../theme';
 
 interface BibProps {
   side: number;
@@ -14,8 +13,8 @@ interface BibProps {
   isWarning?: boolean;
   /** In one of three or four columns. */
   isNarrow?: boolean;
-  /** What a screen reader says. */
-  label: string;
+  /** What a screen reader says of it as a button. */
+  label?: string;
   /** Left out in a record that is only read. */
   onPress?(): void;
 }
@@ -28,7 +27,7 @@ export function Bib({
   tone = 'plain',
   isWarning,
   isNarrow,
-  label,
+  label = title,
   onPress,
 }: BibProps): ReactElement {
   const style = [styles.bib, { borderLeftColor: BIBS[side]!.fill }, isWarning && styles.warning];
@@ -37,7 +36,7 @@ export function Bib({
       <AppText kind="plate" style={!isNarrow && styles.roomy}>
         {title}
       </AppText>
-      {detail !== undefined && (
+      {Boolean(detail) && (
         <AppText kind="tag" colour={TONES[tone].ink}>
           {detail}
         </AppText>

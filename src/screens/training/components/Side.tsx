@@ -56,7 +56,7 @@ function PlayerBib({
       side={side}
       isNarrow={isNarrow}
       title={name}
-      detail={dotted(status?.words, line !== 'unplaced' && role) || undefined}
+      detail={dotted(status?.words, line !== 'unplaced' && role)}
       tone={status?.tone}
       label={`${facts}. Move to ${sideCount === 2 ? sideName(1 - side) : 'another team'}`}
       onPress={onPlayer && (() => onPlayer(player, side))}
@@ -96,7 +96,7 @@ export function Side({
 
   return (
     <View style={layout.fill}>
-      {members.length === 0 && <Bib {...shared} title="Nobody" label="Nobody" />}
+      {members.length === 0 && <Bib {...shared} title="Nobody" />}
       {members.length > 0 && keepers.length === 0 && (
         <Bib
           {...shared}

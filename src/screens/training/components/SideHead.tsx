@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common';
 import { sideName } from '../../../rules';
-import { radii, space, useLargeText } from '../../../theme';
-import { BIBS } from '../../../theme/bibs';
+import { BIBS, radii, space, useLargeText } from '../../../theme';
 import { counted, dotted, spoken } from '../../../utils';
 
 interface SideHeadProps {

@@ -17,8 +17,6 @@ export function SidesList(props: SidesProps): ReactElement {
   const columns = useColumns();
   const abreast = columns >= sides.length ? sides.length : Math.min(columns, 2);
   const bands = [...groupedBy([...sides.keys()], (side) => Math.floor(side / abreast)).values()];
-  const filler = (band: number[]): ReactElement | false =>
-    band.length < abreast && <View style={layout.fill} />;
 
   return (
     <ScrollView
@@ -39,14 +37,14 @@ export function SidesList(props: SidesProps): ReactElement {
                 total={showsTotals ? sideTotal(sides[side]!, players) : null}
               />
             ))}
-            {filler(band)}
+            {band.length < abreast && <View style={styles.noHead} />}
           </View>
         </View>,
         <View key={`sides ${at}`} style={[styles.band, styles.sides]}>
           {band.map((side) => (
             <Side key={side} side={side} isNarrow={abreast > 2} {...props} />
           ))}
-          {filler(band)}
+          {band.length < abreast && <View style={layout.fill} />}
         </View>,
       ])}
     </ScrollView>
@@ -57,5 +55,6 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: space.s },
   band: { flexDirection: 'row', gap: 6 },
   heads: { paddingTop: 6, backgroundColor: palette.page },
+  noHead: { flex: 1, paddingHorizontal: space.s },
   sides: { paddingBottom: space.s },
 });

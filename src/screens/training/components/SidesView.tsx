@@ -3,7 +3,7 @@ import { AppText, BottomSheet, ChoiceRow, MenuRow } from '../../../components/co
 import { usePlayers } from '../../../hooks';
 import { byName, keepsGoal, nameOf, sideName } from '../../../rules';
 import { appStore, type SessionTarget } from '../../../store';
-import { BIBS } from '../../../theme/bibs';
+import { BIBS } from '../../../theme';
 import type { Player } from '../../../types';
 import { counted, dotted, upperFirst, withIds } from '../../../utils';
 import { useFromSession, useIsPast } from '../useSession';
