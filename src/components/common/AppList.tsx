@@ -16,6 +16,9 @@ interface AppListProps<Item> extends FlatListProps<Item> {
   dense?: boolean;
 }
 
+/** Part of a row. With `gap`, a window whose edge falls between two rows draws the whole list. */
+const Gap = (): ReactElement => <View style={styles.gap} />;
+
 /** A long list. It keeps the rows in view drawn, and a screenful to either side. */
 export function AppList<Item>({ dense, ...props }: AppListProps<Item>): ReactElement {
   return (
@@ -23,6 +26,8 @@ export function AppList<Item>({ dense, ...props }: AppListProps<Item>): ReactEle
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      ItemSeparatorComponent={dense ? undefined : Gap}
+      ListHeaderComponentStyle={!dense && styles.aboveCards}
       contentContainerStyle={dense ? styles.rows : styles.cards}
       {...props}
     />
@@ -31,6 +36,8 @@ export function AppList<Item>({ dense, ...props }: AppListProps<Item>): ReactEle
 
 const styles = StyleSheet.create({
   // The room at the end lets the last card scroll clear of the add button.
-  cards: { padding: space.l, paddingBottom: metrics.control + 2 * space.l, gap: space.m },
+  cards: { padding: space.l, paddingBottom: metrics.control + 2 * space.l },
+  gap: { height: space.m },
+  aboveCards: { marginBottom: space.m },
   rows: { padding: space.l },
 });
