@@ -4,6 +4,7 @@ import {
   InteractionManager,
   Platform,
   StyleSheet,
+  View,
   type FlatListProps,
 } from 'react-native';
 import { metrics, space } from '../../theme';
