@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 import { useClubColours } from '../../contexts';
-import { capStyle, palette, typography } from '../../theme';
+import { capStyle, palette, typography, type ClubPalette } from '../../theme';
+import { memoizeByKey } from '../../utils/memoizeByKey';
 
 /** How far the text on the pitch may grow before fifteen players no longer fit. */
 export const JERSEY_SCALE = 1.3;
@@ -9,8 +10,7 @@ export const JERSEY_SCALE = 1.3;
 /** Two glyphs of the Jersey font. The body leaves the collar, cuffs and edge of the whole showing. */
 const WHOLE = '\uE000';
 const BODY = '\uE001';
-
-export const jerseyWidth = (height: number): number => Math.ceil((height * 48) / 38);
+const WIDTH_TO_HEIGHT = 48 / 38;
 
 /** The keeper wears the club's colours reversed. An unused place is one that a smaller side omits. */
 export type JerseyKind = 'outfield' | 'keeper' | 'vacant' | 'unused' | 'unnamed';
@@ -23,54 +23,67 @@ const PLAIN: Record<Exclude<JerseyKind, 'outfield' | 'keeper'>, Colours> = {
   unnamed: [palette.field, palette.outline, palette.quiet],
 };
 
+/** A club of one colour is edged in the colour of its numbers. */
+const worn = (body: string, trim: string, ink: string): Colours => [
+  body,
+  trim === body ? ink : trim,
+  ink,
+];
+
+const coloursOf = memoizeByKey((club: ClubPalette, kind: JerseyKind): Colours => {
+  if (kind === 'outfield') return worn(club.primary, club.secondary, club.onPrimary);
+  return kind === 'keeper' ? worn(club.secondary, club.primary, club.onSecondary) : PLAIN[kind];
+});
+
+type Layers = Record<'whole' | 'body' | 'number', TextStyle>;
+
+/** Every jersey of one kind and size shares its styles. */
+const layersOf = memoizeByKey(([body, trim, ink]: Colours, height: number): Layers => {
+  const box = {
+    width: Math.ceil(height * WIDTH_TO_HEIGHT),
+    height,
+    alignSelf: 'center',
+    textAlign: 'center',
+    includeFontPadding: false,
+    ...capStyle(1),
+  } as const;
+  const glyph = { ...box, fontFamily: 'Jersey', fontSize: height, lineHeight: height };
+  return StyleSheet.create({
+    whole: { ...glyph, color: trim },
+    body: { ...glyph, position: 'absolute', color: body },
+    number: {
+      ...box,
+      position: 'absolute',
+      paddingTop: height * 0.27,
+      fontFamily: typography.title.fontFamily,
+      fontSize: height * 0.47,
+      color: ink,
+    },
+  });
+});
+
 interface JerseyProps {
   number: number | null;
   kind: JerseyKind;
   height: number;
 }
 
-/**
- * Drawn at the start of the view that holds it, and centred across it. A pitch has dozens, so it is
- * three pieces of text with no wrapper.
- */
+/** Drawn at the top centre of the view that holds it. A pitch has many, so it has no wrapper. */
 export function Jersey({ number, kind, height }: JerseyProps): ReactElement {
-  const { primary, onPrimary, secondary, onSecondary } = useClubColours();
-  // A club of one colour is edged in the colour of its numbers.
-  const [body, trim, ink] =
-    kind === 'outfield'
-      ? [primary, secondary === primary ? onPrimary : secondary, onPrimary]
-      : kind === 'keeper'
-        ? [secondary, secondary === primary ? onSecondary : primary, onSecondary]
-        : PLAIN[kind];
-  const box = { width: jerseyWidth(height), height, ...capStyle(1) };
-  const glyph = { ...box, fontSize: height, lineHeight: height };
+  const layers = layersOf(coloursOf(useClubColours(), kind), height);
   return (
     <>
-      <Text aria-hidden allowFontScaling={false} style={[styles.shirt, { ...glyph, color: trim }]}>
+      <Text aria-hidden allowFontScaling={false} style={layers.whole}>
         {WHOLE}
       </Text>
-      <Text aria-hidden allowFontScaling={false} style={[styles.body, { ...glyph, color: body }]}>
+      <Text aria-hidden allowFontScaling={false} style={layers.body}>
         {BODY}
       </Text>
       {number !== null && (
-        <Text
-          allowFontScaling={false}
-          style={[
-            styles.number,
-            { ...box, paddingTop: height * 0.27, fontSize: height * 0.47, color: ink },
-          ]}
-        >
+        <Text allowFontScaling={false} style={layers.number}>
           {number}
         </Text>
       )}
     </>
   );
 }
-
-const centred = { alignSelf: 'center', textAlign: 'center', includeFontPadding: false } as const;
-
-const styles = StyleSheet.create({
-  shirt: { ...centred, fontFamily: 'Jersey' },
-  body: { ...centred, fontFamily: 'Jersey', position: 'absolute' },
-  number: { ...centred, fontFamily: typography.title.fontFamily, position: 'absolute' },
-});

@@ -12,43 +12,27 @@ import type { PitchState } from '../../../store';
 import { palette, radii } from '../../../theme';
 import type { Slot } from '../../../types';
 import { spoken } from '../../../utils';
-import { usePitchParts, type OpenPitch } from './openPitch';
+import { memoizeByKey } from '../../../utils/memoizeByKey';
+import { usePitch, usePitchParts, type OpenPitch } from './openPitch';
 import { placeWords } from './pitchWords';
 import { tapSlot } from './playerGestures';
 
 interface PlaceFacts extends Omit<JerseyWithNameProps, 'jerseyHeight'> {
   label: string;
-  isSelected?: boolean;
-  /** A place that suits the selected player. */
-  isLit?: boolean;
 }
 
-/** A place that the side does not use shows only while a starter could be moved to it. */
-const unusedPlace = (
-  slot: Slot,
-  { match }: OpenPitch,
-  moverId: string | null,
-): PlaceFacts | null =>
-  moverId !== null && !match.play && isOutfieldIn(match.slots, moverId)
-    ? {
-        label: `Unused place at ${placeWords(slot)}`,
-        plate: positionOf(slot),
-        number: null,
-        kind: 'unused',
-      }
-    : null;
-
-function placeFacts(slot: Slot, pitch: OpenPitch, shown: PitchState): PlaceFacts | null {
+const placeFacts = memoizeByKey((pitch: OpenPitch, slot: Slot): PlaceFacts => {
   const { match, field, named } = pitch;
-  if (!(slot in field)) return unusedPlace(slot, pitch, shown.playerId);
-  const [player, selected] = [pitch.player(field[slot]), pitch.player(shown.playerId)];
-  const empty = !player && named.starters.find((place) => place.slot === slot && !place.player);
-  const number = player ? pitch.numberOf(player.id) : empty ? empty.number : null;
-  const isSelected = player ? player === selected : slot === shown.slot;
+  if (!(slot in field)) {
+    const label = `Unused place at ${placeWords(slot)}`;
+    return { label, plate: positionOf(slot), number: null, kind: 'unused' };
+  }
+  const player = pitch.player(field[slot]);
+  const gap = named.starters.find((place) => place.slot === slot && !place.player);
+  const number = player ? pitch.numberOf(player.id) : (gap?.number ?? null);
   const isGuess = player && match.guessed.includes(slot);
   const isCaptain = player && match.captain === player.id;
   const staysUp = player && threeUpTicks(match).includes(player.id);
-  const isLit = !isSelected && selected !== undefined && fitsPlace(selected, slot, field);
   return {
     label: spoken(
       slotName(slot),
@@ -57,12 +41,28 @@ function placeFacts(slot: Slot, pitch: OpenPitch, shown: PitchState): PlaceFacts
       isCaptain && 'captain',
       isGuess && 'guessed',
       staysUp && 'stays up',
-      isLit && 'preferred',
     ),
     plate: player ? pitch.plate(player) : positionOf(slot),
     kind: starterKind(slot, player ?? null),
-    ...{ number, isGuess, isCaptain, staysUp, isSelected, isLit },
+    number,
+    isGuess,
+    isCaptain,
+    staysUp,
   };
+});
+
+/** A place is lit if it suits the selected player. An unused one shows only while she could take it. */
+function lookOf(
+  slot: Slot,
+  { match, field, player }: OpenPitch,
+  shown: PitchState,
+): 'hidden' | 'plain' | 'lit' | 'selected' {
+  const selected = player(shown.playerId);
+  if (!(slot in field))
+    return selected && !match.play && isOutfieldIn(field, selected.id) ? 'plain' : 'hidden';
+  if (!selected) return slot === shown.slot ? 'selected' : 'plain';
+  if (field[slot] === selected.id) return 'selected';
+  return fitsPlace(selected, slot, field) ? 'lit' : 'plain';
 }
 
 interface PlaceTileProps {
@@ -80,20 +80,21 @@ export function PlaceTile({
   place,
   jerseyHeight,
 }: PlaceTileProps): ReactElement | null {
-  const facts = usePitchParts(matchId, (pitch, shown) => placeFacts(slot, pitch, shown));
-  if (!facts) return null;
-  const { label, isSelected, isLit, plate, number, kind, isGuess, isCaptain, staysUp } = facts;
+  const facts = usePitchParts(matchId, (pitch) => placeFacts(pitch, slot));
+  const look = usePitch(matchId, (pitch, shown) => lookOf(slot, pitch, shown));
+  if (look === 'hidden') return null;
+  const { label, plate, number, kind, isGuess, isCaptain, staysUp } = facts;
   return (
     <Touchable
-      label={label}
-      chosen={isSelected}
+      label={spoken(label, look === 'lit' && 'preferred')}
+      chosen={look === 'selected'}
       onPress={() => tapSlot(matchId, slot)}
       style={[
         styles.tile,
         place,
-        isLit && styles.lit,
+        look === 'lit' && styles.lit,
         isGuess && styles.guessed,
-        isSelected && styles.selected,
+        look === 'selected' && styles.selected,
       ]}
     >
       <JerseyWithName {...{ plate, number, kind, jerseyHeight, isGuess, isCaptain, staysUp }} />

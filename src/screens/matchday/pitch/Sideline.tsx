@@ -29,10 +29,10 @@ const rowsOf = (group: string, heading: string, ids: string[], across: number): 
   }));
 
 /** Everyone who could fill a gap, best first. After the throw-in, those named come before the rest. */
-function bestFirst({ match, field, players, bench }: OpenPitch, gap: Slot): string[] {
+function bestFirst({ match, field, players, bench }: OpenPitch, gap: Slot): Player[] {
   const ranked = candidatesFor(gap, { ...match, slots: field }, players);
   const named = match.play ? ranked.filter((player) => bench.includes(player)) : [];
-  return idsOf([...new Set([...named, ...ranked, ...bench])]);
+  return [...new Set([...named, ...ranked, ...bench])];
 }
 
 interface SidelineRowProps extends Omit<Row, 'key'> {
@@ -77,12 +77,10 @@ export function Sideline({ matchId, across, above }: SidelineProps): ReactElemen
   const list = useRef<FlatList<Row>>(null);
   const gap = usePitch(matchId, (_, { slot }) => slot);
   const first = usePitchParts(matchId, (pitch, { slot }) =>
-    slot ? bestFirst(pitch, slot) : idsOf(pitch.bench),
+    slot ? bestFirst(pitch, slot) : pitch.bench,
   );
-  const unselected = usePitchParts(matchId, (pitch, { slot }) =>
-    slot ? [] : idsOf(pitch.unselected),
-  );
-  const unavailable = usePitchParts(matchId, (pitch) => idsOf(pitch.unavailable));
+  const unselected = usePitchParts(matchId, (pitch, { slot }) => (slot ? [] : pitch.unselected));
+  const unavailable = usePitchParts(matchId, (pitch) => pitch.unavailable);
   // Until somebody is named there is no bench to show, and the players to pick from come first.
   const hasSeat = usePitch(
     matchId,
@@ -95,7 +93,7 @@ export function Sideline({ matchId, across, above }: SidelineProps): ReactElemen
       // The next tap is on the pitch for a player picked from the list, and atop the list for a gap.
       appStore.store.subscribe(({ pitch }, before) => {
         if (pitch === before.pitch) return;
-        const isPicked = [...first, ...unselected].includes(pitch.playerId ?? SPARE_SEAT);
+        const isPicked = [...first, ...unselected].some(({ id }) => id === pitch.playerId);
         if (holdsPitch ? isPicked : pitch.slot !== null)
           list.current?.scrollToOffset({ offset: 0, animated: false });
       }),
@@ -103,12 +101,12 @@ export function Sideline({ matchId, across, above }: SidelineProps): ReactElemen
   );
 
   const [title, seats] = gap
-    ? [`Best for ${placeWords(gap)}`, first]
-    : ['Bench', hasSeat ? [...first, SPARE_SEAT] : first];
+    ? [`Best for ${placeWords(gap)}`, idsOf(first)]
+    : ['Bench', [...idsOf(first), ...(hasSeat ? [SPARE_SEAT] : [])]];
   const rows = [
     ...rowsOf('first', `${title} (${first.length})`, seats, across),
-    ...rowsOf('unselected', `Not selected (${unselected.length})`, unselected, across),
-    ...rowsOf('unavailable', `Not available (${unavailable.length})`, unavailable, across),
+    ...rowsOf('unselected', `Not selected (${unselected.length})`, idsOf(unselected), across),
+    ...rowsOf('unavailable', `Not available (${unavailable.length})`, idsOf(unavailable), across),
   ];
 
   return (
@@ -116,7 +114,7 @@ export function Sideline({ matchId, across, above }: SidelineProps): ReactElemen
       ref={list}
       data={rows}
       initialNumToRender={4}
-      windowSize={3}
+      windowSize={2}
       ListHeaderComponent={above}
       contentContainerStyle={styles.content}
       renderItem={({ item: { heading, ids } }) => (

@@ -1,24 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, Touchable } from '../../../components/common';
-import { Jersey, spokenNumber, type JerseyKind } from '../../../components/game';
+import { spokenNumber } from '../../../components/game';
+import { useClubColours } from '../../../contexts';
 import {
   canMove,
   fitsPlace,
   isNamed,
-  keepsGoal,
   POSITION_FACTS,
   preferredPositions,
   turnsBefore,
 } from '../../../rules';
 import type { PitchState } from '../../../store';
-import { palette, radii, space, TONES, type Tone } from '../../../theme';
+import { palette, radii, space } from '../../../theme';
 import { counted, dotted, spoken, upperFirst } from '../../../utils';
+import { memoizeByKey } from '../../../utils/memoizeByKey';
 import { usePitch, usePitchParts, type OpenPitch } from './openPitch';
 import { absenceOf } from './pitchWords';
-import { tapPlayer, toBench } from './playerGestures';
+import { tapPlayer, tapSpareSeat } from './playerGestures';
 
-const JERSEY_HEIGHT = 28;
+const DISC = 28;
 /** How far the text may grow before a tile no longer holds a surname. */
 const NAME_SCALE = 1.6;
 
@@ -26,15 +27,13 @@ interface SidelineFacts {
   label: string;
   plate: string;
   detail: string;
-  tone: Tone;
-  /** Only those who are named wear a jersey. */
-  kind: JerseyKind | null;
+  isAbsent: boolean;
+  /** Only a sub has one. */
   number: number | null;
-  isSelected: boolean;
 }
 
-function sidelineFacts(id: string, pitch: OpenPitch, shown: PitchState): SidelineFacts | null {
-  const { match, field, document } = pitch;
+const sidelineFacts = memoizeByKey((pitch: OpenPitch, id: string): SidelineFacts | null => {
+  const { match, document } = pitch;
   const player = pitch.player(id);
   if (!player) return null;
   const absence = canMove(match, player) ? null : absenceOf(match, player);
@@ -42,7 +41,6 @@ function sidelineFacts(id: string, pitch: OpenPitch, shown: PitchState): Sidelin
   const number = isSub ? pitch.numberOf(id) : null;
   const isCaptain = isSub && match.captain === id;
   const [position] = preferredPositions(player);
-  const suits = shown.slot !== null && !absence && fitsPlace(player, shown.slot, field);
   const starts =
     document.team.fillMode === 'fair' &&
     !absence &&
@@ -56,17 +54,33 @@ function sidelineFacts(id: string, pitch: OpenPitch, shown: PitchState): Sidelin
       absence,
       isSub && position && POSITION_FACTS[position].role,
       starts,
-      suits && 'plays there',
     ),
     plate: pitch.plate(player),
-    detail: absence
-      ? upperFirst(absence)
-      : dotted(position, starts, isCaptain && 'Capt', suits && 'fits'),
-    tone: absence ? (absence === 'injured' ? 'bad' : 'caution') : suits ? 'good' : 'plain',
-    kind: isSub ? (keepsGoal(player) ? 'keeper' : 'outfield') : null,
+    detail: absence ? upperFirst(absence) : dotted(position, starts, isCaptain && 'Capt'),
+    isAbsent: absence !== null,
     number,
-    isSelected: shown.playerId === id,
   };
+});
+
+function lookOf(id: string, pitch: OpenPitch, shown: PitchState): 'plain' | 'fits' | 'selected' {
+  if (!shown.slot) return shown.playerId === id ? 'selected' : 'plain';
+  const player = pitch.player(id);
+  const fits = player && canMove(pitch.match, player) && fitsPlace(player, shown.slot, pitch.field);
+  return fits ? 'fits' : 'plain';
+}
+
+function NumberDisc({ number }: { number: number }): ReactElement {
+  const { fill, onFill } = useClubColours();
+  return (
+    <AppText
+      kind="label"
+      colour={onFill}
+      maxScale={1}
+      style={[styles.disc, { backgroundColor: fill }]}
+    >
+      {number}
+    </AppText>
+  );
 }
 
 interface SidelineTileProps {
@@ -76,46 +90,48 @@ interface SidelineTileProps {
 
 /** A player who is not on the pitch, with her first-choice position or why she cannot play. */
 export function SidelineTile({ matchId, playerId }: SidelineTileProps): ReactElement | null {
-  const facts = usePitchParts(matchId, (pitch, shown) => sidelineFacts(playerId, pitch, shown));
+  const facts = usePitchParts(matchId, (pitch) => sidelineFacts(pitch, playerId));
+  const look = usePitch(matchId, (pitch, shown) => lookOf(playerId, pitch, shown));
   if (!facts) return null;
-  const { label, plate, detail, tone, kind, number, isSelected } = facts;
+  const { label, plate, isAbsent, number } = facts;
+  const fits = look === 'fits';
+  const detail = dotted(facts.detail, fits && 'fits');
+  const indent = number === null ? styles.alone : styles.beside;
   return (
     <Touchable
-      label={label}
-      chosen={isSelected}
+      label={spoken(label, fits && 'plays there')}
+      chosen={look === 'selected'}
       onPress={() => tapPlayer(matchId, playerId)}
-      style={[styles.tile, tone === 'good' && styles.suits, isSelected && styles.selected]}
+      style={[styles.tile, fits && styles.fits, look === 'selected' && styles.selected]}
     >
-      {kind && <Jersey number={number} kind={kind} height={JERSEY_HEIGHT} />}
-      <View style={kind ? styles.beside : styles.alone}>
-        <AppText kind="plate" numberOfLines={1} maxScale={NAME_SCALE}>
-          {plate}
+      {number !== null && <NumberDisc number={number} />}
+      <AppText kind="plate" numberOfLines={1} maxScale={NAME_SCALE} style={indent}>
+        {plate}
+      </AppText>
+      {detail !== '' && (
+        <AppText
+          kind="tag"
+          numberOfLines={1}
+          maxScale={NAME_SCALE}
+          style={[indent, isAbsent ? styles.absent : styles.quiet]}
+        >
+          {detail}
         </AppText>
-        {detail !== '' && (
-          <AppText kind="tag" numberOfLines={1} maxScale={NAME_SCALE} colour={TONES[tone].ink}>
-            {detail}
-          </AppText>
-        )}
-      </View>
+      )}
     </Touchable>
   );
 }
 
 /** The end of the bench, as a place to tap. */
 export function SpareSeat({ matchId }: { matchId: string }): ReactElement {
-  const isWanted = usePitch(matchId, ({ match, player }, { playerId }) => {
-    const selected = player(playerId);
-    return selected !== undefined && canMove(match, selected);
-  });
   return (
     <Touchable
       label="Empty place on the bench"
-      disabled={!isWanted}
-      onPress={() => toBench(matchId)}
+      onPress={() => tapSpareSeat(matchId)}
       style={[styles.tile, styles.spare]}
     >
-      <AppText kind="plate" centred maxScale={NAME_SCALE} style={styles.alone}>
-        Add a sub
+      <AppText kind="plate" centred maxScale={NAME_SCALE} style={styles.quiet}>
+        Empty place
       </AppText>
     </Touchable>
   );
@@ -124,18 +140,26 @@ export function SpareSeat({ matchId }: { matchId: string }): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
     borderRadius: radii.tag,
     borderWidth: 2,
     borderStyle: 'solid',
     borderColor: palette.card,
     backgroundColor: palette.card,
   },
-  suits: { borderColor: palette.good },
+  fits: { borderColor: palette.good },
   selected: { backgroundColor: palette.spotlight, borderColor: palette.ink },
-  spare: { borderStyle: 'dashed', borderColor: palette.outline, backgroundColor: 'transparent' },
-  beside: { flex: 1, paddingLeft: space.hair },
-  alone: { flex: 1, paddingHorizontal: space.s },
+  spare: { borderStyle: 'dashed', borderColor: palette.line, backgroundColor: 'transparent' },
+  disc: {
+    position: 'absolute',
+    left: space.hair,
+    width: DISC,
+    lineHeight: DISC,
+    textAlign: 'center',
+    overflow: 'hidden',
+    borderRadius: DISC / 2,
+  },
+  beside: { marginLeft: DISC + space.s },
+  alone: { marginLeft: space.s },
+  quiet: { color: palette.quiet },
+  absent: { color: palette.bad },
 });

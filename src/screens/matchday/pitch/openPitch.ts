@@ -14,7 +14,8 @@ import {
 } from '../../../rules';
 import { appStore, openTeamOf, type PitchState } from '../../../store';
 import { FULL_SIDE, type Match, type Player, type Slots, type TeamDocument } from '../../../types';
-import { byId, memoizeWeak, withIds } from '../../../utils';
+import { byId, withIds } from '../../../utils';
+import { memoizeByKey } from '../../../utils/memoizeByKey';
 
 /** A match as its pitch shows it. It is worked out once for each state of the team. */
 export interface OpenPitch {
@@ -65,16 +66,9 @@ function workOut(document: TeamDocument, match: Match): OpenPitch {
   };
 }
 
-const pitchesOf = memoizeWeak((_: TeamDocument) => new Map<string, OpenPitch>());
-
-function pitchIn(document: TeamDocument, matchId: string): OpenPitch {
-  const known = pitchesOf(document);
-  if (!known.has(matchId)) {
-    const match = document.matches.findLast(({ id }) => id === matchId);
-    known.set(matchId, workOut(document, match ?? NO_MATCH));
-  }
-  return known.get(matchId)!;
-}
+const pitchIn = memoizeByKey((document: TeamDocument, matchId: string) =>
+  workOut(document, document.matches.findLast(({ id }) => id === matchId) ?? NO_MATCH),
+);
 
 /** For a gesture, which must see the taps before it whether or not they have been drawn. */
 export const pitchNow = (matchId: string): OpenPitch =>

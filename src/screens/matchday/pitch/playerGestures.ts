@@ -111,6 +111,11 @@ export const toBench = toSelected((pitch, player) => {
   else move(pitch, [[player, END_OF_BENCH]], `${pitch.name(player)} to the bench`);
 });
 
+export function tapSpareSeat(matchId: string): void {
+  if (shown().playerId) toBench(matchId);
+  else showOnPitch({ note: 'Tap a player first, then the bench.' });
+}
+
 export const leaveOut = toSelected((pitch, player) =>
   move(pitch, [[player, { kind: 'unselected' }]], `${pitch.name(player)} left out`),
 );
