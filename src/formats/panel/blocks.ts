@@ -14,7 +14,7 @@ import type { TableRow } from './tableRow';
 
 /** Names that stand side by side with others, moved into the first block's columns. */
 interface Block {
-  /** What its names are headed: "Name", "Subs", "Backs". */
+  /** What heads its names, such as "Subs" or "Backs". */
   heading: string;
   rows: TableRow[];
 }
@@ -42,15 +42,21 @@ export function blocksOf(
   above: string[],
 ): Block[] {
   const first = columns.find(({ index }) => index === name);
-  const whole = [{ heading: first?.heading ?? '', rows }];
+  const headingOver = (column?: Column): string =>
+    !column || headingOf(column.heading) === 'group'
+      ? (column?.heading ?? '')
+      : (above.slice(column.index - first!.index, column.index + 1).find(Boolean) ?? '');
+  const whole = [{ heading: headingOver(first), rows }];
   if (!first) return whole;
   const keys = new Map(columns.map((column) => [column.index, keyOf(column)]));
   const areAlike = (index: number, other: number): boolean =>
     keys.has(index) && keys.get(index) === keys.get(other);
+  const areNumbered = [...keys.values()].filter((key) => key === 'numbers').length > 1;
   // "Child 1" and "Child 2" share a surname too.
   const areParents = (index: number): boolean =>
     /parent|guardian|mother|father|contact/i.test(above.slice(first.index + 1, index + 1).join()) ||
     (!/\d/.test(first.heading) &&
+      !areNumbered &&
       areFamilies(rows, surname ?? first.index, (surname ?? first.index) + index - first.index));
   const later = columns.filter(
     ({ index }) =>
@@ -77,12 +83,12 @@ export function blocksOf(
   if (later.reduce((count, { values }) => count + values.length, 0) > 2 * MOST_ROWS)
     throw tooManyRows();
 
-  return [first, ...later].map(({ index, heading }) => {
-    const shift = index - first.index;
+  return [first, ...later].map((column) => {
+    const shift = column.index - first.index;
     const moved = (cells: string[]): string[] =>
       Array.from({ length: end }, (_, at) => (areAlike(at, at + shift) && cells[at + shift]) || '');
     return {
-      heading,
+      heading: headingOver(column),
       rows: rows
         .map((row) => ({ ...row, cells: moved(row.cells), typed: moved(row.typed) }))
         // A numbered place that nobody has been put in is not a row.

@@ -6,8 +6,11 @@ export const isBlank = (cell: string): boolean =>
 
 /** 7, 07, 7.0, 7. and #7 are all 7. Anything else, or outside 1–99, is null. */
 export function readNumber(cell: string): number | null {
-  const number = Number(/^(?:#|no\.?)? ?(\d+)(?:[.,]0*|\))?$/i.exec(cell.normalize('NFKC'))?.[1]);
-  return number >= 1 && number <= 99 ? number : null;
+  const digits = /^(?:#|no\.?)? ?(\d+(?:\.\d+)?e\+\d+|\d+)(?:[.,]0*|\))?$/i.exec(
+    cell.normalize('NFKC'),
+  );
+  const number = Number(digits?.[1]);
+  return Number.isInteger(number) && number >= 1 && number <= 99 ? number : null;
 }
 
 /** 4, 4/5, "4 stars" and four stars are all 4. Anything else, or outside 1–5, is null. */

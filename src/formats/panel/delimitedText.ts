@@ -67,8 +67,9 @@ export function readText(file: Uint8Array): Sheet {
     fastMode: false,
     step: ({ data, errors }) => {
       if (++row > MOST_LINES) throw tooMuch('It runs on for over 50,000 lines');
-      if (errors.length > 0) throw unreadable(`A quotation mark on row ${row} is never closed.`);
-      addRow(rows, row, data, swallowed(data, separator));
+      if (errors.length > 0)
+        throw unreadable(`A quotation mark on row ${row} is never closed, or is out of place.`);
+      addRow(rows, row, data, { doubt: swallowed(data, separator) });
     },
   });
   return { name: '', separator, rows };

@@ -8,7 +8,7 @@ const GARBLED = 'Some letters look garbled. Correct them, or save the file as CS
  * çine, R¢is¡n, and a no-break space for á.
  */
 const ODD_LETTERS = [
-  /[\u0080-\u009F\uFFFD¡¢£¤¥§¨ª«¬®¯°±µ¶º»¼½¾¿‚ƒ„†‡ˆ‰‹›˜™œ]|\p{L}[?—…]\p{L}/u,
+  /[\u0080-\u009F\uFFFD¡¢£¤¥§¨ª«¬®¯°±µ¶º»¼½¾¿‚ƒ„†‡ˆ‰‹›˜™œ]|\p{L}[?—…]\p{Ll}/u,
   /\p{L}[ŽÕ](?!\p{Lu}{2})|\p{Ll}[ŽÕÃÂÖ]|\p{L}Ã(?!\p{Lu})/u,
   /(^|\s)[çêîòàé](\p{L}*\s+\p{Lu}|\p{Ll}+$)/u,
   /(\p{L}\p{Ll}|(^|\s)[^OoDd\s])’(?!\p{Lu}|s\b)/u,
@@ -16,8 +16,9 @@ const ODD_LETTERS = [
 ];
 
 /** Looks at a cell as it was typed, since tidying turns some of the signs into spaces. */
-export function doubtAboutLetters(typed: string): string | null {
-  const cell = typed.trim().slice(0, 300).normalize('NFC');
+export function doubtAboutLetters(typed: string, remarks: string[]): string | null {
+  const whole = typed.trim().slice(0, 300).normalize('NFC');
+  const cell = remarks.reduce((rest, remark) => rest.replace(remark, ''), whole);
   const hasCapitals = cell !== cell.toLowerCase();
   return /[^ -~]|\?/.test(cell) &&
     ODD_LETTERS.some((odd, at) => (hasCapitals || at === 0) && odd.test(cell))
@@ -39,7 +40,7 @@ export function doubtAboutWords(name: string, isHeaded: boolean): string | null 
   const isTwo =
     fourth !== undefined && isFirstName(third) && !isFirstName(second) && partCount(name) > 3;
   return isTwo ||
-    / (and|agus|or) /i.test(name) ||
+    /(^| )(and|agus|or)( |$)/i.test(name) ||
     (!/\d/.test(name) && partCount(name) > (isHeaded ? 6 : 4))
     ? 'This may be more than one name'
     : null;

@@ -1,7 +1,7 @@
 import type { Position } from '../../types';
 import { readNumber } from './cells';
 import { areOnePlayer, bothLanguages } from './irishName';
-import { mayBeTitle } from './labels';
+import { isMentor, labelOf, mayBeTitle } from './labels';
 import { firstNameSign, isWholeName, opensWithFirstName, partCount } from './nameWords';
 import { readPositions } from './positionWords';
 import { shown } from './tableRow';
@@ -20,11 +20,15 @@ export interface Entry {
 }
 
 const EMOJI = /[\u2190-\u2BFF\u{1F000}-\u{1FAFF}\u{E0020}-\u{E007F}©]/gu;
+/** The full stop of "Aoife B." is no end mark. */
+const END_MARKS = /(\p{L}{3}|\d| )[.!?,;: ]{1,9}$/u;
 const ROLE = /^((joint|vice|co)[ -]?)?(c|capt?\.?|captain|captaen)$|^(v\.?c\.?|j\.?c\.?|sub)$/i;
 const SUFFIX = /^(jn?r|sn?r|junior|senior|óg|ii+)\.?$/i;
-const PHONE = /[ ,:–-]{0,3}\+?\d[\d -]{7,14}\d$/;
-const LIST_MARK =
-  /^(?:[-–—•·>] ?|\[[ x]?\] |[a-z]\) )?(?:(?:#|no\.? ?|\()?(\d{1,3})(?!\d|['’]?s\b|[.:]\d)[.):]* ?(?:[-–—=] ?)?)?/i;
+/** A phone number, a birth date or an age at the end, none of which is kept. */
+const PRIVATE =
+  /[ ,:–-]{1,3}(\+?\d[\d -]{7,14}\d|\d\d?[/.]\d\d?[/.]\d{2,4}|aged? \d\d?|\d\d? ?(yrs|years( old)?))$/i;
+const BULLET = /^([-–—•·>] ?|\[[ x]?\] |[a-z][.)] (?=\p{Lu}))/u;
+const LIST_NUMBER = /^(?:#|no\.? ?|\()?(\d{1,3})(?!\d|['’]?s\b|[.:/]\d)[.):]* ?(?:[-–—=] ?)?/i;
 
 /** Without emoji, and without the stars and underscores of bold and italic text. */
 export const undecorated = (text: string): string =>
@@ -85,13 +89,20 @@ function inOrder(name: string, details: string[]): Pick<Entry, 'name' | 'surname
     details.push(...others);
     return { name: first, surname: '' };
   }
-  const areTwo = isWholeName(first) && isWholeName(second) && opensWithFirstName(first);
+  const areTwo =
+    isWholeName(first) &&
+    isWholeName(second) &&
+    (opensWithFirstName(first) || !opensWithFirstName(second));
   if (others.length > 1 || areTwo || !/^[^\d:!?]*$/.test(first + second) || mayBeTitle(second))
     return { name: [first, ...others].join(', '), surname: '' };
   const [given, surname] =
     firstNameSign(first) > firstNameSign(second) ? [first, second] : [second, first];
   return { name: `${given} ${surname}`, surname };
 }
+
+const isAnotherName = (words: string): boolean =>
+  looksLikeName(words) &&
+  (opensWithFirstName(words) || (partCount(words) > 1 && /^\p{Lu}.* \p{L}?\p{Lu}/u.test(words)));
 
 function takeDetail(entry: Entry, detail: string, wasBracketed: boolean): void {
   const parts = detail.split(/ ?[,/&] ?/);
@@ -103,17 +114,13 @@ function takeDetail(entry: Entry, detail: string, wasBracketed: boolean): void {
   else if (SUFFIX.test(detail)) entry.name += wasBracketed ? ` (${detail})` : ` ${detail}`;
   else if (parts.length > 1 && parts.some((part) => /\p{L}/u.test(part) && isDetail(part)))
     parts.forEach((part) => takeDetail(entry, part, false));
-  else if (
-    !looksLikeName(detail) ||
-    partCount(detail) < 2 ||
-    !/^\p{Lu}.* \p{L}?\p{Lu}/u.test(detail)
-  )
-    entry.remarks.push(detail);
-  else if (!entry.irishName && (wasBracketed || areOnePlayer(entry.name, detail))) {
-    const { nameEn, nameGa, isSure } = bothLanguages(entry.name, detail);
-    if (isSure) Object.assign(entry, { name: nameEn, irishName: nameGa });
-    else entry.doubt = `There is a second name beside it, ${detail}`;
-  } else entry.doubt = `There is a second name beside it, ${detail}`;
+  else if (isMentor(detail)) entry.doubt = `It is marked "${detail}", so it may not be a player`;
+  else if (!isAnotherName(detail)) entry.remarks.push(detail);
+  else {
+    const mayBeHers = !entry.irishName && (wasBracketed || areOnePlayer(entry.name, detail));
+    const names = mayBeHers && detail.includes(' ') && bothLanguages(entry.name, detail);
+    Object.assign(entry, names || { doubt: `There is a second name beside it, ${detail}` });
+  }
 }
 
 const plain = (name: string): Entry => ({
@@ -130,13 +137,15 @@ export function readEntry(cell: string): Entry {
   // Nearly every cell of a spreadsheet is a bare name.
   if (/^[\p{L}'’]+( [\p{L}'’]+)?$/u.test(cell) && !/GK/.test(cell)) return plain(cell);
   const text = undecorated(cell);
-  const [mark = '', digits = ''] = LIST_MARK.exec(text) ?? [];
-  if (!/^[^\d]*\p{L}/u.test(text.slice(mark.length))) return plain(text);
+  const bare = text.replace(BULLET, '');
+  const [mark = '', digits = ''] = LIST_NUMBER.exec(bare) ?? [];
+  // A number alone is a place that nobody has been put in.
+  if (!/^[^\d]*\p{L}/u.test(bare.slice(mark.length))) return plain(mark === bare ? '' : text);
 
   const bracketed: string[] = [];
-  const unbracketed = text
+  const unbracketed = bare
     .slice(mark.length)
-    .replace(PHONE, '')
+    .replace(PRIVATE, '')
     .replace(/ ?[([]([^()[\]]*)[)\]]/g, (all, inside: string, at: number, line: string) => {
       // A nickname between first name and surname is part of the name.
       const isNickname =
@@ -147,15 +156,14 @@ export function readEntry(cell: string): Entry {
       bracketed.push(inside.trim());
       return ' ';
     })
-    .replace(/ +/g, ' ')
-    .replace(/(\p{L}{3}|[ )])[.!,;: ]+$/u, '$1');
+    .replace(/ +/g, ' ');
   const parts = unbracketed
-    .split(/ [-–—=|] ?|[-–—] |: |[-–—](?=[RL]?[A-Z]{2}\b(?!\p{L})|\d{1,2}$)(?=..?.?$)/u)
-    .map((part) => part.trim())
+    .split(/ [-–—=|/] ?|[-–—] |: |[-–—](?=(?:[A-Z]{2,3}|\d\d?)$)/u)
+    .map((part) => part.replace(END_MARKS, '$1').trim())
     .filter(Boolean);
   const nameAt = Math.max(
     0,
-    parts.findIndex((part) => !isDetail(part)),
+    parts.findIndex((part) => !isDetail(part) && (parts.length === 1 || !labelOf(part))),
   );
   const details = parts.filter((_, at) => at !== nameAt);
   const named = inOrder(parts[nameAt] ?? '', details);

@@ -78,7 +78,7 @@ const FORMS: Record<string, Form> = {
     `Timestamp,Your name,${any("Child's name", 'Name of player')}\n${lines(squad, ({ name, last }) => `03/01/2027 10:00,Nuala ${last},${name}`)}`,
 };
 
-const SQUADS = Number(process.env.SQUADS ?? 25);
+const SQUADS = 25;
 
 test.each(Object.entries(FORMS))(
   'every name in %s is added or listed, and few are doubted',

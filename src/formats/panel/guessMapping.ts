@@ -60,7 +60,10 @@ export function namesByContent(columns: Column[], rows: TableRow[], isTyped = fa
   const english = isSplit ? [first, next] : [first];
   const irish = others.slice(isSplit ? 1 : 0).find((one) => translates(one, english, rows));
   const names = { ...NO_NAMES, name: first.index, irishName: irish?.index ?? null };
-  if (!isSplit) return names;
+  if (!isSplit)
+    return next && translates(first, [next], rows)
+      ? { ...names, name: next.index, irishName: first.index }
+      : names;
   const [, third, fourth] = others;
   if (third && fourth && share(fourth, opensWithParticle) >= 0.5)
     Object.assign(names, { irishName: third.index, irishSurname: fourth.index });
@@ -90,9 +93,16 @@ export function guessMapping(
   const text = (...wanted: Heading[]): number | null => textColumn(...wanted)?.index ?? null;
   const isPlayers = (heading: Heading): boolean =>
     isAboutPlayer(textColumn(heading)?.heading ?? '');
-  const numbers = (heading: Heading): Column | undefined =>
-    under(heading).find((column) => column.values.some(isNumber));
+
   const unknown = under(null);
+
+  /** One "Name" heading may be merged across the two halves. */
+  function surnameBeside(name: number): number | null {
+    const two = columns.filter(
+      ({ index, heading }) => index === name || (index === name + 1 && !heading),
+    );
+    return two.length === 2 && namesByContent(two, rows).surname === name + 1 ? name + 1 : null;
+  }
 
   function names(): Names {
     const [whole, first, last] = [text('whole'), text('first'), text('last')];
@@ -101,7 +111,8 @@ export function guessMapping(
       return { ...irish, name: whole, surname: null };
     const english = last === null ? (whole ?? first) : (first ?? whole);
     // "Ainm" is the Irish name beside an English one, and otherwise simply the name.
-    if (english !== null) return { ...irish, name: english, surname: last };
+    if (english !== null)
+      return { ...irish, name: english, surname: last ?? surnameBeside(english) };
     if (irish.irishName !== null)
       return { ...NO_NAMES, name: irish.irishName, surname: irish.irishSurname ?? last };
     // A form may ask "Who are you registering?" as well as "Your name".
@@ -117,9 +128,18 @@ export function guessMapping(
   const irishSurname = text('irishLast') ?? irish.irishSurname;
   const isOnlyIrish = name === null && surname === null;
   const headedPositions = under('position');
-  const [position, ...morePositions] = (
-    headedPositions.length > 0 ? headedPositions : unknown.filter(holdsPositions)
-  ).map(({ index }) => index);
+  const [position, ...morePositions] = [
+    ...headedPositions,
+    ...unknown.filter(
+      (one) => (headedPositions.length === 0 || !one.heading) && holdsPositions(one),
+    ),
+  ].map(({ index }) => index);
+  // Where the heading repeats, the numbers nearest the names are theirs.
+  const distance = ({ index }: Column): number => Math.abs(index + 0.5 - (name ?? 0));
+  const numbers = (heading: Heading): Column | undefined =>
+    under(heading)
+      .filter(({ values }) => values.some(isNumber))
+      .sort((one, other) => distance(one) - distance(other))[0];
   const number = hasHeadings
     ? (numbers('jersey') ?? numbers('number'))
     : unknown.find(holdsJerseys);

@@ -1,7 +1,7 @@
 import { fold } from '../../utils';
-import { labelOf } from './labels';
+import { labelOf, mayBeTitle } from './labels';
 import { HEADING_DEPTH } from './limits';
-import { filledCells, type TableRow } from './tableRow';
+import { filledCells, hasTypedComma, type TableRow } from './tableRow';
 
 // Headings are matched without their spaces, so "Player Number" and "PLAYERNUMBER" are one.
 const FIRST = '(first|fore|given|christian)names?|first|fname';
@@ -46,6 +46,9 @@ const OTHER = new RegExp(
     'aois|fon|guthan|seoladh|data|date)s?\\b',
 );
 
+const NAME_OF_THING =
+  /(school|club|team|class|doctor|gp|teacher|nick|user|middle) ?name|name of (\w+ ){0,3}(school|club|team|doctor|gp|teacher)$/;
+
 const PLAYER =
   /\b(player|child(ren)?|daughter|son|girl|boy|athlete|participant|pupil|student|kid)s?(?=\b|name|first|fore|sur|last|full|n[uo]|pos|irish|rat)/g;
 const FILLER =
@@ -82,8 +85,10 @@ export function headingOf(cell: string): Heading | null {
   const found = MATCHERS.find(({ pattern }) => pattern.test(core))?.heading;
   if (found === 'whole' && !isPlayers && /\byour\b/.test(words)) return 'filler';
   if (found) return found;
+
+  if (isPlayers && /\bname\b/.test(words) && !NAME_OF_THING.test(words))
+    return /irish|gaeilge/.test(words) ? 'irish' : 'whole';
   if (OTHER.test(words) && !/^team \w$|^\w team$/.test(words)) return 'other';
-  if (isPlayers && /\bname\b/.test(words)) return /irish|gaeilge/.test(words) ? 'irish' : 'whole';
   return labelOf(cell)?.kind === 'players' || /^u ?\d\d?s?$/.test(words) ? 'group' : null;
 }
 
@@ -91,6 +96,12 @@ export const NAMING: readonly (Heading | null)[] = [
   ...(['whole', 'first', 'last', 'ainm', 'sloinne'] as const),
   ...(['irish', 'irishFirst', 'filler'] as const),
 ];
+
+/** "Players: Aoife Brannock, Niamh Corrigan" and "Girls, here is the team" are lines of a list. */
+const isSentence = (row: TableRow): boolean =>
+  row.cells.some((cell) => /: ?\p{Lu}\S+ \p{Lu}/u.test(cell)) ||
+  (hasTypedComma(row) &&
+    row.cells.some((cell) => mayBeTitle(cell) && /^(hi|hello|hey) |( .*){2}|please/i.test(cell)));
 
 /** How many headings a row has, or 0 if it reads as a player or a title. */
 function headingCount(row: TableRow, rows: TableRow[]): number {
@@ -108,8 +119,7 @@ function headingCount(row: TableRow, rows: TableRow[]): number {
     (found.length >= 2 &&
       found.some((heading) => heading !== 'other') &&
       !cells.some((cell) => /^\d/.test(cell)));
-  // "Players: Aoife Brannock, Niamh Corrigan" and "Subs, Players" are lines of a list.
-  return isHeader && !cells.some((cell) => /: ?\p{Lu}\S+ \p{Lu}/u.test(cell)) ? found.length : 0;
+  return isHeader && !isSentence(row) ? found.length : 0;
 }
 
 /** Which row holds the headings of a table with several columns, or -1. */

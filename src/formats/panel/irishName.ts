@@ -34,31 +34,45 @@ export function irishName(irish: Halves, english: Halves, isFirstNameColumn: boo
   return isWhole(first, english, isFirstNameColumn) ? first : joined({ first, last: english.last });
 }
 
-const irishness = (name: string): number =>
-  (hasIrishSurname(name) ? 2 : 0) + (fold(name) === nameKey(name) ? 0 : 1);
+/** Irish and English first names that do not even share an initial, without fadas. */
+const PAIRS = new Set(
+  `sean john,sean jack,eoin john,eoin owen,eoghan owen,seamus james,seamas james,seamus jamie,liam william,
+  liam billy,seosamh joseph,seosamh joe,proinsias francis,siobhan joan,sinead jane,sinead jennifer,sile julia,
+  aodh hugh,aoife eva,aoife eve,eanna enda,labhras lawrence,onora nora`.split(/,\s*/),
+);
+
+const firstOf = (name: string): string => fold(name).split(' ')[0]!.replace(/^k/, 'c');
+
+/** How well two names agree: 2 for a half that is the same in both, 1 for the same initial. */
+function agreement(one: string, other: string): { first: number; last: number } {
+  const [first, otherFirst] = [firstOf(one), firstOf(other)];
+  const [last, otherLast] = [surnameStem(one), surnameStem(other)];
+  const arePaired = PAIRS.has(`${first} ${otherFirst}`) || PAIRS.has(`${otherFirst} ${first}`);
+  return {
+    first: first === otherFirst || arePaired ? 2 : Number(first[0] === otherFirst[0]),
+    last: last.slice(0, 3) === otherLast.slice(0, 3) ? 2 : Number(last[0] === otherLast[0]),
+  };
+}
 
 /** Whether two names look like one player's, by the first name or by the sound of the surname. */
 export function areOnePlayer(one: string, other: string): boolean {
-  const [first = '', otherFirst = ''] = [one, other].map((name) => fold(name).split(' ')[0]);
-  const [last, otherLast] = [surnameStem(one), surnameStem(other)];
-  if (hasIrishSurname(one) === hasIrishSurname(other))
-    return first === otherFirst && last === otherLast;
-  const opensAlike =
-    last[0] === otherLast[0] && first[0]?.replace('k', 'c') === otherFirst[0]?.replace('k', 'c');
-  return first === otherFirst || opensAlike || last.slice(0, 3) === otherLast.slice(0, 3);
+  const { first, last } = agreement(one, other);
+  return first + last >= (hasIrishSurname(one) === hasIrishSurname(other) ? 4 : 2);
 }
 
-/** "Irish (English)", as our own sheet prints a name, unless the brackets hold the Irish. */
+/**
+ * "Irish (English)", as our own sheet prints a name, unless the brackets hold the Irish. Null where
+ * they may hold someone else, such as a parent.
+ */
 export function bothLanguages(
   outside: string,
   inside: string,
-): { nameEn: string; nameGa: string; isSure: boolean } {
-  const lead = irishness(outside) - irishness(inside);
-  if (hasIrishSurname(inside) && !hasIrishSurname(outside))
-    return { nameEn: outside, nameGa: inside, isSure: true };
-  const isSure =
-    lead > 0 ||
-    hasIrishSurname(outside) ||
-    fold(outside).split(' ')[0] === fold(inside).split(' ')[0];
-  return { nameEn: inside, nameGa: outside, isSure };
+): { name: string; irishName: string } | null {
+  const { first, last } = agreement(outside, inside);
+  const [isOutside, isInside] = [hasIrishSurname(outside), hasIrishSurname(inside)];
+  const hasFada = fold(outside) !== nameKey(outside);
+  if (first + last < (isOutside !== isInside ? 1 : hasFada ? 3 : 4)) return null;
+  return isInside && !isOutside
+    ? { name: outside, irishName: inside }
+    : { name: inside, irishName: outside };
 }

@@ -47,6 +47,11 @@ export function labelOf(line: string): Label | null {
   return unread.length === 0 && !/\d/.test(words) ? { kind: 'players', positions } : null;
 }
 
+export const isMentor = (words: string): boolean =>
+  /^((team|head|assistant) )?(manager|coach|mentor|selector|trainer|physio|ref(eree)?|bainisteoir)s?$/i.test(
+    words,
+  );
+
 const anyOf = (words: string): RegExp =>
   new RegExp(`(^|[^a-z\\d'])(${words.replace(/\s*\n\s*/g, '')})($|[^a-z\\d'])`);
 
@@ -61,7 +66,7 @@ const NOT_A_NAME = anyOf(`gaels|rovers|harps|rangers|shamrocks|emmets|sarsfields
   (mon|tues|wednes|thurs|fri|satur|sun)day|today|tonight|tomorrow|weekend|morning|evening|(v|vs|versus)\\.? .*|
   \\d+ ?[ap]m|hi|hello|hey|thanks?|cheers|regards|please|pls|sorry|bring|meet|see|well done|luck|everyone|
   the|for|at|is|are|be|we|our|this|of|on|with|all|any|if|not|no|can't|up|abu$|throw|gumshields?|
-  helmets?|message|omitted|forwarded|manager|coach|mentor|selector|physio|trialist|a\\.? ?n\\.? other`);
+  helmets?|sent|from|etc|message|omitted|forwarded|manager|coach|mentor|selector|physio|trialist|a\\.? ?n\\.? other`);
 
 export const MAY_BE_TITLE = 'This may be a title or a message, not a player';
 

@@ -1,5 +1,6 @@
 import { blocksOf } from './blocks';
-import { fieldOf, UNMAPPED, type ColumnMapping } from './columnMapping';
+import type { Candidate } from './candidate';
+import { UNMAPPED, type ColumnMapping } from './columnMapping';
 import {
   areFamilies,
   columnsOf,
@@ -7,7 +8,6 @@ import {
   holdsPositions,
   holdsWholeNames,
   share,
-  variety,
   type Column,
 } from './columns';
 import { isWholeEntry, looksLikeName, nameIn, undecorated } from './entry';
@@ -16,9 +16,9 @@ import { findHeader, headingOf } from './headings';
 
 import { labelOf, mayBeTitle } from './labels';
 import { entriesOn, listRows } from './listLines';
-import { opensWithFirstName } from './nameWords';
+import { opensWithFirstName, surnameStem } from './nameWords';
 import { underLabels, withoutTitles } from './sections';
-import { filledCells, type Sheet, type TableRow } from './tableRow';
+import { filledCells, hasTypedComma, shown, type Sheet, type TableRow } from './tableRow';
 
 /** A file, read once. It can then be previewed under any mapping. */
 export interface Panel {
@@ -28,12 +28,10 @@ export interface Panel {
   /** None for a typed list, which has nothing to map. */
   columns: Column[];
   body: TableRow[];
-  /** Names that lie outside the table's columns, a row of one cell for each. */
-  strays: TableRow[];
+  /** Names in the source that the guessed reading passes over. */
+  strays: Candidate[];
   guess: ColumnMapping;
 }
-
-export const LIST_MAPPING: ColumnMapping = { ...UNMAPPED, name: 0 };
 
 /** A ruled line, a code fence or a `# comment`, as come with text that is pasted or exported. */
 const DECORATION = /^(`{3}\w*|[-–—=_*~:]{3,}|# .*:.*)$/;
@@ -43,8 +41,8 @@ const isLone = (row: TableRow): boolean => filledCells(row).length === 1;
 /** A title, a heading or a sentence, which says nothing about the shape of the rest. */
 function isAside(row: TableRow): boolean {
   const [first = ''] = filledCells(row);
-  const [opening = ''] = undecorated(first).split(':');
-  return isLone(row) || first.includes(':')
+  const [opening = ''] = undecorated(first).split(/:| [-–] /);
+  return isLone(row) || /:| [-–] /.test(first)
     ? labelOf(opening) !== null || mayBeTitle(opening)
     : mayBeTitle(nameIn(first)) && !row.cells.some((cell) => looksLikeName(nameIn(cell)));
 }
@@ -86,47 +84,37 @@ function isTable(all: TableRow[], isTyped: boolean): boolean {
   return !areFirstNames && (arePairs || (wide.length > 1 && !isTyped));
 }
 
-const asRow = (row: number, typed: string, doubt: string): TableRow => ({
-  row,
-  cells: [nameIn(typed)],
-  typed: [typed],
-  doubt,
-});
-
-/** Names in columns that have no heading and no use. A column of parents or clubs is plainly that. */
-function namesBeside(body: TableRow[], columns: Column[], guess: ColumnMapping): TableRow[] {
-  const unused = columns.filter(
-    (column) =>
-      !column.heading &&
-      fieldOf(guess, column.index) === null &&
-      variety(column) > 0.5 &&
-      !areFamilies(body, guess.name ?? -1, column.index),
-  );
-  return unused
-    .slice(0, 20)
-    .flatMap(({ index }) =>
-      body.flatMap(({ row, cells, typed }) =>
-        /^\p{L}.* \p{Lu}/u.test(cells[index] ?? '') && isWholeEntry(cells[index]!)
-          ? asRow(row, typed[index]!, `It is in column ${index + 1}, which is not imported`)
-          : [],
-      ),
-    );
-}
-
 /** A row for each of the names that share one cell, as twins may in a form. */
 function oneNameEach(row: TableRow, { name, surname }: ColumnMapping): TableRow[] {
   const names = name !== null && surname === null && severalNames(row.typed[name] ?? '');
   if (!names) return [row];
-  return names.map((one) => {
-    const put = (cells: string[]): string[] => cells.map((cell, at) => (at === name ? one : cell));
-    return { ...row, cells: put(row.cells), typed: put(row.typed) };
+  return names.map((one, nth) => {
+    // The rest of the row is about the first of them.
+    const put = (cells: string[]): string[] =>
+      cells.map((cell, at) => (at === name ? one : nth === 0 ? cell : ''));
+    const isFamily = surnameStem(nameIn(one)) === surnameStem(nameIn(names[0]!));
+    const doubt =
+      row.doubt ?? (isFamily ? undefined : `It shares a cell with ${nameIn(names[0]!)}`);
+    return { ...row, cells: put(row.cells), typed: put(row.typed), doubt };
   });
+}
+
+/** Mends a row that a comma in "Brannock, Aoife" or "FB, CB" has made longer than its headings. */
+function fitted(row: TableRow, header?: TableRow): TableRow {
+  const isTooLong = header && !hasTypedComma(header) && row.cells.length > header.cells.length;
+  if (!isTooLong) return row;
+  const typed = row.typed
+    .slice(0, row.cells.length)
+    .join('\0')
+    .replace(/\0(?= \S)/g, ',')
+    .split('\0');
+  return typed.length === header.cells.length ? { ...row, typed, cells: typed.map(shown) } : row;
 }
 
 function asTable(rows: TableRow[], header: number, isTyped: boolean): Panel {
   const headings = rows[header]?.cells ?? null;
   const above = rows.slice(0, Math.max(0, header));
-  const below = rows.slice(header + 1);
+  const below = rows.slice(header + 1).map((row) => fitted(row, rows[header]));
   const guessFor = (columns: Column[]): ColumnMapping =>
     guessMapping(columns, below, headings !== null, isTyped);
   const allColumns = columnsOf(
@@ -150,17 +138,12 @@ function asTable(rows: TableRow[], header: number, isTyped: boolean): Panel {
   const { titles, body } = headings ? sections : withoutTitles(sections);
   const columns = columnsOf(body, headings);
   const guess = guessFor(columns);
-  const namesAbove = above.flatMap(({ row, cells }) =>
-    cells
-      .filter((cell) => opensWithFirstName(nameIn(cell)) && isWholeEntry(cell))
-      .map((cell) => asRow(row, cell, 'It stands above the headings')),
-  );
   return {
-    titles: [...above.filter(({ row }) => !namesAbove.some((one) => one.row === row)), ...titles],
+    titles: [...above, ...titles],
     headings,
     columns,
     body: body.flatMap((row) => oneNameEach(row, guess)),
-    strays: [...namesAbove, ...namesBeside(body, columns, guess)],
+    strays: [],
     guess,
   };
 }
@@ -168,10 +151,9 @@ function asTable(rows: TableRow[], header: number, isTyped: boolean): Panel {
 /** Finds whether a sheet is a table or a typed list, and where its players are. */
 export function layOut(sheet: Sheet): Panel {
   const rows = sheet.rows.filter(({ cells }) => !DECORATION.test(cells.join('')));
-  // People put a space after a comma, and programs do not.
-  const isTyped = rows.some(({ typed }) => /^\s/.test(typed[1] ?? ''));
+  const isTyped = rows.some(hasTypedComma);
   const header = findHeader(rows);
   if (header >= 0 || isTable(rows, isTyped)) return asTable(rows, header, isTyped);
   const list = withoutTitles(underLabels(listRows({ ...sheet, rows }), () => true));
-  return { ...list, headings: null, columns: [], strays: [], guess: LIST_MAPPING };
+  return { ...list, headings: null, columns: [], strays: [], guess: { ...UNMAPPED, name: 0 } };
 }

@@ -2,7 +2,7 @@ import { tidy } from '../../utils';
 import { isDetail, looksLikeName, positionsOnly, nameIn, isWholeEntry, undecorated } from './entry';
 import { areOnePlayer } from './irishName';
 import { isTitle, labelOf, mayBeTitle } from './labels';
-import { MOST_ROWS, tooManyRows } from './limits';
+import { MOST_ROWS, tooManyRows, tooMuch } from './limits';
 import { isWholeName, opensWithFirstName } from './nameWords';
 import { addRow, shown, type Sheet, type TableRow } from './tableRow';
 
@@ -12,6 +12,8 @@ const MOST_LINE_LENGTH = MOST_ROWS * 80;
 /** What WhatsApp puts before each message when several are copied or a chat is exported. */
 const SENDER =
   /^\W?(\[[\d/.:, ]{5,22}(?:[ap]\.?m\.?)?[\d/., ]{0,12}\]|[\d/.]{6,10},? [\d:]{4,8}(?: ?[ap]m)? -) [^:]{1,40}: ?/i;
+
+export const withoutSender = (line: string): string => line.replace(SENDER, '');
 
 const isName = (piece: string): boolean => looksLikeName(nameIn(piece));
 
@@ -30,7 +32,12 @@ function splitAt(text: string, mark: RegExp): string[] {
   if (marks.length > 4 * MOST_ROWS) throw tooManyRows();
   const starts = [0, ...marks.map((found) => found.index + found[0].length)];
   return starts
-    .map((start, at) => text.slice(start, marks[at]?.index).trim())
+    .map((start, at) =>
+      text
+        .slice(start, marks[at]?.index)
+        .trim()
+        .replace(/^(and|&) | (and|&)$/g, ''),
+    )
     .filter((piece) => /[\p{L}\d]/u.test(piece));
 }
 
@@ -74,7 +81,12 @@ function byCommas(text: string): string[] {
 }
 
 /** Marks that are also used within one player's entry, so they part only whole names. */
-const LOOSE_MARKS = [/[ \u00A0]{2,}/g, /\//g, /[ \u00A0][-–—•·+][ \u00A0]/g, /\. (?=\p{Lu})/gu];
+const LOOSE_MARKS = [
+  /[ \u00A0]{2,}| (?=@)|[\u2600-\u27BF\u{1F000}-\u{1FAFF}]\uFE0F?/gu,
+  /\//g,
+  /[ \u00A0][-–—•·+][ \u00A0]/g,
+  /\. (?=\p{Lu})/gu,
+];
 
 function byLooseMarks(text: string): string[] {
   for (const mark of LOOSE_MARKS) {
@@ -83,7 +95,8 @@ function byLooseMarks(text: string): string[] {
     const areSingles =
       pieces.length > 2 && pieces.every((piece) => opensWithFirstName(nameIn(piece)));
     const isPair = pieces.length === 2 && mark !== LOOSE_MARKS[0] && areOnePlayer(one, other);
-    if (pieces.length > 1 && (areSingles || pieces.every(isWholeEntry)) && !isPair) return pieces;
+    if (pieces.length > 1 && (areSingles || pieces.every(isWholeEntry)) && !isPair)
+      return pieces.flatMap(byLooseMarks);
   }
   return [text];
 }
@@ -93,20 +106,18 @@ function byAnd(text: string): string[] {
   if (!pieces.some(isName) || pieces.some(isDetailOnly)) return [text];
   // Twins: "Aoife and Ciara Brannock".
   const [one = '', other = ''] = pieces;
-  const areFamily = pieces.length === 2 && !nameIn(one).includes(' ') && isWholeEntry(other);
+  const areFamily =
+    pieces.length === 2 && /^[\p{L}-]+$/u.test(one) && isName(one) && isWholeEntry(other);
   return areFamily ? [`${one} ${nameIn(other).replace(/^\S+ /, '')}`, other] : pieces;
 }
 
-const byNumbers = (text: string): string[] =>
-  /^\W{0,3}\d/.test(text)
-    ? splitAt(text, /[ \u00A0](?=\d{1,2}[.)]? ?\p{Lu}[\p{L}'’])/gu).reduce<string[]>(
-        (found, piece) =>
-          found.length > 0 && !isName(piece)
-            ? [...found.slice(0, -1), `${found.at(-1)} ${piece}`]
-            : [...found, piece],
-        [],
-      )
-    : [text];
+/** "2. Niamh Corrigan 3. Orla Devane". */
+function byNumbers(text: string): string[] {
+  const pieces = /^\W{0,3}\d/.test(text)
+    ? splitAt(text, /\s(?=\d{1,2}[.)]? ?\p{Lu}[\p{L}'’])/gu)
+    : [];
+  return pieces.length > 1 && pieces.filter(isName).length > 1 ? pieces : [text];
+}
 
 /** The entries on one line, however they are set apart. */
 export function entriesOn(line: string): string[] {
@@ -114,8 +125,8 @@ export function entriesOn(line: string): string[] {
   return withDetails(splitAt(line, /[;\t|\n]/g))
     .flatMap(byNumbers)
     .flatMap(byCommas)
-    .flatMap(byLooseMarks)
-    .flatMap(byAnd);
+    .flatMap(byAnd)
+    .flatMap(byLooseMarks);
 }
 
 /** "Backs: Niamh Corrigan, Orla Devane" gives its names that line, and "Manager: Pat" a doubt. */
@@ -125,22 +136,17 @@ function addLine(list: TableRow[], row: number, line: string, doubt?: string): v
   const label = labelOf(words);
   const entries = entriesOn(rest);
   const isIntroduction =
-    mark === ':' && !opensWithFirstName(nameIn(words)) && mayBeTitle(words) && entries.some(isName);
+    !opensWithFirstName(nameIn(words)) &&
+    mayBeTitle(words) &&
+    entries.filter(isName).length > (mark === ':' ? 0 : 1);
   if (!isIntroduction && !(label && /\p{L}/u.test(rest))) {
-    for (const entry of entriesOn(line)) addRow(list, row, [entry], doubt);
+    for (const entry of entriesOn(line)) addRow(list, row, [entry], { doubt });
     return;
   }
   const arePlayers = label?.kind === 'players' || (label?.kind !== 'others' && entries.length > 2);
-  const from = list.length;
-  for (const entry of entries)
-    addRow(
-      list,
-      row,
-      [entry],
-      doubt ?? (arePlayers ? undefined : `It comes after "${words}", so it may not be a player`),
-    );
-  for (const added of list.slice(from))
-    added.positions = label?.kind === 'players' ? label.positions : [];
+  const aside = arePlayers ? undefined : `It comes after "${words}", so it may not be a player`;
+  const positions = label?.kind === 'players' ? label.positions : [];
+  for (const entry of entries) addRow(list, row, [entry], { doubt: doubt ?? aside, positions });
 }
 
 /** Text copied from a page can have the number, the name and the position on a line each. */
@@ -172,13 +178,14 @@ export function listRows({ rows, separator }: Sheet): TableRow[] {
       .join(separator)
       .trim()
       .normalize('NFC');
-    if (line.length > MOST_LINE_LENGTH && tidy(line).length > MOST_LINE_LENGTH) throw tooManyRows();
-    return { row, doubt, line: line.replace(/\s{3,}/g, '  ').replace(SENDER, '') };
+    if (line.length > MOST_LINE_LENGTH && tidy(line).length > MOST_LINE_LENGTH)
+      throw tooMuch(`Row ${row} is far too long for a list of names`);
+    return { row, doubt, line: withoutSender(line).replace(/\s{3,}/g, '  ') };
   });
   const list: TableRow[] = [];
   for (const { row, line, doubt } of rejoined(lines)) {
     const top = shown(line);
-    if (labelOf(top) || (isTitle(top) && !/[:,;]./.test(top))) addRow(list, row, [line], doubt);
+    if (labelOf(top) || (isTitle(top) && !/[:,;]./.test(top))) addRow(list, row, [line], { doubt });
     else for (const part of line.split(NEXT_SECTION)) addLine(list, row, part, doubt);
   }
   return list;

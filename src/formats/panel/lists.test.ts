@@ -6,7 +6,12 @@ const THREE = ['Aoife Brannock', 'Niamh Corrigan', 'Zofia Wójcik'];
 
 describe('names on one line', () => {
   test.each([
-    THREE.join(', '),
+    THREE.join('    '),
+    THREE.join(' ✅ '),
+    `@${THREE.join(' @')}`,
+    `Training group A - ${THREE.join(', ')}`,
+    'Aoife Brannock / Niamh Corrigan   Zofia Wójcik',
+    'Aoife Brannock. and - Niamh Corrigan\nZofia Wójcik',
     THREE.join(','),
     THREE.join('; '),
     THREE.join('\t'),
@@ -26,6 +31,7 @@ describe('names on one line', () => {
     ['Aoife and Ciara Brannock', ['Aoife Brannock', 'Ciara Brannock']],
     ['Amy Li, Ciara Ní Fhallúin', ['Amy Li', 'Ciara Ní Fhallúin']],
     ['1. Amy Li 2. Mia Igoe', ['1 Amy Li', '2 Mia Igoe']],
+    ['1. Amy Li - injured and 2. Mia Igoe', ['1 Amy Li', '2 Mia Igoe']],
     ['Amy Li, 1, Mia Igoe, 2', ['1 Amy Li', '2 Mia Igoe']],
     ['Amy Li (FB, CB), Mia Igoe - FF', ['Amy Li FB CB', 'Mia Igoe FF']],
     ['Aoife Brannock Niamh Corrigan', ['? Aoife Brannock Niamh Corrigan']],
@@ -54,6 +60,14 @@ describe('one player on a line', () => {
     ['Máire Lacey (Mary Lacey)', 'Mary Lacey (Máire Lacey)'],
     ['Kate Dunphy (Cáit Ní Dhonnchaidh)', 'Kate Dunphy (Cáit Ní Dhonnchaidh)'],
     ['Amy Li (Mei Li)', '? Amy Li'],
+    ['Róisín Hanley (Mary Hanley)', '? Róisín Hanley'],
+    ['Niamh Corrigan / Niamh Ní Chorragáin', 'Niamh Corrigan (Niamh Ní Chorragáin)'],
+    ['Pat Tuohy (Manager)', '? Pat Tuohy'],
+    ['a. Amy Li age 12', 'Amy Li'],
+    ['Amy Li 03/04/2013', 'Amy Li'],
+    ['Amy Li (can’t make Tuesdays)', 'Amy Li'],
+    ['Subs - Amy Li, 7', '7 Amy Li'],
+    ['Zofia Wójcik U12', '? Zofia Wójcik U12'],
   ])('%j', (line, reading) => {
     expect(readingOf(line)).toEqual([reading]);
     expect(readingOf(`Mia Igoe\nTara Furey\n${line}`)).toEqual(['Mia Igoe', 'Tara Furey', reading]);
@@ -78,6 +92,18 @@ Nuala`;
     ...['? Throw in 11am, meet at the pitch', '? Pat Tuohy', '? Thanks', '? Nuala'],
   ]);
 });
+
+test.each(['Girls, here is the team', 'Hi all, names please', 'Kilmorna', 'Sent from my iPhone'])(
+  '%j above a list is no player and no heading of a table',
+  (line) => {
+    const reading = readingOf(`${line}\nAmy Li, Mia Igoe\nTara Furey`);
+    expect(reading.filter((one) => !one.startsWith('?'))).toEqual([
+      'Amy Li',
+      'Mia Igoe',
+      'Tara Furey',
+    ]);
+  },
+);
 
 test('copied messages lose their senders', () => {
   const chat = '[03/01/2027, 10:00:15] Nuala Tarpey: Amy Li\n03/01/2027, 10:05 - Tom: Mia Igoe';

@@ -31,8 +31,11 @@ const ALSO_WRITTEN: [string, Position[]][] = [
   ['wing forward, wing half forward, WF', ['RWF', 'LWF']],
   ['half forward, half forward line, HF, leatosaí', ['RWF', 'CF', 'LWF']],
   ['full forward line, inside forward, lántosaí', ['RCF', 'FF', 'LCF']],
-  ['back, defender, defence, def, df, cúlaí, cosantóir', positionsIn('backs')],
-  ['forward, attack, attacker, fwd, fw, tosaí', positionsIn('forwards')],
+  [
+    'back, defender, defence, def, df, cúlaí, cúlaithe, cosantóir, cosantóirí',
+    positionsIn('backs'),
+  ],
+  ['forward, attack, attacker, fwd, fw, tosaí, tosaithe', positionsIn('forwards')],
 ];
 
 const MEANINGS = new Map<string, Position[]>([

@@ -120,7 +120,7 @@ export function judgeRows(
   return candidates.map((candidate, id) => {
     const { nameEn } = candidate.player;
     const fault = !nameEn
-      ? (candidate.doubt ?? 'No name')
+      ? 'No name'
       : nameEn.length > MAX_NAME && (candidate.doubt ?? `The name is over ${MAX_NAME} characters`);
     return {
       ...candidate,

@@ -4,11 +4,12 @@ import { MOST_ROWS, tooManyRows, unreadable } from './limits';
 import type { ColumnMapping } from './columnMapping';
 import { judgeRows, planImport, type ImportPlan, type PreviewRow } from './preview';
 import { readCandidates } from './readRow';
+import { findStrays } from './strays';
 import { readTable } from './table';
 
 /** A cover or a page of notes has a few lines, and none that is surely a first name with a surname. */
 function hasPlayers(panel: Panel): boolean {
-  return readCandidates({ ...panel, strays: [], body: panel.body.slice(0, 40) }, panel.guess).some(
+  return readCandidates({ ...panel, body: panel.body.slice(0, 40) }, panel.guess).some(
     ({ player, doubt }) =>
       !doubt &&
       (panel.headings ? player.nameEn : player.nameEn.includes(' ') || panel.body.length > 3),
@@ -26,7 +27,8 @@ export function readPanel(bytes: Uint8Array): Panel {
       `Its first sheet, "${first.name}", has no players. They are on "${other.name}". Move that sheet to the front, or copy its names and paste them here.`,
     );
   }
-  if (panel.body.length > 0) return panel;
+  const strays = findStrays(first.rows, panel, readCandidates(panel, panel.guess));
+  if (panel.body.length + strays.length > 0) return { ...panel, strays };
   throw unreadable(
     panel.headings || panel.titles.length > 0 ? 'It has headings, but no players.' : 'It is empty.',
   );

@@ -5,7 +5,7 @@ import { doubtAboutCharacters, doubtAboutLetters, doubtAboutWords } from './doub
 import { readEntry } from './entry';
 import { headingOf } from './headings';
 import { irishName, joined } from './irishName';
-import { LIST_MAPPING, type Panel } from './layout';
+import type { Panel } from './layout';
 import { positionColumns, type ColumnMapping } from './columnMapping';
 import { mayBeTitle } from './labels';
 import { nameCase } from './nameCase';
@@ -45,6 +45,8 @@ function readRow(
   const [number, rating] = [readNumber(cell(mapping.number)), readRating(cell(mapping.rating))];
   const columns = positionColumns(mapping).map((index) => readPositions(cell(index)));
   const own = [...new Set([...columns, entry, surname].flatMap(({ positions }) => positions))];
+  // Under "Name and age", the 12 of "Amy Li (12)" is no squad number.
+  const asksAge = /\bage\b/i.test(headings?.[mapping.name ?? -1] ?? '');
   const flags = [
     cell(mapping.number) &&
       number === null &&
@@ -61,7 +63,7 @@ function readRow(
       line.cells.every((text, at) => text === (headings[at] ?? '')) &&
       'It repeats the headings',
     TOTAL.test(nameEn) && 'A total, not a player',
-    ...nameCells.map((index) => doubtAboutLetters(line.typed[index ?? -1] ?? '')),
+    ...nameCells.map((index) => doubtAboutLetters(line.typed[index ?? -1] ?? '', entry.remarks)),
     line.doubt,
     doubtAboutWords(nameEn, headings !== null),
     doubtAboutCharacters(nameEn),
@@ -70,23 +72,17 @@ function readRow(
   ];
   return {
     row: line.row,
-    flags: flags.filter((flag) => typeof flag === 'string' && flag !== '') as string[],
-    doubt: nameEn ? doubts.find(Boolean) || null : strayText(line),
+    flags: flags.flatMap((flag) => flag || []),
+    doubt: (nameEn && doubts.find(Boolean)) || null,
     hasLineOnly: own.length === 0,
     player: {
       nameEn,
       nameGa: nameGa && nameGa.length <= MAX_NAME ? nameGa : null,
-      number: number ?? (mapping.number === null ? (entry.number ?? surname.number) : null),
+      number: mapping.number === null && !asksAge ? (entry.number ?? surname.number) : number,
       positions: own.length > 0 ? own : (line.positions ?? []),
       ...(rating !== null && { rating }),
     },
   };
-}
-
-/** A name may have been typed into the wrong column, so a row without one shows what it has. */
-function strayText(line: TableRow): string | null {
-  const text = line.cells.find((cell) => /^\p{Lu}\S+ \p{Lu}/u.test(cell));
-  return text === undefined ? null : `No name, though the row has "${text}"`;
 }
 
 /** Every row of a panel, titles too, so that any of them can be corrected into a player. */
@@ -97,7 +93,7 @@ export function readCandidates(panel: Panel, mapping: ColumnMapping): Candidate[
     headingOf(headings?.[mapping.irishName ?? -1] ?? '') === 'irishFirst';
   return [
     ...body.map((line) => readRow(line, mapping, headings, isIrishHalf)),
-    ...strays.map((line) => readRow(line, LIST_MAPPING, null, false)),
+
     ...titles.map((line) => ({
       row: line.row,
       player: { nameEn: filledCells(line).join(' '), nameGa: null, number: null, positions: [] },
@@ -105,5 +101,7 @@ export function readCandidates(panel: Panel, mapping: ColumnMapping): Candidate[
       doubt: 'Read as a heading, not as a player',
       isTitle: true,
     })),
+    // Last, so that no other row's id moves when they go.
+    ...(mapping.name === panel.guess.name ? strays : []),
   ];
 }

@@ -1,6 +1,6 @@
-import { nameIn, undecorated } from './entry';
+import { isWholeEntry, nameIn, undecorated } from './entry';
 import { isTitle, labelOf, MAY_BE_TITLE, type Label } from './labels';
-import { opensWithFirstName } from './nameWords';
+import { isFirstName, opensWithFirstName } from './nameWords';
 import { filledCells, type TableRow } from './tableRow';
 
 export interface Sections {
@@ -71,13 +71,23 @@ export function underLabels(
   return { titles, body };
 }
 
+/** A line with a name in it, such as "Zofia Wójcik U12", is never taken for granted as a title. */
+function isSureTitle(row: TableRow): boolean {
+  const text = textOf(row);
+  const mayHoldName =
+    text.split(/[ ,:(]+/).some(isFirstName) || isWholeEntry(text.replace(/ \S*\d\S*$/, ''));
+  return (
+    filledCells(row).length === 1 &&
+    isTitle(nameIn(text) + text.slice(-1).replace(/[^:]/, '')) &&
+    !mayHoldName
+  );
+}
+
 const SIGN_OFF =
   /^(many |kind |best )?(thanks?( all| you)?|cheers|regards|grma|slán|is mise.*)\W*$/i;
 
 /** Takes the sure titles off the top of a list, and doubts the lines that stand outside it. */
 export function withoutTitles({ titles: labels, body: rows }: Sections): Sections {
-  const isSureTitle = (row: TableRow): boolean =>
-    filledCells(row).length === 1 && isTitle(textOf(row)) && isTitle(nameIn(textOf(row)));
   const start = Math.max(
     0,
     rows.findIndex((row) => !isSureTitle(row)),
@@ -101,8 +111,11 @@ export function withoutTitles({ titles: labels, body: rows }: Sections): Section
     if (isMarkedList) return at < isMarked.indexOf(true) || endsApart;
     const isAboveLabel = row.row < firstLabel && firstLabel < (body[1]?.row ?? 0);
     const opensApart = gapAfter(0) > 1 && gapAfter(1) <= 1;
-    const isLoneTitle = isTitle(textOf(row)) && isOneWord(at);
-    return at === 0 && (isAboveLabel || opensApart || isLoneTitle);
+    const isLoneWord =
+      isOneWord(at) &&
+      (isTitle(textOf(row)) ||
+        (body.length > 2 && !body.some((_, other) => other > 0 && isOneWord(other))));
+    return at === 0 && (isAboveLabel || opensApart || isLoneWord);
   }
   return {
     titles: [...rows.slice(0, start), ...labels],

@@ -31,10 +31,18 @@ export const shown = (typed: string): string =>
   typed && tidy(typed.trim().slice(0, MOST_CELL_LENGTH)).replace(/^"([^"]*)"$/, '$1');
 
 /** Adds a row unless it is empty. A file that is far too long is refused at its first rows. */
-export function addRow(rows: TableRow[], row: number, typed: string[], doubt?: string): void {
+export function addRow(
+  rows: TableRow[],
+  row: number,
+  typed: string[],
+  context?: Pick<TableRow, 'doubt' | 'positions'>,
+): void {
   const cells = typed.slice(0, MOST_COLUMNS).map(shown);
-  if (cells.some(Boolean)) rows.push({ row, cells, typed, doubt });
+  if (cells.some(Boolean)) rows.push({ row, cells, typed, ...context });
   if (rows.length > MOST_ROWS + 2 * HEADING_DEPTH) throw tooManyRows();
 }
 
 export const filledCells = ({ cells }: TableRow): string[] => cells.filter(Boolean);
+
+/** People put a space after a comma, and programs do not. */
+export const hasTypedComma = ({ typed }: TableRow): boolean => /^\s/.test(typed[1] ?? '');

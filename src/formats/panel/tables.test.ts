@@ -25,6 +25,8 @@ describe("a form gives the child's name and not the parent's", () => {
     'Your name,Who are you registering?\nMei Li,Amy Li',
     'Player,,Parent,\nFirst name,Surname,First name,Surname\nAmy,Li,Mei,Li',
     'Timestamp,Your name,Available?\n10:00,Amy Li,Yes',
+    'Your name,Name of the child attending the club camp\nMei Li,Amy Li',
+    "Parent name,Child's name and age\nMei Li,Amy Li (12)",
     'playername,parentname,memberNumber\nAmy Li,Mei Li,12',
   ])('%j', (text) => expect(readingOf(text)).toEqual(['Amy Li']));
 
@@ -46,6 +48,16 @@ test.each([
   ['| Name | No |\n|---|---|\n| Amy Li | 4 |', ['4 Amy Li']],
   ['Amy Li,Mei Li,0871\nMia Igoe,Tom Igoe,0862', ['Amy Li', 'Mia Igoe']],
   ['Amy Li,Tom Yore,0871\nMia Igoe,,0862', ['Amy Li', 'Mia Igoe', '? Tom Yore']],
+  ['Name,No\nLi, Amy,4', ['4 Amy Li']],
+  ['Name,,No\nAmy,Li,4', ['4 Amy Li']],
+  ['Name,No\nAmy Li,4E+00', ['4 Amy Li']],
+  ['No,Name,,No,Name\n1,,,16,Amy Li', ['16 Amy Li']],
+  ['Goalkeepers\nName,No\nAmy Li,1', ['1 Amy Li GK']],
+  ["Seán Ó Sé,John O'Shea", ["John O'Shea (Seán Ó Sé)"]],
+  ['1,Amy Li,,2,Tadhg Ó hEochaidh', ['1 Amy Li', '2 Tadhg Ó hEochaidh']],
+  ['Name,No\nAmy Li,Zofia Wójcik', ['Amy Li', '? Zofia Wójcik']],
+  ['Name,Reserve list\nAmy Li,Tara Furey', ['Amy Li', '? Tara Furey']],
+  ['Name,No\n"Amy Li\nTara Furey",4', ['4 Amy Li', '? Tara Furey']],
   ['Tara Furey\nName,No\nAmy Li,4', ['4 Amy Li', '? Tara Furey']],
 ])('reads %j', (text, reading) => expect(readingOf(text)).toEqual(reading));
 

@@ -32,7 +32,7 @@ import { useBackStep, usePlayers, useShowsRatings } from '../../../hooks';
 import { dialogs } from '../../../services';
 import { appStore } from '../../../store';
 import { space } from '../../../theme';
-import type { Player, TeamDocument } from '../../../types';
+import type { TeamDocument } from '../../../types';
 import { counted } from '../../../utils';
 import { ColumnMapper } from './ColumnMapper';
 import { ImportCorrection } from './ImportCorrection';
@@ -58,24 +58,27 @@ function placeOf({ isTitle, isKnown, reason, update }: PreviewRow): number {
   return reason === null ? 1 : 0;
 }
 
-function useCandidates({ panel, team }: ImportOrigin, mapping?: ColumnMapping): Candidate[] {
-  return panel ? readCandidates(panel, mapping ?? panel.guess) : squadCandidates(team.players);
+const candidatesOf = ({ panel, team }: ImportOrigin, mapping?: ColumnMapping): Candidate[] =>
+  panel ? readCandidates(panel, mapping ?? panel.guess) : squadCandidates(team.players);
+
+const withCorrections = (candidates: Candidate[], corrections: Corrections): Candidate[] =>
+  candidates.map((one, id) => (corrections.has(id) ? corrected(one, corrections.get(id)!) : one));
+
+function inPlaces(rows: PreviewRow[], corrections: Corrections): PreviewRow[] {
+  const place = (row: PreviewRow): number => corrections.get(row.id)?.place ?? placeOf(row);
+  return [...rows].sort((one, other) => place(one) - place(other));
 }
 
-/** The rows in the source's order, and in the order that they are shown. */
+/** Apart from the ticks, so that the compiler keeps the rows from one tick to the next. */
 function useRows(
-  candidates: Candidate[],
+  origin: ImportOrigin,
+  mapping: ColumnMapping | undefined,
   corrections: Corrections,
-  squad: Player[],
   updates: boolean,
-): [PreviewRow[], PreviewRow[]] {
-  const rows = judgeRows(
-    candidates.map((one, id) => (corrections.has(id) ? corrected(one, corrections.get(id)!) : one)),
-    squad,
-    updates,
-  );
-  const place = (row: PreviewRow): number => corrections.get(row.id)?.place ?? placeOf(row);
-  return [rows, [...rows].sort((one, other) => place(one) - place(other))];
+): PreviewRow[] {
+  const squad = usePlayers();
+  const candidates = candidatesOf(origin, mapping);
+  return judgeRows(withCorrections(candidates, corrections), squad, updates);
 }
 
 function actionLabel({ added, updated }: ImportPlan): string {
@@ -110,8 +113,7 @@ export function ImportPreview({ origin, onBack, onImported }: ImportPreviewProps
   const [ticks, setTicks] = useState(opening);
   const isDone = useRef(false);
 
-  const candidates = useCandidates(origin, mapping);
-  const [rows, shown] = useRows(candidates, corrections, squad, updates);
+  const rows = useRows(origin, mapping, corrections, updates);
   const plan = planImport(rows, ticks);
   const worn = wornNumbers(rows, squad, ticks);
   const tickedCount = plan.added.length + plan.updated.size;
@@ -209,7 +211,7 @@ export function ImportPreview({ origin, onBack, onImported }: ImportPreviewProps
       }
     >
       <AppList
-        data={shown}
+        data={inPlaces(rows, corrections)}
         dense
         keyExtractor={({ id }) => String(id)}
         ListHeaderComponent={head}
