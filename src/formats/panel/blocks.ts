@@ -11,6 +11,7 @@ import {
 import { headingKey, headingOf } from './headings';
 import { MOST_ROWS, tooManyRows } from './limits';
 import type { TableRow } from './tableRow';
+import { unicode } from './unicode';
 
 /** Names that stand side by side with others, moved into the first block's columns. */
 interface Block {
@@ -94,7 +95,7 @@ export function blocksOf(
         // A numbered place that nobody has been put in is not a row.
         .filter(
           ({ cells }) =>
-            cells.some((cell) => /\p{L}/u.test(cell)) &&
+            cells.some((cell) => unicode`\p{L}`.test(cell)) &&
             (shift === 0 || cells[first.index] || surname !== null),
         ),
     };

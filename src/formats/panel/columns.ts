@@ -3,6 +3,7 @@ import { looksLikeName, nameIn } from './entry';
 import { isWholeName, surnameStem } from './nameWords';
 import { readPositions } from './positionWords';
 import type { TableRow } from './tableRow';
+import { unicode } from './unicode';
 
 export interface Column {
   index: number;
@@ -38,7 +39,7 @@ export const variety = ({ values }: Column): number =>
 export const isNumber: Test = (value) => readNumber(value) !== null;
 
 const isPositionWord: Test = (value) =>
-  /\p{L}/u.test(value) && readPositions(value).positions.length > 0;
+  unicode`\p{L}`.test(value) && readPositions(value).positions.length > 0;
 
 const isName: Test = (value) =>
   looksLikeName(nameIn(value)) &&

@@ -7,6 +7,7 @@ import { analyse } from 'chardet';
 import { parse } from 'papaparse';
 import { notATable, tooMuch, unreadable } from './limits';
 import { addRow, type Sheet, type TableRow } from './tableRow';
+import { unicodeAll } from './unicode';
 
 const MOST_TEXT_BYTES = 2 * 1024 * 1024;
 const MOST_LINES = 50_000;
@@ -22,8 +23,8 @@ const NOT_DELIMITED =
 function decode(bytes: Uint8Array): string {
   const from = bytes.findIndex((byte) => byte > 0x7f);
   const matches = analyse(bytes.subarray(Math.max(0, from), from + 1025));
-  const unicode = matches.find((one) => /^UTF-(8|16)/.test(one.name) && one.confidence >= 80);
-  return new TextDecoder(unicode?.name ?? 'windows-1252').decode(bytes);
+  const best = matches.find((one) => /^UTF-(8|16)/.test(one.name) && one.confidence >= 80);
+  return new TextDecoder(best?.name ?? 'windows-1252').decode(bytes);
 }
 
 /** The separator that most lines have. A count of marks is misled by "RCB, FB, LCB" in a cell. */
@@ -57,7 +58,7 @@ export function readText(file: Uint8Array): Sheet {
   const body = text
     .slice(declaration.length && declaration.length + 1)
     .replace(/([,;\t\n])[ \u00A0]+"(?=[^\s",;])/g, '$1"')
-    .replace(/(^|[,;\t\n])"(\p{L}[^"\n]*)"(?= *[^\s",;|])/gu, '$1“$2”');
+    .replace(unicodeAll`(^|[,;\t\n])"(\p{L}[^"\n]*)"(?= *[^\s",;|])`, '$1“$2”');
 
   const rows: TableRow[] = [];
   let row = 0;

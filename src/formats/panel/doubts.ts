@@ -1,5 +1,6 @@
 import { isTitle, labelOf, MAY_BE_TITLE, mayBeTitle } from './labels';
 import { isFirstName, partCount } from './nameWords';
+import { unicode } from './unicode';
 
 const GARBLED = 'Some letters look garbled. Correct them, or save the file as CSV UTF-8';
 
@@ -8,11 +9,11 @@ const GARBLED = 'Some letters look garbled. Correct them, or save the file as CS
  * çine, R¢is¡n, and a no-break space for á.
  */
 const ODD_LETTERS = [
-  /[\u0080-\u009F\uFFFD¡¢£¤¥§¨ª«¬®¯°±µ¶º»¼½¾¿‚ƒ„†‡ˆ‰‹›˜™œ]|\p{L}[?—…]\p{Ll}/u,
-  /\p{L}[ŽÕ](?!\p{Lu}{2})|\p{Ll}[ŽÕÃÂÖ]|\p{L}Ã(?!\p{Lu})/u,
-  /(^|\s)[çêîòàé](\p{L}*\s+\p{Lu}|\p{Ll}+$)/u,
-  /(\p{L}\p{Ll}|(^|\s)[^OoDd\s])’(?!\p{Lu}|s\b)/u,
-  /\p{Lu}\p{Ll}{0,12}\u00A0(?!(de|an|van|der)\s)\p{Ll}/u,
+  unicode`[\u0080-\u009F\uFFFD¡¢£¤¥§¨ª«¬®¯°±µ¶º»¼½¾¿‚ƒ„†‡ˆ‰‹›˜™œ]|\p{L}[?—…]\p{Ll}`,
+  unicode`\p{L}[ŽÕ](?!\p{Lu}{2})|\p{Ll}[ŽÕÃÂÖ]|\p{L}Ã(?!\p{Lu})`,
+  unicode`(^|\s)[çêîòàé](\p{L}*\s+\p{Lu}|\p{Ll}+$)`,
+  unicode`(\p{L}\p{Ll}|(^|\s)[^OoDd\s])’(?!\p{Lu}|s\b)`,
+  unicode`\p{Lu}\p{Ll}{0,12}\u00A0(?!(de|an|van|der)\s)\p{Ll}`,
 ];
 
 /** Looks at a cell as it was typed, since tidying turns some of the signs into spaces. */
@@ -27,8 +28,8 @@ export function doubtAboutLetters(typed: string, remarks: string[]): string | nu
 }
 
 export function doubtAboutCharacters(name: string): string | null {
-  const [odd] = /[^\p{L}\p{M} '’‘`´.()"“”-]/u.exec(name) ?? [];
-  if (odd === undefined) return /\p{L}/u.test(name) ? null : 'It has no letters';
+  const [odd] = unicode`[^\p{L}\p{M} '’‘\x60´.()"“”-]`.exec(name) ?? [];
+  if (odd === undefined) return unicode`\p{L}`.test(name) ? null : 'It has no letters';
   if (/[,&/+]/.test(odd)) return 'This may be more than one name';
   return `A name has no "${odd}" in it`;
 }

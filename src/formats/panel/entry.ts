@@ -5,6 +5,7 @@ import { isMentor, labelOf, mayBeTitle } from './labels';
 import { firstNameSign, isWholeName, opensWithFirstName, partCount } from './nameWords';
 import { readPositions } from './positionWords';
 import { shown } from './tableRow';
+import { unicode } from './unicode';
 
 /** One player as a person types her: "7. Aoife Brannock (C) - wing back ✅". */
 export interface Entry {
@@ -21,13 +22,13 @@ export interface Entry {
 
 const EMOJI = /[\u2190-\u2BFF\u{1F000}-\u{1FAFF}\u{E0020}-\u{E007F}©]/gu;
 /** The full stop of "Aoife B." is no end mark. */
-const END_MARKS = /(\p{L}{3}|\d| )[.!?,;: ]{1,9}$/u;
+const END_MARKS = unicode`(\p{L}{3}|\d| )[.!?,;: ]{1,9}$`;
 const ROLE = /^((joint|vice|co)[ -]?)?(c|capt?\.?|captain|captaen)$|^(v\.?c\.?|j\.?c\.?|sub)$/i;
 const SUFFIX = /^(jn?r|sn?r|junior|senior|óg|ii+)\.?$/i;
 /** A phone number, a birth date or an age at the end, none of which is kept. */
 const PRIVATE =
   /[ ,:–-]{1,3}(\+?\d[\d -]{7,14}\d|\d\d?[/.]\d\d?[/.]\d{2,4}|aged? \d\d?|\d\d? ?(yrs|years( old)?))$/i;
-const BULLET = /^([-–—•·>] ?|\[[ x]?\] |[a-z][.)] (?=\p{Lu}))/u;
+const BULLET = unicode`^([-–—•·>] ?|\[[ x]?\] |[a-z][.)] (?=\p{Lu}))`;
 const LIST_NUMBER = /^(?:#|no\.? ?|\()?(\d{1,3})(?!\d|['’]?s\b|[.:/]\d)[.):]* ?(?:[-–—=] ?)?/i;
 
 /** Without emoji, and without the stars and underscores of bold and italic text. */
@@ -42,7 +43,7 @@ export const undecorated = (text: string): string =>
 
 /** The positions that some words name, or null if any of them names none. */
 export function positionsOnly(words: string): Position[] | null {
-  if (!/\p{L}/u.test(words)) return null;
+  if (!unicode`\p{L}`.test(words)) return null;
   const { positions, unread } = readPositions(words.replace(/^sub /i, ''));
   return unread.length === 0 ? positions : null;
 }
@@ -51,12 +52,12 @@ export function positionsOnly(words: string): Position[] | null {
 export const isDetail = (words: string): boolean =>
   ROLE.test(words) ||
   SUFFIX.test(words) ||
-  !/\p{L}/u.test(words) ||
+  !unicode`\p{L}`.test(words) ||
   readNumber(words) !== null ||
   positionsOnly(words) !== null;
 
 export const looksLikeName = (words: string): boolean =>
-  /^\p{L}[\p{L}\p{M} '’‘.-]*$/u.test(words) && !mayBeTitle(words) && !isDetail(words);
+  unicode`^\p{L}[\p{L}\p{M} '’‘.-]*$`.test(words) && !mayBeTitle(words) && !isDetail(words);
 
 /** Takes a position or a number off either end, where nothing but a space sets it apart. */
 function withoutEnds(name: string, details: string[]): string {
@@ -102,7 +103,8 @@ function inOrder(name: string, details: string[]): Pick<Entry, 'name' | 'surname
 
 const isAnotherName = (words: string): boolean =>
   looksLikeName(words) &&
-  (opensWithFirstName(words) || (partCount(words) > 1 && /^\p{Lu}.* \p{L}?\p{Lu}/u.test(words)));
+  (opensWithFirstName(words) ||
+    (partCount(words) > 1 && unicode`^\p{Lu}.* \p{L}?\p{Lu}`.test(words)));
 
 function takeDetail(entry: Entry, detail: string, wasBracketed: boolean): void {
   const parts = detail.split(/ ?[,/&] ?/);
@@ -112,7 +114,7 @@ function takeDetail(entry: Entry, detail: string, wasBracketed: boolean): void {
   if (positions) entry.positions.push(...positions);
   else if (number !== null && entry.number === null) entry.number = number;
   else if (SUFFIX.test(detail)) entry.name += wasBracketed ? ` (${detail})` : ` ${detail}`;
-  else if (parts.length > 1 && parts.some((part) => /\p{L}/u.test(part) && isDetail(part)))
+  else if (parts.length > 1 && parts.some((part) => unicode`\p{L}`.test(part) && isDetail(part)))
     parts.forEach((part) => takeDetail(entry, part, false));
   else if (isMentor(detail)) entry.doubt = `It is marked "${detail}", so it may not be a player`;
   else if (!isAnotherName(detail)) entry.remarks.push(detail);
@@ -135,12 +137,12 @@ const plain = (name: string): Entry => ({
 
 export function readEntry(cell: string): Entry {
   // Nearly every cell of a spreadsheet is a bare name.
-  if (/^[\p{L}'’]+( [\p{L}'’]+)?$/u.test(cell) && !/GK/.test(cell)) return plain(cell);
+  if (unicode`^[\p{L}'’]+( [\p{L}'’]+)?$`.test(cell) && !/GK/.test(cell)) return plain(cell);
   const text = undecorated(cell);
   const bare = text.replace(BULLET, '');
   const [mark = '', digits = ''] = LIST_NUMBER.exec(bare) ?? [];
   // A number alone is a place that nobody has been put in.
-  if (!/^[^\d]*\p{L}/u.test(bare.slice(mark.length))) return plain(mark === bare ? '' : text);
+  if (!unicode`^[^\d]*\p{L}`.test(bare.slice(mark.length))) return plain(mark === bare ? '' : text);
 
   const bracketed: string[] = [];
   const unbracketed = bare
@@ -151,7 +153,7 @@ export function readEntry(cell: string): Entry {
       const isNickname =
         at > 0 &&
         !line.slice(0, at).includes(' ') &&
-        /^ \p{Lu}\p{Ll}+/u.test(line.slice(at + all.length));
+        unicode`^ \p{Lu}\p{Ll}+`.test(line.slice(at + all.length));
       if (isNickname && !isDetail(inside)) return all;
       bracketed.push(inside.trim());
       return ' ';

@@ -2,6 +2,7 @@ import { fold } from '../../utils';
 import { labelOf, mayBeTitle } from './labels';
 import { HEADING_DEPTH } from './limits';
 import { filledCells, hasTypedComma, type TableRow } from './tableRow';
+import { unicode, unicodeAll } from './unicode';
 
 // Headings are matched without their spaces, so "Player Number" and "PLAYERNUMBER" are one.
 const FIRST = '(first|fore|given|christian)names?|first|fname';
@@ -55,7 +56,7 @@ const FILLER =
   /\b(what|is|are|the|of|your|please|enter|or|their|his|her|member(?= (\w+ )?\w*name)|in english|english(?=.)|en$)\b/g;
 
 const wordsOf = (cell: string): string =>
-  fold(cell.slice(0, 120).replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
+  fold(cell.slice(0, 120).replace(unicodeAll`(\p{Ll})(\p{Lu})`, '$1 $2'))
     .replace(/'s\b|\(s\)/g, '')
     .replace(
       /\((?!(in |as )?(irish|gaeilge|english|first|last|parent|child|player|ga\b|en\b))[^()]*\)/g,
@@ -99,7 +100,7 @@ export const NAMING: readonly (Heading | null)[] = [
 
 /** "Players: Aoife Brannock, Niamh Corrigan" and "Girls, here is the team" are lines of a list. */
 const isSentence = (row: TableRow): boolean =>
-  row.cells.some((cell) => /: ?\p{Lu}\S+ \p{Lu}/u.test(cell)) ||
+  row.cells.some((cell) => unicode`: ?\p{Lu}\S+ \p{Lu}`.test(cell)) ||
   (hasTypedComma(row) &&
     row.cells.some((cell) => mayBeTitle(cell) && /^(hi|hello|hey) |( .*){2}|please/i.test(cell)));
 

@@ -2,6 +2,7 @@ import type { Position } from '../../types';
 import { fold } from '../../utils';
 import { opensWithFirstName } from './nameWords';
 import { readPositions } from './positionWords';
+import { unicodeAll } from './unicode';
 
 /** A heading within a list, and what it says of the lines under it. */
 export type Label =
@@ -77,7 +78,7 @@ export const isTitle = (line: string): boolean =>
 /** A line that reads as a title, a club or a sentence. */
 export function mayBeTitle(line: string): boolean {
   const words = fold(line);
-  const smallWords = line.match(/ \p{Ll}{4,}(?= |$)/gu) ?? [];
+  const smallWords = line.match(unicodeAll` \p{Ll}{4,}(?= |$)`) ?? [];
   return (
     TITLE.test(words) ||
     NOT_A_NAME.test(words) ||

@@ -5,6 +5,7 @@ import { isTitle, labelOf, mayBeTitle } from './labels';
 import { MOST_ROWS, tooManyRows, tooMuch } from './limits';
 import { isWholeName, opensWithFirstName } from './nameWords';
 import { addRow, shown, type Sheet, type TableRow } from './tableRow';
+import { unicode, unicodeAll } from './unicode';
 
 /** A line has room for every name that a file may hold, and for no more. */
 const MOST_LINE_LENGTH = MOST_ROWS * 80;
@@ -23,7 +24,7 @@ const isDetailOnly = (piece: string): boolean => isDetail(undecorated(shown(piec
 const OPENING = /^([^:]{2,80}?)(:(?!\d\d)| [-–](?= ))([^]*)$/;
 
 /** A report runs its sections on: "… Ciara Fallon. Subs: Amy Li". */
-const NEXT_SECTION = /[.;] (?=\p{L}[\p{L} ]{1,20}: )/u;
+const NEXT_SECTION = unicode`[.;] (?=\p{L}[\p{L} ]{1,20}: )`;
 
 /** Splits at a mark, except within brackets. */
 function splitAt(text: string, mark: RegExp): string[] {
@@ -38,7 +39,7 @@ function splitAt(text: string, mark: RegExp): string[] {
         .trim()
         .replace(/^(and|&) | (and|&)$/g, ''),
     )
-    .filter((piece) => /[\p{L}\d]/u.test(piece));
+    .filter((piece) => unicode`[\p{L}\d]`.test(piece));
 }
 
 /** Puts "GK" or "7" back with the name that it belongs to. */
@@ -62,7 +63,7 @@ function isOnePlayer(pieces: string[]): boolean {
   const [one = '', other = ''] = pieces.map(nameIn);
   if (!looksLikeName(one) || !looksLikeName(other))
     return !opensWithFirstName(other) && !isWholeEntry(other);
-  if (isWholeName(one) && /^\p{Ll}/u.test(other) && one !== one.toLowerCase()) return true;
+  if (isWholeName(one) && unicode`^\p{Ll}`.test(other) && one !== one.toLowerCase()) return true;
   if (isWholeName(one) && isWholeName(other)) return false;
   return (
     !opensWithFirstName(one) ||
@@ -85,7 +86,7 @@ const LOOSE_MARKS = [
   /[ \u00A0]{2,}| (?=@)|[\u2600-\u27BF\u{1F000}-\u{1FAFF}]\uFE0F?/gu,
   /\//g,
   /[ \u00A0][-–—•·+][ \u00A0]/g,
-  /\. (?=\p{Lu})/gu,
+  unicodeAll`\. (?=\p{Lu})`,
 ];
 
 function byLooseMarks(text: string): string[] {
@@ -107,21 +108,21 @@ function byAnd(text: string): string[] {
   // Twins: "Aoife and Ciara Brannock".
   const [one = '', other = ''] = pieces;
   const areFamily =
-    pieces.length === 2 && /^[\p{L}-]+$/u.test(one) && isName(one) && isWholeEntry(other);
+    pieces.length === 2 && unicode`^[\p{L}-]+$`.test(one) && isName(one) && isWholeEntry(other);
   return areFamily ? [`${one} ${nameIn(other).replace(/^\S+ /, '')}`, other] : pieces;
 }
 
 /** "2. Niamh Corrigan 3. Orla Devane". */
 function byNumbers(text: string): string[] {
   const pieces = /^\W{0,3}\d/.test(text)
-    ? splitAt(text, /\s(?=\d{1,2}[.)]? ?\p{Lu}[\p{L}'’])/gu)
+    ? splitAt(text, unicodeAll`\s(?=\d{1,2}[.)]? ?\p{Lu}[\p{L}'’])`)
     : [];
   return pieces.length > 1 && pieces.filter(isName).length > 1 ? pieces : [text];
 }
 
 /** The entries on one line, however they are set apart. */
 export function entriesOn(line: string): string[] {
-  if (/^[\p{L}'’]+( [\p{L}'’]+)?$/u.test(line)) return [line];
+  if (unicode`^[\p{L}'’]+( [\p{L}'’]+)?$`.test(line)) return [line];
   return withDetails(splitAt(line, /[;\t|\n]/g))
     .flatMap(byNumbers)
     .flatMap(byCommas)
@@ -139,7 +140,7 @@ function addLine(list: TableRow[], row: number, line: string, doubt?: string): v
     !opensWithFirstName(nameIn(words)) &&
     mayBeTitle(words) &&
     entries.filter(isName).length > (mark === ':' ? 0 : 1);
-  if (!isIntroduction && !(label && /\p{L}/u.test(rest))) {
+  if (!isIntroduction && !(label && unicode`\p{L}`.test(rest))) {
     for (const entry of entriesOn(line)) addRow(list, row, [entry], { doubt });
     return;
   }

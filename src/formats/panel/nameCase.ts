@@ -1,4 +1,5 @@
 import { upperFirst } from '../../utils';
+import { unicode, unicodeAll } from './unicode';
 
 /** Typed small among capitals, these are meant to be small. */
 const SMALL =
@@ -9,18 +10,21 @@ const INITIALS = /^([acdjmpt]j|j[pbd]|ii+|iv)$/;
 
 function partCase(part: string): string {
   return part.replace(
-    /^([("“]?)(mc|\p{L}['’](?=..))?(.*)$/u,
+    unicode`^([("“]?)(mc|\p{L}['’](?=..))?(.*)$`,
     (_, mark: string, prefix = '', rest: string) => mark + upperFirst(prefix) + upperFirst(rest),
   );
 }
 
 function wordCase(word: string, before: string, isMixed: boolean): string {
   // McHUGH and hÓGÁIN: the prefix is right as it is.
-  const [, prefix, capitals] = /^(Ma?c|h|t)(\p{Lu}{2,})$/u.exec(word) ?? [];
+  const [, prefix, capitals] = unicode`^(Ma?c|h|t)(\p{Lu}{2,})$`.exec(word) ?? [];
   if (prefix && capitals) return prefix + upperFirst(capitals.toLowerCase());
   const lower = word.toLowerCase();
   if (word !== lower && word !== word.toUpperCase())
-    return word.replace(/-(\p{Lu}{3,})/gu, (_, part: string) => `-${partCase(part.toLowerCase())}`);
+    return word.replace(
+      unicodeAll`-(\p{Lu}{3,})`,
+      (_, part: string) => `-${partCase(part.toLowerCase())}`,
+    );
   if (
     isMixed &&
     (word === lower
@@ -40,7 +44,7 @@ function wordCase(word: string, before: string, isMixed: boolean): string {
 
 /** Each word typed all in capitals or all in small letters gets its usual capitals. */
 export function nameCase(name: string): string {
-  if (/[^\p{L}\p{M} '’‘.()"“”-]/u.test(name)) return name;
+  if (unicode`[^\p{L}\p{M} '’‘.()"“”-]`.test(name)) return name;
   const isMixed = name !== name.toLowerCase() && name !== name.toUpperCase();
   return name
     .split(' ')

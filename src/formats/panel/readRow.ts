@@ -11,6 +11,7 @@ import { mayBeTitle } from './labels';
 import { nameCase } from './nameCase';
 import { readPositions } from './positionWords';
 import { filledCells, type TableRow } from './tableRow';
+import { unicode } from './unicode';
 
 const TOTAL = /^((grand |sub ?)?totals?|iomlán)( players)?:?( \d+)?$/i;
 
@@ -29,7 +30,7 @@ function readRow(
   const typedName = joined({ first: entry.name, last: surname.name });
   // A sentence is shown as it was typed.
   const isSentence =
-    / \p{Ll}/u.test(typedName) && /\p{Lu}/u.test(typedName) && mayBeTitle(typedName);
+    unicode` \p{Ll}`.test(typedName) && unicode`\p{Lu}`.test(typedName) && mayBeTitle(typedName);
   const nameEn = isSentence ? typedName : nameCase(typedName);
 
   const last = nameCase(surname.name || entry.surname) || nameEn.split(' ').slice(1).join(' ');

@@ -2,6 +2,7 @@ import { isWholeEntry, nameIn, undecorated } from './entry';
 import { isTitle, labelOf, MAY_BE_TITLE, type Label } from './labels';
 import { isFirstName, opensWithFirstName } from './nameWords';
 import { filledCells, type TableRow } from './tableRow';
+import { unicode } from './unicode';
 
 export interface Sections {
   /** Titles, and headings within the list such as "Subs:". */
@@ -20,9 +21,10 @@ interface Section {
 const textOf = (row: TableRow): string => undecorated(filledCells(row).join(' '));
 
 const isNumbered = (row: TableRow): boolean =>
-  /^\W{0,2}\d{1,2}(?![\d:]|\.\d|(st|nd|rd|th| ?[ap]m)\b)\W*\p{L}/u.test(textOf(row));
+  unicode`^\W{0,2}\d{1,2}(?![\d:]|\.\d|(st|nd|rd|th| ?[ap]m)\b)\W*\p{L}`.test(textOf(row));
 
-const isBulleted = ({ cells }: TableRow): boolean => /^[-–•*·] ?\p{L}.*[^*]$/u.test(cells[0] ?? '');
+const isBulleted = ({ cells }: TableRow): boolean =>
+  unicode`^[-–•*·] ?\p{L}.*[^*]$`.test(cells[0] ?? '');
 
 function endsSection({ label, words, row: last, spacing }: Section, row: TableRow): boolean {
   if (row.positions || row.row - last > (spacing ?? Infinity)) return true;

@@ -10,15 +10,15 @@ import { MOST_ROWS, tooManyRows } from './limits';
 import { withoutSender } from './listLines';
 import { opensWithFirstName } from './nameWords';
 import type { TableRow } from './tableRow';
+import { unicode, unicodeAll } from './unicode';
 
 /** Names lie in the first columns of a file, if they lie astray at all. */
 const MOST_SEARCHED = 40;
 
 /** Two or more words in a row that open with capitals, with a surname's small words among them. */
-const RUN =
-  /\p{Lu}[\p{L}'’-]{0,30}(?: (?:(?:de|van|der|an) ){0,2}[ht]?\p{Lu}[\p{L}'’-]{0,30}){1,5}/gu;
+const RUN = unicodeAll`\p{Lu}[\p{L}'’-]{0,30}(?: (?:(?:de|van|der|an) ){0,2}[ht]?\p{Lu}[\p{L}'’-]{0,30}){1,5}`;
 
-const wordsOf = (text: string): string[] => fold(text).split(/[^\p{L}']+/u);
+const wordsOf = (text: string): string[] => fold(text).split(unicode`[^\p{L}']+`);
 
 const POSITION_WORDS = new Set(
   Object.values(POSITION_FACTS).flatMap(({ en, ga }) => wordsOf(`${en} ${ga}`)),

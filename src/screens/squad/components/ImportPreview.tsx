@@ -28,8 +28,8 @@ import {
   type PreviewRow,
   type Ticks,
 } from '../../../formats';
-import { useBackStep, usePlayers, useShowsRatings } from '../../../hooks';
-import { dialogs } from '../../../services';
+import { confirmDiscard, useBackStep, usePlayers, useShowsRatings } from '../../../hooks';
+
 import { appStore } from '../../../store';
 import { space } from '../../../theme';
 import type { TeamDocument } from '../../../types';
@@ -43,13 +43,6 @@ export type ImportOrigin = { panel: Panel; team?: never } | { team: TeamDocument
 
 /** A corrected row keeps the place that it had in the list. By row id. */
 type Corrections = ReadonlyMap<number, Correction & { place: number }>;
-
-const DISCARD = {
-  title: 'Discard your changes?',
-  message: 'Nobody has been imported yet.',
-  yes: 'Discard',
-  no: 'Keep editing',
-};
 
 /** Rows that need a look come first, and those that need none last. */
 function placeOf({ isTitle, isKnown, reason, update }: PreviewRow): number {
@@ -71,13 +64,12 @@ function inPlaces(rows: PreviewRow[], corrections: Corrections): PreviewRow[] {
 
 /** Apart from the ticks, so that the compiler keeps the rows from one tick to the next. */
 function useRows(
-  origin: ImportOrigin,
-  mapping: ColumnMapping | undefined,
+  candidates: Candidate[],
   corrections: Corrections,
   updates: boolean,
 ): PreviewRow[] {
   const squad = usePlayers();
-  const candidates = candidatesOf(origin, mapping);
+
   return judgeRows(withCorrections(candidates, corrections), squad, updates);
 }
 
@@ -113,7 +105,7 @@ export function ImportPreview({ origin, onBack, onImported }: ImportPreviewProps
   const [ticks, setTicks] = useState(opening);
   const isDone = useRef(false);
 
-  const rows = useRows(origin, mapping, corrections, updates);
+  const rows = useRows(candidatesOf(origin, mapping), corrections, updates);
   const plan = planImport(rows, ticks);
   const worn = wornNumbers(rows, squad, ticks);
   const tickedCount = plan.added.length + plan.updated.size;
@@ -121,7 +113,7 @@ export function ImportPreview({ origin, onBack, onImported }: ImportPreviewProps
 
   const hasEdits = corrections.size > 0 || ticks !== opening || mapping !== panel?.guess;
   useBackStep(async () => {
-    if (!hasEdits || (await dialogs.confirm(DISCARD))) onBack();
+    if (!hasEdits || (await confirmDiscard('Nobody has been imported yet.'))) onBack();
   });
 
   const tick = (row: PreviewRow, ticked: boolean): void =>
