@@ -104,6 +104,8 @@ journey(
     expect(await boxOf(manager.button('Previous'))).toEqual(previous);
     await manager.press(value(manager, 'Positioning for Niamh Corrigan', '4'));
     await expect(manager.text('Niamh Corrigan')).toBeInViewport();
+    await manager.tap('Previous');
+    await expect(value(manager, 'Pace for Aoife Brannock', '3')).toBeInViewport();
 
     await manager.choose('Grid');
     const [short, long] = [

@@ -1,9 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import {
   AppIcon,
-  AppList,
   AppText,
   BottomSheet,
   ChoiceRow,
@@ -14,6 +13,7 @@ import {
 import { useTeam } from '../../../hooks';
 import { lastScore, reviewsBefore, skillKey } from '../../../rules';
 import { palette, space, useLargeText } from '../../../theme';
+import { MAX_SKILLS } from '../../../types';
 import {
   isLocked,
   toggleConfirmed,
@@ -79,6 +79,10 @@ export function OneAtATime({
   const isNarrow = useWindowDimensions().width < NARROW;
   const earlier = useTeam(useShallow(({ reviews }) => reviewsBefore(reviews, reviewId)));
   const skillKeys = useReview(reviewId, (review) => review.skillKeys);
+  const list = useRef<FlatList>(null);
+
+  // A new subject starts at the top of its list.
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [by, at]);
 
   const subjects = by === 'player' ? roster.map(({ name }) => name) : skills;
   const scores =
@@ -114,15 +118,14 @@ export function OneAtATime({
           </AppText>
         )}
       </Touchable>
-      <AppList
-        // A new subject starts at the top of its list.
-        key={by + at}
-        dense
+      <FlatList
+        ref={list}
+        windowSize={2}
         tabIndex={0}
         data={scores}
-        initialNumToRender={12}
-        contentContainerStyle={undefined}
-        keyExtractor={({ player, skill }) => `${player.id} ${skill}`}
+        initialNumToRender={MAX_SKILLS}
+        // The rows outlast a change of subject, which is quicker than drawing them afresh.
+        keyExtractor={({ player, skill }) => (by === 'player' ? skill : player.id)}
         renderItem={({ item }) => (
           <ScoreRow
             {...item}
