@@ -121,20 +121,23 @@ describe('trying again with slow storage', () => {
     expect((await afterRestart(app.storage)).teams).toEqual([first, second]);
   });
 
-  test('keeps an edit that is made while it waits on a write', async () => {
-    const app = await withSlow('setItem');
-    app.appStore.openTeam(TEAM_ID);
-    rate(app, 1);
-    void app.appStore.flush();
-    const loading = app.appStore.load();
-    await jest.advanceTimersByTimeAsync(1);
-    rate(app, 2);
-    app.release();
-    await loading;
-    await jest.advanceTimersByTimeAsync(1000);
-    for (const { teams } of [app.state(), await afterRestart(app.storage)])
-      expect([teams.length, teams[0]!.players[0]!.rating]).toEqual([2, 2]);
-  });
+  test.each([0, 400])(
+    'keeps an edit made during a write, when tapped %i ms after another',
+    async (pause) => {
+      const app = await withSlow('setItem');
+      app.appStore.openTeam(TEAM_ID);
+      rate(app, 1);
+      await jest.advanceTimersByTimeAsync(pause);
+      const loading = app.appStore.load();
+      await jest.advanceTimersByTimeAsync(400);
+      rate(app, 2);
+      app.release();
+      await loading;
+      await jest.advanceTimersByTimeAsync(1000);
+      for (const { teams } of [app.state(), await afterRestart(app.storage)])
+        expect([teams.length, teams[0]!.players[0]!.rating]).toEqual([2, 2]);
+    },
+  );
 
   test.each([TEAM_ID, 'team0002'])('does not bring back %s, deleted meanwhile', async (teamId) => {
     const app = await withSlow('getItem');
