@@ -17,7 +17,6 @@ export const SMALLEST_SIDE = 7;
 export const FULL_SIDE = SLOTS.length;
 /** Starters and subs together. */
 export const MOST_NAMED = 30;
-export const BENCH_SIZE = 15;
 export const HIGHEST_JERSEY = 99;
 
 export const fixtureSchema = v.object({

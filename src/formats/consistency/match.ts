@@ -22,7 +22,11 @@ function playFault(match: Lineup, { field, substitutions, up }: Play): string | 
 
 function lineupFault(match: Lineup, isKnown: (id: string) => boolean): string | null {
   const listed = [...startersOf(match), ...match.subs, ...match.leftOut, ...(match.away ?? [])];
-  const others = [...Object.keys(match.jerseys ?? {}), ...(match.captain ? [match.captain] : [])];
+  const others = [
+    ...Object.keys(match.jerseys ?? {}),
+    ...(match.benchedByHand ?? []),
+    ...(match.captain ? [match.captain] : []),
+  ];
   if (![...listed, ...others].every(isKnown)) return 'names a player who is not in the squad';
   if (hasRepeats(listed)) return 'names a player twice';
   if (Object.keys(match.slots).length + match.subs.length > MOST_NAMED) {

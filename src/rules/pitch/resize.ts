@@ -22,7 +22,7 @@ function withBenchOf(lineup: Lineup, most: number, players: readonly Player[]): 
 }
 
 /** How many subs the manager wants. */
-export const subsWanted = (lineup: Lineup): number =>
+const subsWanted = (lineup: Lineup): number =>
   lineup.panelSize === undefined
     ? benchLimit(lineup)
     : Math.max(0, lineup.panelSize - sizeOf(lineup));

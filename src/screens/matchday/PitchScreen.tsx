@@ -92,6 +92,13 @@ export function PitchScreen({ navigation, route }: ScreenProps<'Pitch'>): ReactE
 
 const styles = StyleSheet.create({
   fixture: { padding: space.s },
-  prompt: { flexGrow: 0, flexShrink: 0, maxHeight: '40%', backgroundColor: palette.card },
+  prompt: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '40%',
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
   words: { padding: space.xs },
 });

@@ -4,7 +4,7 @@ import { STATUS_TAGS } from '../../../components/game';
 import { useCanRedo, useCanUndo } from '../../../hooks';
 import { canMove, hasLeft, hasPlayed, isAway, placeOf } from '../../../rules';
 import { FILL_NAMES, type FillMode } from '../../../store';
-import { STATUSES, type Player, type Status } from '../../../types';
+import { STATUSES, type Match, type Player, type Status } from '../../../types';
 import { without } from '../../../utils';
 import { playsThreeUp, usePitchParts, type OpenPitch } from './openPitch';
 import { leaveOut, markAway, markStatus, toBench } from './playerGestures';
@@ -26,9 +26,29 @@ interface ToolFacts {
   onPress(): void;
 }
 
-function teamTools(pitch: OpenPitch, canRedo: boolean): ToolFacts[] {
-  const { id, play } = pitch.match;
-  const mode = pitch.document.team.fillMode ?? 'auto';
+interface TeamFacts {
+  mode: FillMode;
+  /** Undefined until the throw-in. */
+  subsMade: number | undefined;
+  hasThreeUp: boolean;
+}
+
+const teamFacts = (pitch: OpenPitch): TeamFacts => ({
+  mode: pitch.document.team.fillMode ?? 'auto',
+  subsMade: pitch.match.play?.substitutions.length,
+  hasThreeUp: playsThreeUp(pitch),
+});
+
+function teamTools(matchId: string, facts: TeamFacts, canRedo: boolean): ToolFacts[] {
+  const { mode, subsMade, hasThreeUp } = facts;
+  const main: ToolFacts =
+    subsMade === undefined
+      ? { label: FILL_NAMES[mode], icon: FILL_ICONS[mode], onPress: () => fill(matchId, mode) }
+      : {
+          label: `Subs made: ${subsMade}`,
+          icon: 'swap-vertical',
+          onPress: () => openSheet('substitutions'),
+        };
   const threeUp: ToolFacts = {
     label: 'Three up',
     icon: 'arrow-up-bold-circle-outline',
@@ -36,25 +56,13 @@ function teamTools(pitch: OpenPitch, canRedo: boolean): ToolFacts[] {
   };
   return [
     { label: 'Redo', icon: 'redo', disabled: !canRedo, onPress: () => retrace('redo') },
-    play
-      ? {
-          label: `Subs made: ${play.substitutions.length}`,
-          icon: 'swap-vertical',
-          main: true,
-          onPress: () => openSheet('substitutions'),
-        }
-      : {
-          label: FILL_NAMES[mode],
-          icon: FILL_ICONS[mode],
-          main: true,
-          onPress: () => fill(id, mode),
-        },
-    ...(playsThreeUp(pitch) ? [threeUp] : []),
+    { ...main, main: true },
+    ...(hasThreeUp ? [threeUp] : []),
     { label: 'More', icon: 'dots-horizontal', onPress: () => openSheet('options') },
   ];
 }
 
-function playerTools({ match }: OpenPitch, player: Player): ToolFacts[] {
+function playerTools(match: Match, player: Player): ToolFacts[] {
   const place = placeOf(match, player.id).kind;
   const [played, away] = [hasPlayed(match, player.id), isAway(match, player.id)];
   return [
@@ -87,12 +95,16 @@ function playerTools({ match }: OpenPitch, player: Player): ToolFacts[] {
 
 /** One bar: the team's tools, or while a player is selected, what can be done with that player. */
 export function PitchTools({ matchId }: { matchId: string }): ReactElement {
-  const { pitch, player } = usePitchParts(matchId, (pitch, { playerId }) => ({
-    pitch,
-    player: pitch.player(playerId),
-  }));
-  const [canUndo, canRedo] = [useCanUndo(), useCanRedo()];
-  const tools = player ? playerTools(pitch, player) : teamTools(pitch, canRedo);
+  const team = usePitchParts(matchId, teamFacts);
+  const selected = usePitchParts(matchId, ({ match, player }, { playerId }) => {
+    const one = player(playerId);
+    return one && { match, player: one };
+  });
+  const canUndo = useCanUndo();
+  const canRedo = useCanRedo();
+  const tools = selected
+    ? playerTools(selected.match, selected.player)
+    : teamTools(matchId, team, canRedo);
   return (
     <Toolbar>
       <Tool label="Undo" icon="undo" disabled={!canUndo} onPress={() => retrace('undo')} />

@@ -36,7 +36,7 @@ interface Offer {
   onPress(): void;
 }
 
-export interface Prompt {
+interface Prompt {
   lead: string;
   detail: string;
   caution?: string;
@@ -127,7 +127,8 @@ const standing = memoizeWeak((pitch: OpenPitch): Required<Prompt> => {
     lacksThree && !hole && { label: 'Choose', onPress: () => openSheet('threeUp') },
     isPrinted && isOutOfOrder(pitch) && { label: 'Renumber', onPress: () => renumber(match.id) },
   ].flatMap((offer: Maybe<Offer>) => offer || []);
-  if (offers.length === 0 && match.guessed.length > 1)
+  // A side that is mostly guesses comes from a squad with no positions.
+  if (offers.length === 0 && match.guessed.length > sizeOf(match) / 2)
     offers.push({ label: 'Accept all guesses', onPress: () => acceptAllGuesses(match.id) });
 
   const hint = playing === 0 ? 'Fill the team, or tap a position.' : 'Tap a player, then a place.';
