@@ -2,6 +2,7 @@ import type { ColumnMapping } from './columnMapping';
 import {
   areFamilies,
   holdsNames,
+  holdsPlayers,
   holdsPositions,
   holdsWholeNames,
   isNumber,
@@ -78,9 +79,12 @@ export function blocksOf(
   // With no headings, names may as well be mentors', unless the whole pattern repeats.
   const repeats = ({ index }: Column): boolean =>
     index < end
-      ? index > first.index || areAlike(index, index + stride)
+      ? index === first.index || keys.get(index) === 'positions' || areAlike(index, index + stride)
       : areAlike(index, index - stride);
-  if (!first.heading && !columns.every(repeats)) return whole;
+  const opensWithFirst = (column: Column): boolean =>
+    holdsPlayers(column) &&
+    rows.some(({ cells }) => cells[column.index] && cells[first.index] === first.values[0]);
+  if (!first.heading && !(columns.every(repeats) && later.every(opensWithFirst))) return whole;
   if (later.reduce((count, { values }) => count + values.length, 0) > 2 * MOST_ROWS)
     throw tooManyRows();
 

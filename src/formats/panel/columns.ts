@@ -1,5 +1,6 @@
 import { isBlank, readNumber, readRating } from './cells';
 import { looksLikeName, nameIn } from './entry';
+import { mayBeTitle } from './labels';
 import { isWholeName, surnameStem } from './nameWords';
 import { readPositions } from './positionWords';
 import type { TableRow } from './tableRow';
@@ -54,7 +55,16 @@ export const holdsNames = (column: Column): boolean =>
   !holdsPositions(column);
 
 export const holdsWholeNames = (column: Column): boolean =>
-  share(column, (value) => isWholeName(nameIn(value))) > 0.5 && holdsNames(column);
+  share(column, (value) => isWholeName(nameIn(value))) > 0.5 &&
+  // Notes are typed with and without capitals, and names one way or the other.
+  [0, 1].includes(share(column, (value) => /^[a-z]/.test(value))) &&
+  holdsNames(column);
+
+/** Whole names that never repeat, as a column of clubs or of notes does. */
+export const holdsPlayers = (column: Column): boolean =>
+  holdsWholeNames(column) &&
+  variety(column) > 0.9 &&
+  share(column, (value) => mayBeTitle(nameIn(value))) === 0;
 
 export const holdsRatings = ({ values }: Column): boolean =>
   values.every((value) => isBlank(value) || readRating(value) !== null);

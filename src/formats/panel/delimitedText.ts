@@ -5,6 +5,7 @@ import '@kayahr/text-encoding/encodings/utf-16le';
 import '@kayahr/text-encoding/encodings/windows-1252';
 import { analyse } from 'chardet';
 import { parse } from 'papaparse';
+import { doubtAboutQuotes } from './doubts';
 import { notATable, tooMuch, unreadable } from './limits';
 import { addRow, type Sheet, type TableRow } from './tableRow';
 import { unicodeAll } from './unicode';
@@ -37,15 +38,6 @@ function separatorOf(top: string): string {
   );
 }
 
-/** Two stray quotation marks make one cell of the rows between them, and break no rule of CSV. */
-function swallowed(cells: string[], separator: string): string | undefined {
-  const [first, ...later] = cells.join(separator).split('\n', 20);
-  const isRow = (line = ''): boolean => line.split(separator).length === cells.length;
-  return later.length > 0 && cells.length > 1 && isRow(first) && later.every(isRow)
-    ? `Quotation marks may have hidden other rows in this one: ${later.join(' ').slice(0, 200)}`
-    : undefined;
-}
-
 export function readText(file: Uint8Array): Sheet {
   // The end is rounded to a whole character of UTF-16.
   const bytes = file.subarray(0, (file.findLastIndex((byte) => !PADDING.has(byte)) + 2) & ~1);
@@ -70,7 +62,7 @@ export function readText(file: Uint8Array): Sheet {
       if (++row > MOST_LINES) throw tooMuch('It runs on for over 50,000 lines');
       if (errors.length > 0)
         throw unreadable(`A quotation mark on row ${row} is never closed, or is out of place.`);
-      addRow(rows, row, data, { doubt: swallowed(data, separator) });
+      addRow(rows, row, data, { doubt: doubtAboutQuotes(data, separator) });
     },
   });
   return { name: '', separator, rows };

@@ -1,3 +1,4 @@
+import { isNameHeading } from './headings';
 import { isTitle, labelOf, MAY_BE_TITLE, mayBeTitle } from './labels';
 import { isFirstName, partCount } from './nameWords';
 import { unicode } from './unicode';
@@ -36,7 +37,12 @@ export function doubtAboutCharacters(name: string): string | null {
 
 /** `isHeaded` is for a column of names, where a line is seldom anything else. */
 export function doubtAboutWords(name: string, isHeaded: boolean): string | null {
-  if (labelOf(name) || (isHeaded ? isTitle(name) : mayBeTitle(name))) return MAY_BE_TITLE;
+  if (
+    labelOf(name) ||
+    (!isHeaded && /name/i.test(name) && isNameHeading(name)) ||
+    (isHeaded ? isTitle(name) : mayBeTitle(name))
+  )
+    return MAY_BE_TITLE;
   const [, second = '', third = '', fourth] = name.split(' ');
   const isTwo =
     fourth !== undefined && isFirstName(third) && !isFirstName(second) && partCount(name) > 3;
@@ -45,4 +51,13 @@ export function doubtAboutWords(name: string, isHeaded: boolean): string | null 
     (!/\d/.test(name) && partCount(name) > (isHeaded ? 6 : 4))
     ? 'This may be more than one name'
     : null;
+}
+
+/** Two stray quotation marks make one cell of the rows between them, and break no rule of CSV. */
+export function doubtAboutQuotes(cells: string[], separator: string): string | undefined {
+  const [first, ...later] = cells.join(separator).split('\n', 20);
+  const isRow = (line = ''): boolean => line.split(separator).length === cells.length;
+  return later.length > 0 && cells.length > 1 && isRow(first) && later.every(isRow)
+    ? `Quotation marks may have hidden other rows in this one: ${later.join(' ').slice(0, 200)}`
+    : undefined;
 }

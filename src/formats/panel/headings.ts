@@ -93,7 +93,7 @@ export function headingOf(cell: string): Heading | null {
   return labelOf(cell)?.kind === 'players' || /^u ?\d\d?s?$/.test(words) ? 'group' : null;
 }
 
-export const NAMING: readonly (Heading | null)[] = [
+const NAMING: readonly (Heading | null)[] = [
   ...(['whole', 'first', 'last', 'ainm', 'sloinne'] as const),
   ...(['irish', 'irishFirst', 'filler'] as const),
 ];
@@ -102,7 +102,11 @@ export const NAMING: readonly (Heading | null)[] = [
 const isSentence = (row: TableRow): boolean =>
   row.cells.some((cell) => unicode`: ?\p{Lu}\S+ \p{Lu}`.test(cell)) ||
   (hasTypedComma(row) &&
-    row.cells.some((cell) => mayBeTitle(cell) && /^(hi|hello|hey) |( .*){2}|please/i.test(cell)));
+    /^[A-Z]/.test(row.cells[0]!) &&
+    row.cells.some((cell) => /^[a-z]/.test(cell) && mayBeTitle(cell)));
+
+/** A lone "Member name" or "Child's name" over a list. */
+export const isNameHeading = (line: string): boolean => NAMING.includes(headingOf(line));
 
 /** How many headings a row has, or 0 if it reads as a player or a title. */
 function headingCount(row: TableRow, rows: TableRow[]): number {

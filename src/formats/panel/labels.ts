@@ -62,7 +62,7 @@ const TITLE =
 
 /** Words of clubs, fixtures and messages. A few are also somebody's name, so they only raise a doubt. */
 const NOT_A_NAME = anyOf(`gaels|rovers|harps|rangers|shamrocks|emmets|sarsfields|naomh|cumann|gfc|
-  st\\.? [a-z]+'?s|minors?|seniors?|juniors|junior [a-d]|intermediate|ladies|girls|boys|lads|folks|parents|
+  st\\.? [a-z]+'?s|minors?|seniors|^senior|juniors|junior [a-d]|intermediate|ladies|girls|boys|lads|folks|parents|
   school|college|park|pitch|grounds|county|cup|shield|final|semi|round|division|feile|match|game|fixture|
   (mon|tues|wednes|thurs|fri|satur|sun)day|today|tonight|tomorrow|weekend|morning|evening|(v|vs|versus)\\.? .*|
   \\d+ ?[ap]m|hi|hello|hey|thanks?|cheers|regards|please|pls|sorry|bring|meet|see|well done|luck|everyone|

@@ -8,6 +8,7 @@ import {
   holdsPositions,
   holdsWholeNames,
   share,
+  variety,
   type Column,
 } from './columns';
 import { isWholeEntry, looksLikeName, nameIn, undecorated } from './entry';
@@ -35,6 +36,9 @@ export interface Panel {
 
 /** A ruled line, a code fence or a `# comment`, as come with text that is pasted or exported. */
 const DECORATION = /^(`{3}\w*|[-–—=_*~:]{3,}|# .*:.*)$/;
+
+/** A phone number, a date or an email address. */
+const RECORD_DETAIL = /^[\d/ +-]{7,}$|^[^ @]+@[^ @]+$/;
 
 const isLone = (row: TableRow): boolean => filledCells(row).length === 1;
 
@@ -65,23 +69,24 @@ function isTable(all: TableRow[], isTyped: boolean): boolean {
   const hasIrish = irishName !== null;
   const wholeCount = named.filter(holdsWholeNames).length - (hasIrish ? 1 : 0);
   const isRunOn = wide.some(({ typed }) => typed.slice(0, 20).some(severalNames));
-  if (
-    columns.length < 2 ||
-    isRunOn ||
-    (wholeCount > (isTyped && wide.length > 1 ? 2 : 1) && (isTyped || wide.length === 1))
-  )
-    return false;
+  if (columns.length < 2 || isRunOn) return false;
+  if (wide.some(({ cells }) => cells.some((cell) => RECORD_DETAIL.test(cell)))) return true;
+  // One line of names, or several typed ones, with or without details between them.
+  if (wide.length === 1 ? wholeCount > 1 : isTyped && wholeCount > 2) return false;
   if (!first || !second || named.length < columns.length)
     return named.length > 0 || wide.length > 1;
 
   // Every column holds names: the halves of one, its two languages, or simply many names.
   if (surname === null)
     return (
-      hasIrish || !isTyped || (named.length === 2 && areFamilies(wide, first.index, second.index))
+      hasIrish || !isTyped || variety(second) < 0.8 || areFamilies(wide, first.index, second.index)
     );
   const areFirstNames = [first, second].every((one) => share(one, opensWithFirstName) >= 0.5);
   const arePairs = wide.every((row) => filledCells(row).length === 2);
-  return !areFirstNames && (arePairs || (wide.length > 1 && !isTyped));
+  return (
+    !areFirstNames &&
+    (arePairs || (wide.length > 1 && (!isTyped || named.slice(2).every(holdsWholeNames))))
+  );
 }
 
 /** A row for each of the names that share one cell, as twins may in a form. */

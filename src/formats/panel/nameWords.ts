@@ -6,22 +6,25 @@ const setOf = (words: string): Set<string> => new Set(words.split(/\s+/));
  * Common first names that are seldom surnames, without fadas. They only settle what is otherwise
  * a toss-up, such as which half of "Brannock, Aoife" comes first. No name has to be here.
  */
-const FIRST_NAMES = setOf(`abbie adam aidan ailbhe aine aisling alan alannah alex alice amelia amy
-  andrew ann anna anne annie aodh aodhan aoibhe aoibheann aoibhinn aoife ava ben beth billy
-  blathnaid bobby brendan brian brid bridget cait caitlin caitriona callum caoimhe caoimhin caolan
-  cara cathal catherine charlie chloe christopher cian ciara ciaran cillian claire clara clodagh
-  colin colm conal conall conor cormac daire daithi dan daniel danny dara darragh darren david
-  dearbhla declan deirdre denis diarmuid donal donnacha donncha dylan eabha eadaoin eamon eamonn
-  eanna eilis eimear ella ellen ellie emer emily emma enda eoghan eoin erin eva eve evan fergal
-  fiachra fiadh finn fiona fionn gavin gearoid ger grainne hannah harry holly hugh ian isabelle
-  jack jake james jamie jane jason jennifer jessica jim joe john joseph josh julia kate katie
-  kayla keith kevin kieran killian laoise laura lauren leah liam lily lisa lorcan louise lucy luke
-  maeve maire mairead mairtin margaret maria marie mark mary matthew meabh meadhbh megan mia
-  michael micheal mick mikey molly muireann nathan neasa niall niamh noah nora odhran og oisin
-  olivia oran orla orlaith oscar paddy padraig pat patrick paul peadar peter pol rachel rebecca
-  rian richard robert roisin ronan rory rose rosie ruairi ruby ruth sadhbh sam saoirse sara sarah
-  seamus sean senan shane shauna sile sinead siobhan siofra sophie sorcha stephen tadhg tara
-  thomas tiernan tom tomas tommy ultan una william zoe`);
+const FIRST_NAMES = setOf(`aaron abbie abby adam aidan ailbhe aimee aine aisling alan alannah
+  alex alice amber amelia amy andrew ann anna anne annie aodh aodhan aoibhe aoibheann aoibhin
+  aoibhinn aoife ava ben beth billy blathnaid bobby brendan brian brid bridget cadhla cait
+  caitlin caitriona callum caoilfhionn caoimhe caoimhin caolan cara cathal catherine ceire
+  charlie chloe christopher cian ciara ciaran cillian claire clara clodagh colin colm conal
+  conall conor cormac cuan daire daithi dan daniel danny dara darragh darren david dearbhla
+  declan deirdre denis diarmuid donal donnacha donncha dylan eabha eadaoin eamon eamonn eanna
+  eilis eimear ella ellen ellie emer emily emma enda eoghain eoghan eoin erin eva evan eve evie
+  faye fergal fiachra fiadh finn fiona fionn fionnan fodhla freya gary gavin gearoid ger grace
+  grainne hannah harry holly hugh ian iarla isabelle isla jack jake james jamie jane jason
+  jennifer jessica jim joe john jonathan joseph josh julia kate katie kayla keelin keith kevin
+  kieran killian laoise laura lauren leah leo liam lily lisa lorcan lottie louise lucy luke maeve
+  maire mairead mairtin margaret maria marie mark mary matthew meabh meadhbh megan mia michael
+  micheal mick mikey mohammed molly muhammad muireann naoise nathan neasa niall niamh noah noel
+  nora odhran og oisin olivia oonagh oran orla orlaith oscar paddy padraig pat patrick paul
+  peadar peter philip pol rachel rebecca ria rian richard riona robert roisin ronan rory rose
+  rosie ruairi ruby ruth sadhbh sadie sam saoirse sara sarah seamus sean seanie senan shane
+  shauna shona sile sinead siobhan siofra sonny sophie sorcha stephen tadhg tara tessa thomas
+  tiarnan tiernan timmy tom tomas tommy tony ultan una william zoe`);
 
 /** Words that open a surname or join its parts, without fadas. */
 const PARTICLES = setOf(`o o' ni ui nic mac mag mhic mc bean giolla an na de la le du di da das do

@@ -98,6 +98,12 @@ describe('the same players as a clean file', () => {
       workbook([...rows.slice(0, 2), ...Array(900).fill([]), rows[2]]),
     ],
     [
+      'a gap of 900 rows in a workbook that gives no size',
+      withSheetXml(workbook([...rows.slice(0, 2), ...Array(900).fill([]), rows[2]]), (xml) =>
+        xml.replace(/<dimension[^>]*>/, ''),
+      ),
+    ],
+    [
       'a link over the whole sheet',
       withSheetXml(workbook(rows), (xml) =>
         xml.replace(

@@ -1,4 +1,5 @@
 import { isWholeEntry, nameIn, undecorated } from './entry';
+import { isNameHeading } from './headings';
 import { isTitle, labelOf, MAY_BE_TITLE, type Label } from './labels';
 import { isFirstName, opensWithFirstName } from './nameWords';
 import { filledCells, type TableRow } from './tableRow';
@@ -76,6 +77,7 @@ export function underLabels(
 /** A line with a name in it, such as "Zofia Wójcik U12", is never taken for granted as a title. */
 function isSureTitle(row: TableRow): boolean {
   const text = textOf(row);
+  if (filledCells(row).length === 1 && isNameHeading(text)) return true;
   const mayHoldName =
     text.split(/[ ,:(]+/).some(isFirstName) || isWholeEntry(text.replace(/ \S*\d\S*$/, ''));
   return (

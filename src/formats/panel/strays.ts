@@ -2,9 +2,10 @@ import { POSITION_FACTS } from '../../rules';
 import { fold, groupedBy } from '../../utils';
 import type { Candidate } from './candidate';
 import { fieldOf } from './columnMapping';
-import { areFamilies, variety } from './columns';
+import { areFamilies, holdsPlayers, variety } from './columns';
 import { isWholeEntry, nameIn } from './entry';
 import { headingOf } from './headings';
+
 import type { Panel } from './layout';
 import { MOST_ROWS, tooManyRows } from './limits';
 import { withoutSender } from './listLines';
@@ -38,8 +39,9 @@ function searchIn(
   const isExplained =
     headingOf(heading) !== null ||
     (column && column.values.length > 1 && variety(column) <= 0.5) ||
-    areFamilies(body, guess.name ?? -1, index);
-  return isExplained ? null : heading ? 'common' : 'any';
+    areFamilies(body, guess.surname ?? guess.name ?? -1, index);
+  if (isExplained) return null;
+  return !heading && column && holdsPlayers(column) ? 'any' : 'common';
 }
 
 /**

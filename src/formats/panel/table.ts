@@ -7,29 +7,30 @@ import { MOST_ROWS, notATable, refuseLargePanel, tooMuch, unreadable } from './l
 import { addRow, type Sheet, type TableRow } from './tableRow';
 
 const MOST_UNPACKED_BYTES = 12 * 1024 * 1024;
-const FIRST_LOOK_ROWS = MOST_ROWS + 100;
+const LARGE_BYTES = 2 * 1024 * 1024;
 const LAST_ROW = 1_048_576;
 
 const EMPTY_CELL = '<c r="[^<>]*(?:/>|><f[^<>]*(?:/>|>[^<>]*</f>)<v(?:/>|></v>)</c>)';
 
-/**
- * Links, and rows with only formatting or blank formulas. SheetJS makes a cell for every address that a
- * link covers, and one link can cover a whole sheet.
- */
-
+/** Rows with only formatting or blank formulas, and links: SheetJS fills every cell that one covers. */
 const NOT_CONTENT = new RegExp(
   `<(?:\\w+:)?hyperlink [^<>]*>|<row r="[^<>]*(?:/>|>(?:${EMPTY_CELL})*</row>)`,
   'g',
 );
 
-/** A workbook cut down to its content. Its listing is checked before anything is unpacked. */
+/** A workbook cut down to its content. Each part's size is checked before it is unpacked. */
 function contentOf(archive: Uint8Array): Uint8Array {
   let size = 0;
-  const isWanted = (name: string): boolean =>
-    /^(xl\/|_rels\/|docProps\/|\[Content_Types\])/i.test(name) && /\.(xml|rels|vml)$/i.test(name);
-  unzipSync(archive, { filter: (part) => !(size += isWanted(part.name) ? part.originalSize : 1) });
-  if (size > MOST_UNPACKED_BYTES) throw tooMuch('Its cells and formatting unpack to over 12 MB');
-  const parts = unzipSync(archive, { filter: ({ name }) => isWanted(name) });
+  const parts = unzipSync(archive, {
+    filter({ name, originalSize }) {
+      if (!/^(xl\/|_rels\/|docProps\/|\[Content_Types\]).*\.(xml|rels|vml)$/i.test(name))
+        return false;
+      size += originalSize;
+      if (size > MOST_UNPACKED_BYTES)
+        throw tooMuch('Its cells and formatting unpack to over 12 MB');
+      return true;
+    },
+  });
   if (!parts['xl/workbook.xml']) throw notATable();
   for (const [name, bytes] of Object.entries(parts))
     parts[name] = strToU8(strFromU8(bytes, true).replace(NOT_CONTENT, ' '), true);
@@ -42,15 +43,12 @@ const textOf = (cell?: CellObject): string =>
 function readSheets(data: Uint8Array, sheets: number[], sheetRows: number): Sheet[] {
   const options = { sheets, sheetRows, dense: true, cellFormula: false, cellHTML: false };
   const book = loadSheetJs().read(data, options);
-  return Object.entries(book.Sheets).flatMap(([name, sheet]) => {
-    // The top of a sheet is enough to refuse one that is too long, so the rest is read only after.
+  return Object.entries(book.Sheets).map(([name, sheet]) => {
     const rows: TableRow[] = [];
     sheet['!data']?.forEach((line: CellObject[], at: number) =>
       addRow(rows, at + 1, Array.from(line.slice(0, 200), textOf)),
     );
-    return sheetRows === FIRST_LOOK_ROWS && sheet['!fullref']
-      ? readSheets(data, sheets, LAST_ROW)
-      : { name, separator: '\t', rows };
+    return { name, separator: '\t', rows };
   });
 }
 
@@ -64,7 +62,9 @@ export function readTable(bytes: Uint8Array): { first: Sheet; later(): Sheet[] }
     return { first: readText(bytes), later: () => [] };
   try {
     const data = isArchive ? contentOf(bytes) : bytes;
-    const [first] = readSheets(data, [0], FIRST_LOOK_ROWS);
+    // The top of a large sheet is enough to refuse one that is too long.
+    if (data.length > LARGE_BYTES) readSheets(data, [0], MOST_ROWS + 100);
+    const [first] = readSheets(data, [0], LAST_ROW);
     if (!first) throw new Error('No sheet');
     return { first, later: () => readSheets(data, [1, 2, 3, 4, 5, 6, 7, 8, 9], 40) };
   } catch (error) {

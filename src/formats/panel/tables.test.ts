@@ -58,6 +58,10 @@ test.each([
   ['Name,No\nAmy Li,Zofia Wójcik', ['Amy Li', '? Zofia Wójcik']],
   ['Name,Reserve list\nAmy Li,Tara Furey', ['Amy Li', '? Tara Furey']],
   ['Name,No\n"Amy Li\nTara Furey",4', ['4 Amy Li', '? Tara Furey']],
+  ['Full name, Date of birth, Next of kin\nAmy Li, 03/04/2013, Mei Li', ['Amy Li']],
+  ['Member name\nAmy Senior', ['Amy Senior']],
+  ['Amy Li,St Marys\nMia Igoe,Castle Daly', ['Amy Li', 'Mia Igoe']],
+  ['Amy Li,left foot\nMia Igoe,Strong Runner', ['Amy Li', 'Mia Igoe']],
   ['Tara Furey\nName,No\nAmy Li,4', ['4 Amy Li', '? Tara Furey']],
 ])('reads %j', (text, reading) => expect(readingOf(text)).toEqual(reading));
 
