@@ -1,7 +1,7 @@
 import { holds, type DealPlan, type LineShares } from './dealPlan';
 
 /** Where one side stands, part of the way through a deal. */
-export interface Hand {
+interface Hand {
   /** Places left in the line being dealt. */
   room: number;
   /** Extras still to come from later lines. */
@@ -13,12 +13,15 @@ export interface Hand {
 /** The side of each player, in the order of the turns. */
 export type Deal = number[];
 
-export interface SearchOptions {
+/** Asked with the turn's line already open. */
+export type IsHopeless = (turn: number, hands: readonly Hand[]) => boolean;
+
+interface SearchOptions {
   isWanted?(deal: Deal): boolean;
   /** Gives up after this many steps, which proves nothing. */
   mostSteps?: number;
   /** A dearer test for a dead end, asked only once the search is in trouble. */
-  isHopeless?(turn: number, hands: readonly Hand[]): boolean;
+  isHopeless?: IsHopeless;
 }
 
 /** A deal that gives every hand what it needs, with every line level. Null if there is none. */

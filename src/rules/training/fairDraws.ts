@@ -1,9 +1,10 @@
 import type { Player } from '../../types';
 import { groupedBy, shuffled, sumOf } from '../../utils';
 import { lineOf } from '../positions';
-import { planDeal, type Turn } from './dealPlan';
-import { searchOf, type Deal, type Search, type SearchOptions } from './dealSearch';
+import { planDeal } from './dealPlan';
+import { searchOf, type Deal } from './dealSearch';
 import { evenLines, lineGap, type Part, type Parts } from './evenLines';
+import { hopelessTest } from './hopeless';
 import { quotasWithGap, type Quota } from './quotas';
 
 type IsWanted = (sides: string[][]) => boolean;
@@ -35,28 +36,6 @@ function sidesOf(parts: Parts, count: number): string[][] {
   return sides;
 }
 
-/**
- * Spots when the players left could not fill the hands even if lines did not matter. That is mostly
- * for want of a rare rating, which shows at once when the rarest are dealt first.
- */
-function pooledTest(turns: readonly Turn[], count: number): SearchOptions['isHopeless'] {
-  const pools: Search[] = [];
-  const poolFrom = (turn: number): Search => {
-    const rarestFirst = [...groupedBy(turns.slice(turn), ({ rating }) => rating).values()]
-      .sort((one, other) => one.length - other.length)
-      .flatMap((alike) => alike.map(({ rating }) => rating));
-    return searchOf(planDeal([rarestFirst], count), () => 0);
-  };
-  return (turn, hands) =>
-    !(pools[turn] ??= poolFrom(turn))(
-      hands.map(({ room, owed, need }) => ({
-        room: room + owed + turns[turn]!.laterPlaces,
-        owed: 0,
-        need,
-      })),
-    );
-}
-
 /** Searches over at most `kept` of each bunch. The rest go round the sides in whole rounds. */
 function dealerOf(lines: Bunches[], count: number, random: () => number, kept: number): Dealer {
   /** How many of a bunch each side is given. */
@@ -79,7 +58,7 @@ function dealerOf(lines: Bunches[], count: number, random: () => number, kept: n
   });
   const plan = planDeal(searched, count);
   const search = searchOf(plan, random);
-  const isHopeless = pooledTest(plan.turns, count);
+  const isHopeless = hopelessTest(plan.turns, count);
 
   function partsOf(deal: Deal, quotas: Quota[]): Parts {
     let turn = 0;
@@ -119,11 +98,11 @@ function oddestFirst(lines: Bunches[]): Bunches[] {
     sumOf(line, ({ length }) => length);
   const inStep = (rating: number, step: number): number =>
     sumOf(lines, (line) => meanOver(line, (other) => Number((other - rating) % step === 0)));
+  // Odd against even is by far the commonest way for a gap to be out of reach.
+  const scarcity = (rating: number): number =>
+    20 / inStep(rating, 2) + 1 / inStep(rating, 3) + 1 / inStep(rating, 4);
   return lines
-    .map((line) => ({
-      line,
-      oddness: meanOver(line, (rating) => sumOf([2, 3, 4], (step) => 1 / inStep(rating, step))),
-    }))
+    .map((line) => ({ line, oddness: meanOver(line, scarcity) }))
     .sort((one, other) => other.oddness - one.oddness)
     .map(({ line }) => line);
 }

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { aPlayer, pick, randomSquad, seeded } from '../../../tests/builders';
 import { SIDE_COUNTS, type Player } from '../../types';
 import { sumOf, withIds } from '../../utils';
-import { lineOf, LINES, playersMoved, splitSides } from '..';
+import { lineOf, LINES, playersMoved, positionsIn, splitSides } from '..';
 
 const rating = (players: Player[]) => sumOf(players, (player) => player.rating);
 const spread = (values: number[]) => Math.max(...values) - Math.min(...values);
@@ -145,4 +145,22 @@ test('there are two sides unless more are asked for, even with nobody on them', 
 test('finds a split that needs all the players of one rating on one side', () => {
   const players = [5, 1, 1, 1, 1, 1, 2, 2, 2, 2].map((stars, at) => aPlayer(at, { rating: stars }));
   expect(measureIds(players, splitSides(players, seeded(1))).gap).toBe(0);
+});
+
+// Ratings by line, keepers first. An integer program confirms each gap.
+test.each([
+  ['|22222224444444|224|1111233333555|1133333555', 1],
+  ['3|2222222222234444444|5|2222224444444|111355', 1],
+  ['|22222244444|11133355|1111111111333335555|22', 2],
+  ['15|111111225555555|1255|11114555555555|11125', 2],
+  ['55|1|13555555555555|2222222|1222222222222222', 3],
+])('four sides of a squad that leaves little choice (%s) have a gap of %d', (squad, gap) => {
+  const players = squad
+    .split('|')
+    .flatMap((ratings, line) =>
+      [...ratings].map((stars) => ({ rating: +stars, positions: positionsIn(LINES[line]!) })),
+    )
+    .map((details, at) => aPlayer(at, details));
+  const sides = splitSides(players, seeded(1), { count: 4 });
+  expect(measureIds(players, sides)).toMatchObject({ isLevel: true, gap });
 });
