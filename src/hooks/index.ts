@@ -4,8 +4,6 @@ export * from './useBackStep';
 export * from './useConfirmDiscard';
 export * from './useEditPlayer';
 export * from './useForm';
-export * from './useScrolled';
 export * from './useStartUp';
-export * from './useSteady';
 export * from './useTeam';
 export * from './useUndo';

@@ -21,8 +21,6 @@ const withoutFadas = (text: string): string =>
 /** For searching and matching words: fadas do not count either. */
 export const fold = (text: string): string => withoutFadas(nameKey(text));
 
-export const compareText = new Intl.Collator('en-IE', { sensitivity: 'base' }).compare;
-
 export const upperFirst = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** "1 player", "2 players". */

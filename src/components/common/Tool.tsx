@@ -35,18 +35,12 @@ export function Tool({ icon, main, ...tap }: ToolProps): ReactElement {
   );
 }
 
-interface ToolbarProps {
-  isHidden?: boolean;
-  children: ReactNode;
-}
-
-export function Toolbar({ isHidden, children }: ToolbarProps): ReactElement {
-  return <View style={[styles.bar, isHidden && styles.hidden]}>{children}</View>;
+export function Toolbar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.bar}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap' },
-  hidden: { display: 'none' },
   tool: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,6 +1,5 @@
 export * from './ActionButton';
 export * from './AddButton';
-export * from './Afterwards';
 export * from './AppIcon';
 export * from './AppList';
 export * from './AppText';
