@@ -49,6 +49,7 @@ export function Attendance({ target, isCurrentTab }: AttendanceProps): ReactElem
   return (
     <AppList
       key={columns}
+      dense
       contentContainerStyle={styles.list}
       numColumns={columns}
       data={shown}
