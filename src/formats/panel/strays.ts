@@ -2,10 +2,11 @@ import { POSITION_FACTS } from '../../rules';
 import { fold, groupedBy } from '../../utils';
 import type { Candidate } from './candidate';
 import { fieldOf } from './columnMapping';
-import { areFamilies, holdsPlayers, variety } from './columns';
+import { areFamilies, columnsOf, share, variety } from './columns';
 import { isWholeEntry, nameIn } from './entry';
 import { headingOf } from './headings';
 
+import { mayBeTitle } from './labels';
 import type { Panel } from './layout';
 import { MOST_ROWS, tooManyRows } from './limits';
 import { withoutSender } from './listLines';
@@ -34,14 +35,20 @@ function searchIn(
   if (columns.length === 0 || field === 'name' || guess.name === null) return 'any';
   const heading = headings?.[index] ?? '';
   if (['number', 'jersey'].includes(headingOf(heading) ?? '')) return 'any';
-  const column = columns.find((one) => one.index === index);
+  const records = body
+    .slice(0, 30)
+    .filter(({ cells }) => !mayBeTitle(nameIn(cells[guess.name!] ?? '')));
+  const column = columnsOf(records, null).find((one) => one.index === index);
   // A column of parents or of clubs is plainly that.
   const isExplained =
     headingOf(heading) !== null ||
     (column && column.values.length > 1 && variety(column) <= 0.5) ||
     areFamilies(body, guess.surname ?? guess.name ?? -1, index);
   if (isExplained) return null;
-  return !heading && column && holdsPlayers(column) ? 'any' : 'common';
+  const isChat = (value: string): boolean => /^[a-z]/.test(value) || mayBeTitle(nameIn(value));
+  const mayBeNotes =
+    column && column.values.length > 1 && (variety(column) < 0.9 || share(column, isChat) > 0.3);
+  return heading || mayBeNotes ? 'common' : 'any';
 }
 
 /**

@@ -3,6 +3,7 @@ import { fieldOf, UNMAPPED, withColumnUsed } from './columnMapping';
 
 describe('blocks side by side are read one after another', () => {
   test.each([
+    'Child 1,Child 2,Parent\nAmy Li,Tara Furey,Mary Li\nMia Igoe,,Tom Igoe',
     'Team A,Team B\nAmy Li,Tara Furey\nMia Igoe,',
     'First name,Surname,,First name,Surname\nAmy,Li,,Tara,Furey\nMia,Igoe,,,',
     'Amy Li\tTara Furey\nMia Igoe\t-',
@@ -62,6 +63,7 @@ test.each([
   ['Member name\nAmy Senior', ['Amy Senior']],
   ['Amy Li,St Marys\nMia Igoe,Castle Daly', ['Amy Li', 'Mia Igoe']],
   ['Amy Li,left foot\nMia Igoe,Strong Runner', ['Amy Li', 'Mia Igoe']],
+  ['Amy Li,GK / Zofia Wójcik', ['Amy Li GK', '? Zofia Wójcik']],
   ['Tara Furey\nName,No\nAmy Li,4', ['4 Amy Li', '? Tara Furey']],
 ])('reads %j', (text, reading) => expect(readingOf(text)).toEqual(reading));
 
