@@ -3,6 +3,7 @@ import { textScale } from './textScale';
 export * from './bibs';
 export * from './clubPalette';
 export * from './fonts';
+export * from './icons';
 export * from './tokens';
 
 export const { useFontScale, capStyle } = textScale;

@@ -1,9 +1,8 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
-import { capStyle, palette } from '../../theme';
+import { capStyle, ICON_FONT, ICONS, palette, type IconName } from '../../theme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName };
 
 interface AppIconProps {
   /** Several names are drawn in a row, as one piece of text. */
@@ -20,7 +19,7 @@ export function AppIcon({
   colour = palette.quiet,
   style,
 }: AppIconProps): ReactElement {
-  const codes = [name].flat().map((one) => Number(MaterialCommunityIcons.glyphMap[one]));
+  const codes = [name].flat().map((one) => ICONS[one]);
   return (
     <Text
       aria-hidden
@@ -32,4 +31,4 @@ export function AppIcon({
   );
 }
 
-const styles = StyleSheet.create({ glyph: { fontFamily: MaterialCommunityIcons.getFontFamily() } });
+const styles = StyleSheet.create({ glyph: { fontFamily: ICON_FONT } });
