@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSPhotoLibraryAddUsageDescription:
@@ -40,7 +40,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    versionCode: 1,
+    versionCode: 2,
     // Left on, Android would upload the squad to Google.
     allowBackup: false,
     blockedPermissions: [...DEVELOPMENT_ONLY, ...UNUSED].map(
