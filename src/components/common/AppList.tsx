@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   FlatList,
   InteractionManager,
@@ -20,11 +20,15 @@ interface AppListProps<Item> extends FlatListProps<Item> {
 /** Part of a row. With `gap`, a window whose edge falls between two rows draws the whole list. */
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
-/** A long list. It keeps the rows in view drawn, and a screenful to either side. */
+/** A long list. At rest it draws half a screen past those in view. A flick needs more in hand. */
 export function AppList<Item>({ dense, ...props }: AppListProps<Item>): ReactElement {
+  const [wasDragged, setDragged] = useState(false);
   return (
     <FlatList
-      windowSize={3}
+      windowSize={wasDragged ? 7 : 2}
+      onScrollBeginDrag={() => setDragged(true)}
+      initialNumToRender={dense ? 14 : 8}
+      updateCellsBatchingPeriod={16}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ItemSeparatorComponent={dense ? undefined : Gap}
