@@ -12,6 +12,12 @@ const UNTRANSPILED = [
   'standard-navigation',
 ];
 
+/** The rules, formats and store are the same on both phones, so they run once. */
+const ROOTS = {
+  ios: ['src', 'tests'],
+  android: ['src/components', 'src/services', 'tests/phone'],
+};
+
 /** The preset's own transform, with the React Compiler on as it is for the app. */
 function compiledTransform(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
@@ -31,10 +37,8 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     transform: compiledTransform(platform),
-    roots: ['<rootDir>/src', '<rootDir>/tests'],
+    roots: ROOTS[platform].map((folder) => `<rootDir>/${folder}`),
     testMatch: ['**/*.test.ts?(x)'],
-    // It reads both platforms' projects, whichever preset it runs under.
-    testPathIgnorePatterns: platform === 'android' ? ['release.test'] : [],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')}))`],
