@@ -17,7 +17,8 @@ import { storage } from '../fakes/phone';
 
 type Label = string | RegExp;
 
-jest.useFakeTimers();
+// An evening, whatever the hour of the run, since the small hours count as the night before.
+jest.useFakeTimers({ now: new Date().setHours(19, 0, 0, 0) });
 
 const alerts = jest.spyOn(Alert, 'alert');
 
