@@ -1,5 +1,5 @@
 /** `normalize` is a call into Java on Android, and most names have nothing for it to do. */
-const normalised = (text: string, form: 'NFC' | 'NFD'): string =>
+const normalised = (text: string, form: 'NFC' | 'NFKD'): string =>
   /[^ -~]/.test(text) ? text.normalize(form) : text;
 
 /** Text as it is stored: composed accents, single spaces, nothing invisible. */
@@ -16,7 +16,7 @@ export const nameKey = (text: string): string =>
     .replace(/[‘’`´]/g, "'");
 
 const withoutFadas = (text: string): string =>
-  normalised(text, 'NFD').replace(/[\u0300-\u036f]/g, '');
+  normalised(text, 'NFKD').replace(/[\u0300-\u036f]/g, '');
 
 /** For searching and matching words: fadas do not count either. */
 export const fold = (text: string): string => withoutFadas(nameKey(text));

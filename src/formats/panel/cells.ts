@@ -4,6 +4,9 @@ export const isBlank = (cell: string): boolean =>
     cell,
   ) || cell === 'NA';
 
+export const isTotal = (cell: string): boolean =>
+  /^((grand |sub ?)?totals?|iomlán)( players)?:?( \d+)?$/i.test(cell);
+
 /** 7, 07, 7.0, 7. and #7 are all 7. Anything else, or outside 1–99, is null. */
 export function readNumber(cell: string): number | null {
   const digits = /^(?:#|no\.?)? ?(\d+(?:\.\d+)?e\+\d+|\d+)(?:[.,]0*|\))?$/i.exec(

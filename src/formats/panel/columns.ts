@@ -1,4 +1,4 @@
-import { isBlank, readNumber, readRating } from './cells';
+import { isBlank, isTotal, readNumber, readRating } from './cells';
 import { looksLikeName, nameIn } from './entry';
 import { mayBeTitle } from './labels';
 import { isWholeName, surnameStem } from './nameWords';
@@ -18,7 +18,9 @@ type Test = (value: string) => boolean;
 /** The first rows say enough about a column, and unheaded names are in the first columns. */
 const SAMPLE = 30;
 
-export function columnsOf(rows: TableRow[], headings: string[] | null): Column[] {
+export function columnsOf(all: TableRow[], headings: string[] | null): Column[] {
+  // The sum of the ratings is no rating.
+  const rows = all.filter(({ cells }) => !isTotal(cells.find(Boolean) ?? ''));
   return Array.from(
     { length: Math.max(0, ...rows.map(({ cells }) => cells.length)) },
     (_, index) => ({

@@ -3,7 +3,7 @@ import { readNumber } from './cells';
 import { areOnePlayer, bothLanguages } from './irishName';
 import { isMentor, labelOf, mayBeTitle } from './labels';
 import { firstNameSign, isWholeName, opensWithFirstName, partCount } from './nameWords';
-import { readPositions } from './positionWords';
+import { mayBeInPosition, readPositions } from './positionWords';
 import { shown } from './tableRow';
 import { unicode } from './unicode';
 
@@ -59,9 +59,13 @@ export const isDetail = (words: string): boolean =>
 export const looksLikeName = (words: string): boolean =>
   unicode`^\p{L}[\p{L}\p{M} '’‘.-]*$`.test(words) && !mayBeTitle(words) && !isDetail(words);
 
+const mayBeInDetail = (word: string): boolean =>
+  /[\d/,;&|+]|^(sub|capt)/i.test(word) || mayBeInPosition(word);
+
 /** Takes a position or a number off either end, where nothing but a space sets it apart. */
 function withoutEnds(name: string, details: string[]): string {
   const words = name.split(' ');
+  if (!mayBeInDetail(words[0]!) && !mayBeInDetail(words.at(-1)!)) return name;
   for (let count = Math.min(4, words.length - 1); count > 0; count--) {
     const ends = [
       [words.slice(-count), words.slice(0, -count)],

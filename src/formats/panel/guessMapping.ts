@@ -11,7 +11,7 @@ import {
   type Column,
 } from './columns';
 import { nameIn } from './entry';
-import { headingOf, isAboutPlayer, type Heading } from './headings';
+import { choiceOf, headingOf, isAboutPlayer, type Heading } from './headings';
 import { areOnePlayer } from './irishName';
 import {
   firstNameSign,
@@ -127,7 +127,9 @@ export function guessMapping(
   const irishName = text('irishFirst') ?? text('irish') ?? irish.irishName;
   const irishSurname = text('irishLast') ?? irish.irishSurname;
   const isOnlyIrish = name === null && surname === null;
-  const headedPositions = under('position');
+  const headedPositions = under('position').sort(
+    (one, other) => choiceOf(one.heading) - choiceOf(other.heading),
+  );
   const [position, ...morePositions] = [
     ...headedPositions,
     ...unknown.filter(

@@ -69,6 +69,13 @@ const wordsOf = (cell: string): string =>
 export const headingKey = (cell: string): string =>
   wordsOf(cell).replace(/\d+(?!st|nd|rd)|\s/g, '');
 
+/** 1 for "Position 1" or plain "Position", 2 for "Second position", and so on. */
+export function choiceOf(heading: string): number {
+  const words = wordsOf(heading);
+  if (/second|other|alt|backup|also/.test(words)) return 2;
+  return /third/.test(words) ? 3 : Number(/\d/.exec(words)?.[0] ?? 1);
+}
+
 /** Whether a heading says that its column is about the player, as "Daughter's name" does. */
 export const isAboutPlayer = (cell: string): boolean => wordsOf(cell).search(PLAYER) >= 0;
 

@@ -61,6 +61,11 @@ const meaningOf = (words: string): Position[] | undefined =>
     ? undefined
     : MEANINGS.get(spelling(words.replace(/\.0+$/, '').replace(/^0(?=\d)/, '')));
 
+const ALL_SPELLINGS = [...MEANINGS.keys()].join(' ');
+
+/** A quick test, false for a word that is no part of any way of writing a position. */
+export const mayBeInPosition = (word: string): boolean => ALL_SPELLINGS.includes(spelling(word));
+
 /** The positions that a cell names, in its order, and the parts of it that name none. */
 export function readPositions(cell: string): { positions: Position[]; unread: string[] } {
   const parts = /^n\/a$/i.test(cell) ? [cell] : cell.split(/[/,;&|+]|\s(?:or|and|nó)\s/i);

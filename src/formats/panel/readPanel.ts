@@ -27,8 +27,8 @@ export function readPanel(bytes: Uint8Array): Panel {
       `Its first sheet, "${first.name}", has no players. They are on "${other.name}". Move that sheet to the front, or copy its names and paste them here.`,
     );
   }
-  const strays = findStrays(first.rows, panel, readCandidates(panel, panel.guess));
-  if (panel.body.length + strays.length > 0) return { ...panel, strays };
+  panel.strays = findStrays(first.rows, panel, readCandidates(panel, panel.guess));
+  if (panel.body.length + panel.strays.length > 0) return panel;
   throw unreadable(
     panel.headings || panel.titles.length > 0 ? 'It has headings, but no players.' : 'It is empty.',
   );

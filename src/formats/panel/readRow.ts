@@ -1,6 +1,7 @@
 import { MAX_NAME } from '../../types';
+import { memoizeByKey } from '../../utils';
 import type { Candidate } from './candidate';
-import { isBlank, readNumber, readRating } from './cells';
+import { isBlank, isTotal, readNumber, readRating } from './cells';
 import { doubtAboutCharacters, doubtAboutLetters, doubtAboutWords } from './doubts';
 import { readEntry } from './entry';
 import { headingOf } from './headings';
@@ -12,8 +13,6 @@ import { nameCase } from './nameCase';
 import { readPositions } from './positionWords';
 import { filledCells, type TableRow } from './tableRow';
 import { unicode } from './unicode';
-
-const TOTAL = /^((grand |sub ?)?totals?|iomlán)( players)?:?( \d+)?$/i;
 
 function readRow(
   line: TableRow,
@@ -63,7 +62,7 @@ function readRow(
     headings &&
       line.cells.every((text, at) => text === (headings[at] ?? '')) &&
       'It repeats the headings',
-    TOTAL.test(nameEn) && 'A total, not a player',
+    isTotal(nameEn) && 'A total, not a player',
     ...nameCells.map((index) => doubtAboutLetters(line.typed[index ?? -1] ?? '', entry.remarks)),
     line.doubt,
     doubtAboutWords(nameEn, headings !== null),
@@ -86,15 +85,19 @@ function readRow(
   };
 }
 
-/** Every row of a panel, titles too, so that any of them can be corrected into a player. */
-export function readCandidates(panel: Panel, mapping: ColumnMapping): Candidate[] {
-  const { headings, titles, body, strays } = panel;
+/** Read once for each mapping, though it is searched for strays and then previewed. */
+const readBody = memoizeByKey(({ headings, body }: Panel, mapping: ColumnMapping): Candidate[] => {
   const isIrishHalf =
     mapping.irishSurname !== null ||
     headingOf(headings?.[mapping.irishName ?? -1] ?? '') === 'irishFirst';
-  return [
-    ...body.map((line) => readRow(line, mapping, headings, isIrishHalf)),
+  return body.map((line) => readRow(line, mapping, headings, isIrishHalf));
+});
 
+/** Every row of a panel, titles too, so that any of them can be corrected into a player. */
+export function readCandidates(panel: Panel, mapping: ColumnMapping): Candidate[] {
+  const { titles, strays } = panel;
+  return [
+    ...readBody(panel, mapping),
     ...titles.map((line) => ({
       row: line.row,
       player: { nameEn: filledCells(line).join(' '), nameGa: null, number: null, positions: [] },

@@ -89,3 +89,22 @@ test('positions may have several columns, and other fields one', () => {
   ]);
   expect(withColumnUsed(mapping, 2, null)).toMatchObject({ position: 3, morePositions: [] });
 });
+
+test.each(['Position 2,Position 1', 'Second position,Position', 'Also plays,Main position'])(
+  'under "%s" the first choice comes first',
+  (headings) => {
+    expect(readingOf(`Name,${headings}\nAmy Li,CB,FB`)).toEqual(['Amy Li FB CB']);
+  },
+);
+
+test('a total under the ratings does not lose them', () => {
+  expect(readingOf('Name,Rating\nAmy Li,5\nMia Igoe,2\nTotal,7')).toEqual([
+    'Amy Li 5*',
+    'Mia Igoe 2*',
+    '? Total',
+  ]);
+});
+
+test('a position in full-width letters is read', () => {
+  expect(readingOf('Name,Position\nAmy Li,ＣＢ')).toEqual(['Amy Li CB']);
+});
