@@ -42,8 +42,10 @@ const slotsSchema = v.pipe(
   ),
 );
 
+export const jerseySchema = wholeNumber(1, HIGHEST_JERSEY);
+
 const jerseysSchema = v.custom<Record<string, number>>(
-  (input) => isKeyed(input, (number) => v.is(wholeNumber(1, HIGHEST_JERSEY), number)),
+  (input) => isKeyed(input, (number) => v.is(jerseySchema, number)),
   `must be numbers from 1 to ${HIGHEST_JERSEY}`,
 );
 

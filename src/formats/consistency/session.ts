@@ -1,22 +1,18 @@
 import type { TrainingSession } from '../../types';
-import { hasRepeats } from '../../utils';
 
 export function sessionFault(
-  session: TrainingSession,
+  { present, sides, standInKeepers }: TrainingSession,
   isKnown: (id: string) => boolean,
 ): string | null {
-  const present = new Set(session.present);
-  const playing = session.sides.flat();
-  if (![session.present, playing, session.standInKeepers].every((ids) => ids.every(isKnown)))
+  if (![present, standInKeepers, ...sides].every((ids) => ids.every(isKnown)))
     return 'names a player who is not in the squad';
-  if (present.size < session.present.length || hasRepeats(playing)) return 'names a player twice';
-  if (
-    session.sides.length > 0 &&
-    (playing.length < present.size || !playing.every((id) => present.has(id)))
-  ) {
+  const unplaced = new Set(present);
+  if (unplaced.size < present.length) return 'names a player twice';
+  const extras = sides.flatMap((side) => side.filter((id) => !unplaced.delete(id)));
+  if (extras.some((id) => present.includes(id))) return 'names a player twice';
+  if (sides.length > 0 && extras.length + unplaced.size > 0)
     return 'has sides that do not match who was present';
-  }
-  return session.standInKeepers.every((id) => playing.includes(id))
+  return standInKeepers.every((id) => sides.some((side) => side.includes(id)))
     ? null
     : 'has a stand-in keeper who is on no side';
 }

@@ -1,10 +1,10 @@
 type Json = Record<string, unknown>;
 
-function holdExactly(sides: unknown[], present: unknown): boolean {
-  if (!Array.isArray(present) || !sides.every(Array.isArray)) return false;
-  const playing = sides.flat();
-  const placed = new Set(playing);
-  return playing.length === present.length && present.every((id) => placed.delete(id));
+function shareOut([teamA, teamB]: unknown[], present: unknown): boolean {
+  if (!Array.isArray(present) || !Array.isArray(teamA) || !Array.isArray(teamB)) return false;
+  const placed = new Set(teamA.concat(teamB));
+  const playing = teamA.length + teamB.length;
+  return playing > 0 && playing === present.length && present.every((id) => placed.delete(id));
 }
 
 /**
@@ -15,7 +15,7 @@ export function sessionToVersion2(session: Json): Json {
   const { teamA, teamB, ...rest } = session;
   const sides = [teamA, teamB];
   if (!sides.some(Array.isArray)) return session;
-  if (sides.flat().length > 0 && holdExactly(sides, rest.present)) return { ...rest, sides };
+  if (shareOut(sides, rest.present)) return { ...rest, sides };
   return Array.isArray(rest.standInKeepers)
     ? { ...rest, sides: [], standInKeepers: [] }
     : { ...rest, sides: [] };

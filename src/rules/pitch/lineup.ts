@@ -23,7 +23,8 @@ export const emptyLineup = (size?: number): Lineup => ({
 export const unlessEmpty = <Item>(items: Item[] | undefined): Item[] | undefined =>
   items?.length ? items : undefined;
 
-export const playersIn = (slots: Slots): string[] => SLOTS.flatMap((slot) => slots[slot] ?? []);
+export const playersIn = (slots: Slots): string[] =>
+  SLOTS.map((slot) => slots[slot]).filter((id) => typeof id === 'string');
 
 export const slotIn = (slots: Slots, id: string): Slot | undefined =>
   SLOTS.find((slot) => slots[slot] === id);

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { AppText, TickRow } from '../../../components/common';
 import { sizeOf } from '../../../rules';
 import type { PitchSheet } from '../../../store';
-import { HIGHEST_JERSEY, MOST_NAMED } from '../../../types';
+import { jerseySchema, MOST_NAMED } from '../../../types';
 import { wholeNumber } from '../../../types/fields';
 import { MatchOptionsSheet } from './MatchOptionsSheet';
 import { NumberSheet } from './NumberSheet';
@@ -26,7 +26,7 @@ function JerseySheet({ pitch, playerId }: SheetProps): ReactElement | null {
       title={pitch.name(player)}
       label="Number for this match"
       value={pitch.numberOf(player.id)}
-      schema={wholeNumber(1, HIGHEST_JERSEY)}
+      schema={jerseySchema}
       onSave={(number) => setJersey(match.id, number)}
     >
       <TickRow
