@@ -90,12 +90,11 @@ journey(
 
 journey('the add button covers no badge at the foot of the list', async ({ manager }) => {
   await manager.startIn(named);
-  const isOnTop = await manager.button(/^Status and rating of Méabh/).evaluate((badge) => {
-    badge.scrollIntoView({ block: 'end' });
-    const { x, y, width, height } = badge.getBoundingClientRect();
-    return badge.contains(document.elementFromPoint(x + width / 2, y + height / 2));
-  });
-  expect(isOnTop).toBe(true);
+  const add = (await manager.button('Add player').boundingBox())!;
+  const badge = manager.button(/^Status and rating of Clodagh/);
+  await badge.evaluate((one) => one.scrollIntoView({ block: 'end' }));
+  const { y, height } = (await badge.boundingBox())!;
+  expect(y + height).toBeLessThanOrEqual(add.y);
 });
 
 journey(
