@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import { Text, type StyleProp, type TextStyle } from 'react-native';
 import { capStyle, ICON_FONT, ICONS, palette, type IconName } from '../../theme';
+import { sharedStyle } from './sharedStyle';
 
 export type { IconName };
 
@@ -19,16 +20,16 @@ export function AppIcon({
   colour = palette.quiet,
   style,
 }: AppIconProps): ReactElement {
-  const codes = [name].flat().map((one) => ICONS[one]);
+  const codes = typeof name === 'string' ? [ICONS[name]] : name.map((one) => ICONS[one]);
+  const face = sharedStyle(`icon ${size} ${colour}`, () => ({
+    fontFamily: ICON_FONT,
+    fontSize: size,
+    color: colour,
+    ...capStyle(1),
+  }));
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[styles.glyph, { fontSize: size, color: colour }, capStyle(1), style]}
-    >
+    <Text aria-hidden allowFontScaling={false} style={style ? [face, style] : face}>
       {String.fromCodePoint(...codes)}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({ glyph: { fontFamily: ICON_FONT } });

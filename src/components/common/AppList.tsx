@@ -6,6 +6,8 @@ import {
   StyleSheet,
   View,
   type FlatListProps,
+  type ListRenderItem,
+  type ListRenderItemInfo,
 } from 'react-native';
 import { metrics, space } from '../../theme';
 
@@ -13,6 +15,7 @@ import { metrics, space } from '../../theme';
 if (Platform.OS === 'web') InteractionManager.setDeadline(1);
 
 interface AppListProps<Item> extends FlatListProps<Item> {
+  renderItem: ListRenderItem<Item>;
   /** Rows that touch, in place of cards set apart. */
   dense?: boolean;
 }
@@ -20,8 +23,18 @@ interface AppListProps<Item> extends FlatListProps<Item> {
 /** Part of a row. With `gap`, a window whose edge falls between two rows draws the whole list. */
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
+/** A list asks for all its rows again whenever its window moves. This draws only those that changed. */
+function Row<Item>({
+  item,
+  index,
+  separators,
+  renderItem,
+}: ListRenderItemInfo<Item> & Pick<AppListProps<Item>, 'renderItem'>): ReactElement | null {
+  return <>{renderItem({ item, index, separators })}</>;
+}
+
 /** A long list. At rest it draws half a screen past those in view. A flick needs more in hand. */
-export function AppList<Item>({ dense, ...props }: AppListProps<Item>): ReactElement {
+export function AppList<Item>({ dense, renderItem, ...props }: AppListProps<Item>): ReactElement {
   const [wasDragged, setDragged] = useState(false);
   return (
     <FlatList
@@ -34,6 +47,7 @@ export function AppList<Item>({ dense, ...props }: AppListProps<Item>): ReactEle
       ItemSeparatorComponent={dense ? undefined : Gap}
       ListHeaderComponentStyle={!dense && styles.aboveCards}
       contentContainerStyle={dense ? styles.rows : styles.cards}
+      renderItem={(row) => <Row {...row} renderItem={renderItem} />}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Text, type TextProps } from 'react-native';
 import { capStyle, typography, palette, type TextVariant } from '../../theme';
+import { sharedStyle } from './sharedStyle';
 
 interface AppTextProps extends TextProps {
   kind?: TextVariant;
@@ -18,27 +19,20 @@ export function AppText({
   style,
   ...text
 }: AppTextProps): ReactElement {
+  const ink = colour ?? (kind === 'detail' ? palette.quiet : palette.ink);
+  const face = sharedStyle(`${kind} ${ink} ${centred} ${maxScale}`, () => ({
+    ...typography[kind],
+    color: ink,
+    flexShrink: 1,
+    ...(centred && { textAlign: 'center' }),
+    ...(maxScale !== undefined && capStyle(maxScale)),
+  }));
   return (
     <Text
       allowFontScaling={maxScale !== 1}
       maxFontSizeMultiplier={maxScale}
       {...text}
-      style={[
-        faces[kind],
-        kind === 'detail' ? styles.quiet : styles.ink,
-        colour !== undefined && { color: colour },
-        centred && styles.centred,
-        maxScale !== undefined && capStyle(maxScale),
-        style,
-      ]}
+      style={style ? [face, style] : face}
     />
   );
 }
-
-const faces = StyleSheet.create({ ...typography });
-
-const styles = StyleSheet.create({
-  ink: { color: palette.ink, flexShrink: 1 },
-  quiet: { color: palette.quiet, flexShrink: 1 },
-  centred: { textAlign: 'center' },
-});

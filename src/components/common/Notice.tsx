@@ -45,7 +45,7 @@ export function Notice({
             {detail}
           </AppText>
         )}
-        {children}
+        {Boolean(children) && <View style={styles.actions}>{children}</View>}
       </View>
     </View>
   );
@@ -53,4 +53,5 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.s, padding: space.m, borderRadius: radii.card },
+  actions: { marginTop: space.xs, gap: space.s },
 });

@@ -35,12 +35,19 @@ export function Tool({ icon, main, ...tap }: ToolProps): ReactElement {
   );
 }
 
-export function Toolbar({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.bar}>{children}</View>;
+export function Toolbar({
+  hidden,
+  children,
+}: {
+  hidden?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  return <View style={[styles.bar, hidden && styles.hidden]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap' },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.hair },
+  hidden: { display: 'none' },
   tool: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -38,23 +38,28 @@ export function Touchable({
   disabled,
   busy,
   style,
-  ...rest
+  children,
 }: TouchableProps): ReactElement {
   const ref = useRef<View>(null);
+  // Read at the press, so that a new handler alone redraws nothing.
+  const latest = useRef(onPress);
+  useLayoutEffect(() => {
+    latest.current = onPress;
+  }, [onPress]);
 
   function press(event?: GestureResponderEvent): void {
     const { pageX: x, pageY: y, timestamp } = event?.nativeEvent ?? {};
     const control = ref.current;
     // A keyboard or a screen reader presses at no place, and always means it.
-    if (!event || !x || !y || !control) return onPress();
+    if (!event || !x || !y || !control) return latest.current();
     const time = timestamp ?? event.timeStamp;
     const bounds = control.getBoundingClientRect();
-    if (pressCounts({ time, x, y, control, meaning: repeats ? '' : label, bounds })) onPress();
+    if (pressCounts({ time, x, y, control, meaning: repeats ? '' : label, bounds }))
+      latest.current();
   }
 
   return (
     <Pressable
-      {...rest}
       ref={ref}
       onPress={press}
       role={role}
@@ -72,7 +77,9 @@ export function Touchable({
         style,
         pressed && styles.pressed,
       ]}
-    />
+    >
+      {children}
+    </Pressable>
   );
 }
 

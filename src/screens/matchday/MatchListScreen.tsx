@@ -55,7 +55,7 @@ export function MatchListScreen(): ReactElement {
     </HubPage>
   ) : (
     <HubPage title="Match Day" scrolls={false}>
-      <AppList data={rows} keyExtractor={keyOf} renderItem={renderRow} initialNumToRender={8} />
+      <AppList data={rows} keyExtractor={keyOf} renderItem={renderRow} />
       <AddButton label="New match" onPress={add} />
     </HubPage>
   );

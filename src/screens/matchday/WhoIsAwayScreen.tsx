@@ -102,7 +102,6 @@ export function WhoIsAwayScreen({ navigation, route }: ScreenProps<'WhoIsAway'>)
         <AppList
           dense
           data={players}
-          initialNumToRender={14}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={
             <>

@@ -33,11 +33,10 @@ export function SeasonTableScreen({ navigation }: ScreenProps<'SeasonTable'>): R
       {/* Columns keep their headings in view. Stacked rows name each count, and need the room. */}
       {columnWidth !== null && head}
       <AppList
+        dense
         data={isEmpty ? [] : inTableOrder(rows, order)}
         // By place, so that a new order refills the rows in view without mounting new ones.
         keyExtractor={(_, at) => String(at)}
-        initialNumToRender={14}
-        windowSize={2}
         contentContainerStyle={styles.rows}
         ListHeaderComponent={columnWidth === null ? head : null}
         renderItem={({ item }) => (

@@ -13,6 +13,45 @@ interface ScoreRowProps extends ScoreProps {
   isStacked: boolean;
 }
 
+interface ScoreValueProps {
+  value: number;
+  /** Set on the one that is chosen. */
+  fill: string | undefined;
+  wasLast: boolean;
+  isStacked: boolean;
+  disabled: boolean;
+  onChoose(value: number): void;
+}
+
+function ScoreValue({
+  value,
+  fill,
+  wasLast,
+  isStacked,
+  disabled,
+  onChoose,
+}: ScoreValueProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      label={String(value)}
+      chosen={fill !== undefined}
+      disabled={disabled}
+      onPress={() => onChoose(value)}
+      style={[
+        styles.value,
+        isStacked && layout.fill,
+        wasLast && styles.lastValue,
+        fill !== undefined && { backgroundColor: fill },
+      ]}
+    >
+      <AppText kind="strong" colour={fill ? palette.onDark : palette.ink}>
+        {value}
+      </AppText>
+    </Touchable>
+  );
+}
+
 /** One score, with each of its five values one tap away. */
 export function ScoreRow({
   reviewId,
@@ -36,24 +75,15 @@ export function ScoreRow({
       </View>
       <View role="radiogroup" aria-label={`${skill} for ${player.name}`} style={styles.scale}>
         {SCALE.map((value) => (
-          <Touchable
+          <ScoreValue
             key={value}
-            role="radio"
-            label={String(value)}
-            chosen={value === score}
+            value={value}
+            fill={value === score ? ink : undefined}
+            wasLast={value === last}
+            isStacked={isStacked}
             disabled={isLocked(player, isFinal)}
-            onPress={() => setScore(value)}
-            style={[
-              styles.value,
-              isStacked && layout.fill,
-              value === last && styles.lastValue,
-              value === score && { backgroundColor: ink },
-            ]}
-          >
-            <AppText kind="strong" colour={value === score ? palette.onDark : palette.ink}>
-              {value}
-            </AppText>
-          </Touchable>
+            onChoose={setScore}
+          />
         ))}
       </View>
     </View>
