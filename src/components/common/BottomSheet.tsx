@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetPresence } from '../../contexts';
-import { radii, palette, metrics, space } from '../../theme';
+import { metrics, palette, radii, space, useLargeText } from '../../theme';
 import { EaseIn } from './EaseIn';
 import { IconAction } from './IconAction';
 import { layout } from './layout';
@@ -45,7 +45,7 @@ export function BottomSheet({ title, onClose, pinned, children }: BottomSheetPro
           style={[styles.sheet, { paddingBottom: bottom }]}
         >
           <View style={[layout.row, styles.head]}>
-            <AppText kind="title" role="heading" style={layout.fill}>
+            <AppText kind={useLargeText() ? 'strong' : 'title'} role="heading" style={layout.fill}>
               {title}
             </AppText>
             <IconAction label="Close" icon="close" onPress={onClose} />

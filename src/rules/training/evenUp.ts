@@ -29,12 +29,15 @@ export function verdict(
   const tally = tallyOf(split, players);
   const { keepers, sizes, lines, gap } = faultsOf(tally);
   const totals = totalsIn(tally);
+  const means = totals.map((total, side) => total / split.sides[side]!.length);
   const words = [
     keepers > 0 && 'Uneven keepers',
     sizes > 0 && 'Uneven numbers',
     lines > 0 && 'Uneven lines',
     gap === 0 && 'Even',
     gap <= CLOSE_GAP && 'Close',
+    // Children who are all rated alike have no stronger side to be told of.
+    new Set(means).size === 1 && 'Even, but for an extra player',
   ].find(Boolean);
   return { words: words || oddOneOut(totals), totals };
 }

@@ -44,6 +44,12 @@ test.each([
   expect(verdict(split(sides), rated(5, 4, 2, 1))).toEqual({ words, totals });
 });
 
+test('an odd number of players who are rated alike has no stronger side', () => {
+  expect(verdict(split('01 234'), rated(3, 3, 3, 3, 3)).words).toBe(
+    'Even, but for an extra player',
+  );
+});
+
 describe('Even up', () => {
   test('has no offer for a fair split, and after one move by hand makes it fair again', () => {
     forSeeds((random) => {

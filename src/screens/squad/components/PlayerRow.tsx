@@ -44,7 +44,7 @@ export function PlayerRow({
       >
         <View style={[styles.disc, { backgroundColor: primary, borderColor: secondary }]}>
           <AppText kind="strong" colour={onPrimary} maxScale={JERSEY_SCALE}>
-            {number ?? '–'}
+            {number ?? [...name][0]}
           </AppText>
         </View>
         <View style={layout.fill}>
