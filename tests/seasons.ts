@@ -9,7 +9,7 @@ import {
   withJerseysKept,
 } from '../src/rules';
 import { SCALE, type Lineup, type Player, type Review, type TeamDocument } from '../src/types';
-import { shuffled } from '../src/utils';
+import { idsOf, shuffled } from '../src/utils';
 import { aMatch, aReview, aTeam, daysFromNow, pick, randomId, randomSquad } from './builders';
 import { aSession } from './sessionBuilders';
 
@@ -25,8 +25,6 @@ export const TWELVE_SKILLS = [
 
 const times = <Item>(count: number, make: (at: number) => Item): Item[] =>
   Array.from({ length: count }, (_, at) => make(at));
-
-const idsOf = (players: Player[]): string[] => players.map(({ id }) => id);
 
 /** Thirty named, with a captain, three up, fixed jerseys and five subs used. The rest are away. */
 function playedLineup(players: Player[]): Lineup {

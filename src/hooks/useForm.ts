@@ -3,6 +3,7 @@ import { useRef, useState, type RefCallback } from 'react';
 import type { TextInput } from 'react-native';
 import * as v from 'valibot';
 import { announce } from '../services';
+import { isSameJson } from '../utils';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
 type TextKey<Draft> = {
@@ -35,9 +36,6 @@ export interface Form<Draft, Value> {
   leave(go?: () => void): void;
 }
 
-const differ = (one: unknown, other: unknown): boolean =>
-  JSON.stringify(one) !== JSON.stringify(other);
-
 /** The fields of `value` whose input differs from the input that the form opened with. */
 function changedFields<Value>(
   value: Value,
@@ -46,7 +44,7 @@ function changedFields<Value>(
 ): Partial<Value> {
   const keys = Object.keys({ ...opening, ...input }) as (keyof Value)[];
   return Object.fromEntries(
-    keys.filter((key) => differ(input[key], opening[key])).map((key) => [key, value[key]]),
+    keys.filter((key) => !isSameJson(input[key], opening[key])).map((key) => [key, value[key]]),
   ) as Partial<Value>;
 }
 
@@ -64,7 +62,7 @@ export function useForm<Draft extends object, Value>(
   const saved = useRef<Draft | null>(null);
   const isLeaving = useRef(false);
 
-  const isDirty = differ(draft, initial);
+  const isDirty = !isSameJson(draft, initial);
   useConfirmDiscard(isDirty, isLeaving);
 
   const check = (): v.SafeParseResult<typeof schema> => v.safeParse(schema, toInput(draft));

@@ -1,24 +1,12 @@
 import { panelOf } from '../rules';
-import { openTeamOf, type AppStoreState } from '../store';
-import { HOUSE_COLOURS } from '../theme';
+import { BLANK_TEAM, openTeamOf, type AppStoreState } from '../store';
 import type { Player, RecordKind, RecordOf, TeamDocument } from '../types';
 import { byId } from '../utils';
 import { useAppStore } from './useAppStore';
 
 /** What a screen shows in the moment that it lingers after its team is deleted or replaced. */
 const NO_TEAM: TeamDocument = {
-  team: {
-    id: '',
-    name: '',
-    code: 'football',
-    clubName: '',
-    crestUri: null,
-    ...HOUSE_COLOURS,
-    officers: [],
-    defaultNameLang: 'en',
-    numbering: 'position',
-    createdAt: '',
-  },
+  team: { ...BLANK_TEAM, id: '', createdAt: '' },
   players: [],
   matches: [],
   sessions: [],

@@ -9,7 +9,7 @@ import {
   sessionsAfterEdit,
 } from '../rules';
 import type { Player, PlayerChanges, TeamDocument } from '../types';
-import { revised } from '../utils';
+import { isSameJson, revised } from '../utils';
 import type { Editor } from './editor';
 
 export type NewPlayer = PlayerChanges & Pick<Player, 'nameEn'>;
@@ -28,7 +28,7 @@ function changedPlayer(was: Player, changes: PlayerChanges | undefined): Player 
   // The flag and the GK position are one fact, so new positions with no flag settle it.
   const isKeeper = changes.isKeeper ?? changes.positions?.includes('GK') ?? was.isKeeper;
   const player = withKeeperAgreed({ ...was, ...changes, isKeeper });
-  return JSON.stringify(player) === JSON.stringify(was) ? was : player;
+  return isSameJson(player, was) ? was : player;
 }
 
 export function withPlayersAdded(

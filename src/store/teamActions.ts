@@ -1,8 +1,20 @@
 import { matchesAfterNumbering } from '../rules';
+import { HOUSE_COLOURS } from '../theme/clubPalette';
 import { MAX_TEAMS, type TeamDetails, type TeamDocument } from '../types';
 import type { Editor } from './editor';
 import { sampleTeam } from './sampleTeam';
 import { NO_VISIT, type AppStoreState } from './state';
+
+export const BLANK_TEAM: TeamDetails = {
+  name: '',
+  code: 'football',
+  clubName: '',
+  crestUri: null,
+  ...HOUSE_COLOURS,
+  officers: [],
+  defaultNameLang: 'en',
+  numbering: 'position',
+};
 
 export interface TeamActions {
   /** Creates and opens a team. False if the phone has no room for another. */

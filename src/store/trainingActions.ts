@@ -9,7 +9,7 @@ import {
   type Crossing,
 } from '../rules';
 import { FEWEST_SIDES, type Player, type Team, type TrainingSession } from '../types';
-import { dateOf, revised, withId, withIds } from '../utils';
+import { dateOf, isSameJson, revised, withId, withIds } from '../utils';
 import type { Editor } from './editor';
 import { openTeamOf } from './state';
 import { sessionAt, shownTarget, storedSession, type SessionTarget } from './trainingSession';
@@ -45,9 +45,6 @@ type SessionChange = (session: TrainingSession, players: Player[], team: Team) =
 const END_OF_NIGHT_MS = 28 * 60 * 60 * 1000;
 
 export const sideCountOf = (team: Team): number => team.sideCount ?? FEWEST_SIDES;
-
-const isSameJson = (one: unknown, other: unknown): boolean =>
-  JSON.stringify(one) === JSON.stringify(other);
 
 export function trainingActions(editor: Editor): TrainingActions {
   const { store } = editor;

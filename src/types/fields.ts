@@ -4,7 +4,7 @@ import * as v from 'valibot';
 export const MAX_NAME = 60;
 
 /** Ids are object keys in a review's scores, where `__proto__` would not survive a copy. */
-export const isId = (value: unknown): value is string =>
+const isId = (value: unknown): value is string =>
   typeof value === 'string' && value.length > 0 && value.length <= 64 && value !== '__proto__';
 
 export type JsonObject = Record<string, unknown>;

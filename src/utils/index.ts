@@ -1,6 +1,7 @@
 export * from './contrast';
 export * from './days';
 export * from './doubleTap';
+export * from './isSameJson';
 export * from './lists';
 export * from './Refusal';
 export * from './memoizeByKey';

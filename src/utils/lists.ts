@@ -16,6 +16,8 @@ export const byId = memoizeWeak(
   (items: readonly { id: string }[]) => new Map(items.map((item) => [item.id, item])),
 ) as <Item extends { id: string }>(items: readonly Item[]) => Map<string, Item>;
 
+export const idsOf = (items: readonly { id: string }[]): string[] => items.map(({ id }) => id);
+
 export const withId = <Item extends { id: string }>(
   items: readonly Item[],
   id: string | null | undefined,

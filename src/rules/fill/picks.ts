@@ -6,7 +6,7 @@ import { byNumber, byRating, isAvailable } from '../squad';
 /** Who a fill puts in each of the places that it decides. */
 export type Picks = Map<Slot, Player>;
 
-export const playsThatLine = ({ positions }: Player, slot: Slot): boolean =>
+const playsThatLine = ({ positions }: Player, slot: Slot): boolean =>
   positions.some((position) => POSITION_FACTS[position].line === lineOfSlot(slot));
 
 /** Nobody wants the sub keeper at midfield. */

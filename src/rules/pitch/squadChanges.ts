@@ -1,5 +1,5 @@
 import { lineupSchema, type Lineup, type Match, type Player } from '../../types';
-import { revised } from '../../utils';
+import { isSameJson, revised } from '../../utils';
 import { inOrderOfPlay } from '../matchOrder';
 import { hasLeft, isAvailable } from '../squad';
 import { forgetPlayer, withdrawPlayer } from './moves';
@@ -10,11 +10,7 @@ const LINEUP_FIELDS = Object.keys(lineupSchema.entries) as (keyof Lineup)[];
 /** A match with a new lineup, or the same match if the rule changed nothing. */
 export function withLineup(match: Match, lineup: Lineup, now: Date): Match {
   if (lineup === match) return match;
-  const changed = LINEUP_FIELDS.filter(
-    (field) =>
-      match[field] !== lineup[field] &&
-      JSON.stringify(match[field]) !== JSON.stringify(lineup[field]),
-  );
+  const changed = LINEUP_FIELDS.filter((field) => !isSameJson(match[field], lineup[field]));
   if (changed.length === 0) return match;
   const changes = Object.fromEntries(changed.map((field) => [field, lineup[field]]));
   return { ...match, ...changes, updatedAt: now.toISOString() };

@@ -1,5 +1,5 @@
 import type { Player, Review } from '../../types';
-import { byId, dayOf, memoizeWeak } from '../../utils';
+import { byId, dayOf, idsOf, memoizeByKey } from '../../utils';
 import { nameOf } from '../squad/names';
 import { byName, panelOf } from '../squad/squad';
 import { isJudged, ownValue } from './scores';
@@ -16,20 +16,11 @@ export interface Reviewed {
 const wasOnPanel = ({ joinedOn = '', leftOn }: Player, day: string): boolean =>
   joinedOn <= day && (leftOn === undefined || leftOn > day);
 
-const idsByStart = memoizeWeak(() => new Map<string, Set<string>>());
-
 /** The ids of the panel on the day that a review was started. Every score step asks. */
-function panelAtStart({ createdAt }: Review, players: readonly Player[]): Set<string> {
-  const known = idsByStart(players);
-  if (!known.has(createdAt)) {
-    const day = dayOf(new Date(createdAt));
-    known.set(
-      createdAt,
-      new Set(players.filter((one) => wasOnPanel(one, day)).map(({ id }) => id)),
-    );
-  }
-  return known.get(createdAt)!;
-}
+const panelAt = memoizeByKey((players: readonly Player[], createdAt: string) => {
+  const day = dayOf(new Date(createdAt));
+  return new Set(idsOf(players.filter((one) => wasOnPanel(one, day))));
+});
 
 /**
  * A draft holds the panel of the day that it was started, and anyone scored or added since. A final
@@ -38,7 +29,7 @@ function panelAtStart({ createdAt }: Review, players: readonly Player[]): Set<st
 export function idsInReview(review: Review, players: readonly Player[]): string[] {
   const rows = Object.keys(review.scores);
   if (review.status === 'final') return rows;
-  const panel = panelAtStart(review, players);
+  const panel = panelAt(players, review.createdAt);
   const isHeld = (id: string): boolean => byId(players).has(id) || isJudged(review, id);
   return [...panel, ...rows.filter((id) => !panel.has(id) && isHeld(id))];
 }

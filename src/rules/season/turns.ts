@@ -1,5 +1,5 @@
 import type { Match, TeamDocument } from '../../types';
-import { memoizeWeak } from '../../utils';
+import { memoizeByKey, memoizeWeak } from '../../utils';
 import { inOrderOfPlay } from '../matchOrder';
 import { startersOf } from '../pitch';
 import { seasonOn } from './seasons';
@@ -38,9 +38,7 @@ const keptWith = memoizeWeak((_: Match): { earlier?: Match[]; turns?: Turns } =>
 
 const NO_TURNS = turnsIn([]);
 
-const turnsByMatch = memoizeWeak((_: History) => new WeakMap<Match, Turns>());
-
-function countBefore(match: Match, { team, matches }: History): Turns {
+function countBefore({ team, matches }: History, match: Match): Turns {
   const from = seasonOn(team, match.date).from ?? '';
   const all = inOrderOfPlay(matches);
   const earlier = all
@@ -62,12 +60,10 @@ function countBefore(match: Match, { team, matches }: History): Turns {
   return kept.turns!;
 }
 
+const countedOnce = memoizeByKey(countBefore);
+
 /**
  * Everyone's turns in this season's matches before this one, the same day's earlier games included.
  * It is cheap to ask again, and the answer keeps its identity while those matches do.
  */
-export function turnsBefore(match: Match, history: History): Turns {
-  const known = turnsByMatch(history);
-  if (!known.has(match)) known.set(match, countBefore(match, history));
-  return known.get(match)!;
-}
+export const turnsBefore = (match: Match, history: History): Turns => countedOnce(history, match);

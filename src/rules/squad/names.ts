@@ -27,7 +27,7 @@ const shortened = memoizeWeak(({ nameEn }: Player) => {
  * The one rule for namesakes, by player id: her squad number ("#7") where each of them has a
  * different one, or else her place among them in the squad ("(2)"). Others have no mark.
  */
-export const namesakeMarks = memoizeWeak((players: readonly Player[]): Map<string, string> => {
+const namesakeMarks = memoizeWeak((players: readonly Player[]): Map<string, string> => {
   const marks = new Map<string, string>();
   for (const namesakes of groupedBy(players, fullKey).values()) {
     if (namesakes.length === 1) continue;

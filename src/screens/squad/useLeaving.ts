@@ -4,7 +4,7 @@ import { hasLeft, hasScores, isNamed, nameOf, REMOVED } from '../../rules';
 import { deleteQuestion, dialogs } from '../../services';
 import { appStore, openTeamOf, type SquadEdit } from '../../store';
 import type { Player } from '../../types';
-import { counted, listed, upperFirst } from '../../utils';
+import { counted, idsOf, listed, upperFirst } from '../../utils';
 
 interface Leaving {
   /** Each says what it did, with Undo, and is false if it was refused. */
@@ -13,8 +13,6 @@ interface Leaving {
   /** Says what would be lost, and asks. They may be marked as left instead. */
   askToDelete(players: readonly Player[]): Promise<'deleted' | 'left' | null>;
 }
-
-const idsOf = (players: readonly Player[]): string[] => players.map(({ id }) => id);
 
 /** A line that names the coming teams that lost a leaver, if any did. */
 export const teamsChanged = (edit: SquadEdit): string | undefined =>

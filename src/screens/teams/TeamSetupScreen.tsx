@@ -4,24 +4,12 @@ import { ActionButton, ChoiceChips, Page, Surface, TextField } from '../../compo
 import { CODE_NAMES } from '../../components/game';
 import { ClubColoursProvider } from '../../contexts';
 import { useForm, useAppStore } from '../../hooks';
-import { appStore, findTeam } from '../../store';
-import { HOUSE_COLOURS } from '../../theme';
+import { appStore, BLANK_TEAM, findTeam } from '../../store';
 import { CODES, teamDetailsSchema, type ScreenProps, type TeamDetails } from '../../types';
 import { nameKey, tidy } from '../../utils';
 import { ColourField } from './components/ColourField';
 import { CrestField } from './components/CrestField';
 import { OfficerFields } from './components/OfficerFields';
-
-const NEW_TEAM: TeamDetails = {
-  name: '',
-  code: 'football',
-  clubName: '',
-  crestUri: null,
-  ...HOUSE_COLOURS,
-  officers: [],
-  defaultNameLang: 'en',
-  numbering: 'position',
-};
 
 const asHex = (typed: string): string => tidy(typed).toUpperCase().replace(/^#?/, '#');
 
@@ -50,7 +38,7 @@ export function TeamSetupScreen({ navigation, route }: ScreenProps<'TeamSetup'>)
     .map((other) => nameKey(other.team.name))
     .filter((name) => name !== nameKey(team?.name ?? ''));
   const form = useForm<TeamDetails, TeamDetails>(
-    team ?? NEW_TEAM,
+    team ?? BLANK_TEAM,
     schemaBeside(takenNames),
     tidied,
   );
@@ -59,7 +47,7 @@ export function TeamSetupScreen({ navigation, route }: ScreenProps<'TeamSetup'>)
   const worn = (key: 'primaryColour' | 'secondaryColour'): string =>
     v.is(teamDetailsSchema.entries[key], asHex(draft[key]))
       ? asHex(draft[key])
-      : (team ?? NEW_TEAM)[key];
+      : (team ?? BLANK_TEAM)[key];
   const colours = {
     primaryColour: worn('primaryColour'),
     secondaryColour: worn('secondaryColour'),

@@ -1,14 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { ChoiceChips, MenuRow, Surface, TextField, TimeField } from '../../../components/common';
+import { MenuRow, Surface, TextField, TimeField } from '../../../components/common';
 import type { Form } from '../../../hooks';
 import type { MatchDetails } from '../../../store';
-import { FULL_SIDE, SMALLEST_SIDE } from '../../../types';
 import type { MatchDraft } from '../matchDraft';
-
-const SIZES = Array.from({ length: FULL_SIDE - SMALLEST_SIDE + 1 }, (_, at) => {
-  const size = SMALLEST_SIDE + at;
-  return [size, String(size)] as const;
-});
+import { SizeChips } from './SizeChips';
 
 interface MatchExtrasProps {
   form: Form<MatchDraft, MatchDetails>;
@@ -26,12 +21,7 @@ export function MatchExtras({ form, startsOpen, isThrownIn }: MatchExtrasProps):
       {isOpen ? (
         <>
           {!isThrownIn && (
-            <ChoiceChips
-              label="Players a side"
-              choices={SIZES}
-              value={size}
-              onChoose={(chosen) => form.set({ size: chosen })}
-            />
+            <SizeChips value={size} onChoose={(chosen) => form.set({ size: chosen })} />
           )}
           <TimeField
             label="Throw-in time"

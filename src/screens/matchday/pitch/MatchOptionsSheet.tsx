@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { BottomSheet, ChoiceChips, MenuRow } from '../../../components/common';
+import { BottomSheet, MenuRow } from '../../../components/common';
 import { useToday } from '../../../hooks';
 import { sizeOf, startersOf, threeUpTicks } from '../../../rules';
 import { FILL_NAMES } from '../../../store';
-import { FULL_SIDE, SMALLEST_SIDE } from '../../../types';
 import { counted } from '../../../utils';
+import { SizeChips } from '../components/SizeChips';
 import { anotherGameWords, fixtureTitle } from '../fixtureWords';
 import { playsThreeUp, type OpenPitch } from './openPitch';
 import { FILL_ICONS } from './PitchTools';
@@ -20,11 +20,6 @@ import {
   takeBackThrowIn,
   throwIn,
 } from './teamGestures';
-
-const SIZES = Array.from({ length: FULL_SIDE - SMALLEST_SIDE + 1 }, (_, at): [number, string] => [
-  SMALLEST_SIDE + at,
-  String(SMALLEST_SIDE + at),
-]);
 
 /** All that a match needs less often. A row shows only while it has something to do. */
 export function MatchOptionsSheet({ pitch }: { pitch: OpenPitch }): ReactElement {
@@ -42,14 +37,7 @@ export function MatchOptionsSheet({ pitch }: { pitch: OpenPitch }): ReactElement
 
   return (
     <BottomSheet title="This match" onClose={closeSheet}>
-      {!play && (
-        <ChoiceChips
-          label="Players a side"
-          choices={SIZES}
-          value={sizeOf(match)}
-          onChoose={(size) => setSize(matchId, size)}
-        />
-      )}
+      {!play && <SizeChips value={sizeOf(match)} onChoose={(size) => setSize(matchId, size)} />}
       <MenuRow
         icon="calendar-remove-outline"
         title="Who can't make it"

@@ -5,6 +5,7 @@ import { candidatesFor, isBenchFull, startersOf } from '../../../rules';
 import { appStore } from '../../../store';
 import { space } from '../../../theme';
 import type { Player, Slot } from '../../../types';
+import { idsOf } from '../../../utils';
 import { usePitch, usePitchParts, type OpenPitch } from './openPitch';
 import { placeWords } from './pitchWords';
 import { SidelineTile, SpareSeat } from './SidelineTile';
@@ -18,8 +19,6 @@ interface Row {
   heading?: string;
   ids: string[];
 }
-
-const idsOf = (players: readonly Player[]): string[] => players.map(({ id }) => id);
 
 const rowsOf = (group: string, heading: string, ids: string[], across: number): Row[] =>
   Array.from({ length: Math.ceil(ids.length / across) }, (_, at) => ({

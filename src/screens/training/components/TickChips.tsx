@@ -7,7 +7,7 @@ import { isAvailable, isSplit, sessionBefore } from '../../../rules';
 import { dialogs } from '../../../services';
 import { appStore, sessionAt, type SessionTarget } from '../../../store';
 import type { Player } from '../../../types';
-import { spellDay } from '../../../utils';
+import { idsOf, spellDay } from '../../../utils';
 import { useFromSession } from '../useSession';
 
 interface TickChipsProps {
@@ -16,8 +16,6 @@ interface TickChipsProps {
   shown: Player[];
   isSearching: boolean;
 }
-
-const idsOf = (players: Player[]): string[] => players.map(({ id }) => id);
 
 /** Many ticks at once, each with an Undo. */
 export function TickChips({ target, shown, isSearching }: TickChipsProps): ReactElement {
