@@ -2,7 +2,6 @@ import { expect, journey } from './support/journey';
 
 journey('the README pictures', async ({ manager, page }) => {
   const take = (name: string) => page.screenshot({ path: `docs/pictures/${name}.png` });
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await manager.start();
   await manager.tap('Try a sample squad');
   await take('squad');
@@ -12,7 +11,7 @@ journey('the README pictures', async ({ manager, page }) => {
   await manager.tap('Back');
   await manager.tab('Training');
   await manager.tap('Split into 2 teams');
-  await expect(manager.text('Forwards')).toBeAttached();
+  await expect(manager.button('Re-split')).toBeVisible();
   await take('training');
   await manager.tab('Review');
   await manager.tap(
