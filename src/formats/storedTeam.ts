@@ -83,22 +83,15 @@ export function storedBytes(document: TeamDocument, earlier?: TeamDocument): num
   return size;
 }
 
-/** A tap changes one list, so the others are joined once. */
-const asciiList = memoizeWeak((records: object[]) =>
-  records.map((record) => written(record).ascii).join(','),
-);
-
-const plainList = (records: object[]): string => records.map(plainJson).join(',');
-
 /** The crest is left out. It is stored under `crestKey`. */
 export function writeStoredTeam(document: TeamDocument, crestKey: string | null): string {
-  function joined(write: (records: object[]) => string): string {
-    const lists = RECORD_KINDS.map((kind) => `,"${kind}":[${write(document[kind])}]`);
-    const head = `{"version":${DATA_VERSION},"crestKey":${JSON.stringify(crestKey)},"team":`;
-    return [head, write([document.team]), ...lists, '}'].join('');
+  function joined(write: (record: object) => string): string {
+    const lists = RECORD_KINDS.map((kind) => `"${kind}":[${document[kind].map(write).join(',')}]`);
+    const head = `"version":${DATA_VERSION},"crestKey":${JSON.stringify(crestKey)}`;
+    return `{${head},"team":${write(document.team)},${lists.join(',')}}`;
   }
-  const text = joined(asciiList);
-  return text.length + ENVELOPE_BYTES <= MOST_BYTES ? text : joined(plainList);
+  const text = joined((record) => written(record).ascii);
+  return text.length + ENVELOPE_BYTES <= MOST_BYTES ? text : joined(plainJson);
 }
 
 export interface TeamReading extends Salvage {
