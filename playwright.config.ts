@@ -8,7 +8,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.max(2, availableParallelism() - 1),
+  workers: Math.max(3, availableParallelism() - 1),
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -2,7 +2,9 @@ const { existsSync } = require('node:fs');
 const { delimiter, join } = require('node:path');
 const { chromium } = require('@playwright/test');
 
+/** The headless shell comes first, since it opens a page with much less work. */
 const NAMES = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

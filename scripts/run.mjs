@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
@@ -16,13 +17,16 @@ export function run(command) {
   if (!attempt(command)) process.exit(1);
 }
 
-export const exportWeb = () => run('npx expo export --platform web --output-dir dist/web');
+/** Left to itself, Metro uses one of two cores. */
+const EXPORT = `npx expo export --max-workers ${availableParallelism()}`;
+
+export const exportWeb = () => run(`${EXPORT} --platform web --output-dir dist/web`);
 
 /** Hermes' compiler is shipped for Linux on x64 only. */
 export const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
 
 export const exportPhones = () =>
   run(
-    'npx expo export --platform ios --platform android --output-dir dist/phones' +
+    `${EXPORT} --platform ios --platform android --output-dir dist/phones` +
       (CAN_COMPILE_BYTECODE ? '' : ' --no-bytecode'),
   );
