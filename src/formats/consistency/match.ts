@@ -1,4 +1,4 @@
-import { isOutfieldIn, placesIn, playersIn, startersOf } from '../../rules';
+import { hasPlayed, isNamed, isOutfieldIn, placesIn, playersIn, startersOf } from '../../rules';
 import { MOST_NAMED, type Lineup, type Match, type Play, type Slots } from '../../types';
 import { hasRepeats } from '../../utils';
 
@@ -7,17 +7,14 @@ const areOutfield = (slots: Slots, ids: readonly string[] = []): boolean =>
 
 function playFault(match: Lineup, { field, substitutions, up }: Play): string | null {
   const playing = playersIn(field);
-  const started = startersOf(match);
-  const played = new Set([...started, ...substitutions.map(([on]) => on)]);
-  const named = new Set([...started, ...match.subs, null]);
   if (placesIn(field).join() !== placesIn(match.slots).join()) {
     return 'has places on the field that its starting team lacks';
   }
   if (hasRepeats(playing)) return 'has a player on the field twice';
-  if (!playing.every((id) => played.has(id))) {
+  if (!playing.every((id) => hasPlayed(match, id))) {
     return 'has a player on the field who neither started nor came on';
   }
-  if (!substitutions.every(([on, off]) => named.has(on) && named.has(off))) {
+  if (!substitutions.flat().every((id) => id === null || isNamed(match, id))) {
     return 'has a substitution of a player who is not named';
   }
   return areOutfield(field, up) ? null : 'has a player staying up who is not on the field';
